@@ -1,0 +1,47 @@
+import { FULL_SCALE } from '../audio/frames';
+import { FILTER_GAIN } from './SignalHistory';
+
+export type Room = 'fine' | 'loud' | 'silent';
+
+/** The frame energy of A4 at this level: its first difference is a quarter of its size. */
+const energyAt = (dbfs: number): number =>
+  (0.25 * FILTER_GAIN * FULL_SCALE) ** 2 * 10 ** (dbfs / 10);
+
+/** No working microphone is this quiet. */
+const SILENT_ENERGY = energyAt(-100);
+const NEVER_LOUD = energyAt(-45);
+const ALWAYS_LOUD = energyAt(-32);
+/** In between, a room is too loud within 13 dB of the loudest note. */
+const SHARE_OF_NOTE = 0.05;
+/** About two seconds. */
+const FRAMES_TO_JUDGE = 43;
+
+export class RoomMonitor {
+  room: Room = 'fine';
+  private silentFrames = 0;
+  private loudShare = 0;
+  private loudestNote = 0;
+
+  update(energy: number, noteRinging: boolean): void {
+    if (noteRinging) {
+      this.loudestNote = Math.max(this.loudestNote, energy);
+    }
+    const limit =
+      this.loudestNote > 0
+        ? Math.min(
+            ALWAYS_LOUD,
+            Math.max(NEVER_LOUD, SHARE_OF_NOTE * this.loudestNote),
+          )
+        : ALWAYS_LOUD;
+    const loud = Number(!noteRinging && energy > limit);
+    this.loudShare += (loud - this.loudShare) / FRAMES_TO_JUDGE;
+    this.silentFrames = energy < SILENT_ENERGY ? this.silentFrames + 1 : 0;
+
+    if (this.silentFrames > FRAMES_TO_JUDGE) {
+      this.room = 'silent';
+    } else {
+      this.room =
+        this.loudShare > (this.room === 'loud' ? 0.4 : 0.6) ? 'loud' : 'fine';
+    }
+  }
+}

@@ -1,0 +1,22 @@
+export const IN_TUNE_CENTS = 3;
+export const HOLD_MS = 1000;
+
+/** The settle rule: within ±3 cents for a whole second, and any other frame starts it again. */
+export class SettleTimer {
+  private sinceMs: number | null = null;
+
+  restart(): void {
+    this.sinceMs = null;
+  }
+
+  /** How much of the second has been held, from 0 to 1. */
+  judge(cents: number | null, atMs: number): number {
+    if (cents === null || Math.abs(cents) > IN_TUNE_CENTS) {
+      this.sinceMs = null;
+      return 0;
+    }
+    // The first frame may hold only the start of the note, so time runs from its end.
+    this.sinceMs ??= atMs;
+    return Math.min(1, (atMs - this.sinceMs) / HOLD_MS);
+  }
+}
