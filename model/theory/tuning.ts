@@ -1,7 +1,26 @@
+import type { Localised } from '../language';
+
 export const STRING_COUNT = 10;
 export const COURSE_COUNT = 5;
 export const INSTRUMENTS = ['charango', 'ronroco', 'walaycho'] as const;
 export type Instrument = (typeof INSTRUMENTS)[number];
+
+export const DEFAULT_TUNING_ID = 'natural';
+/** The notes that a player's own tuning may use: E2 to E6. */
+export const STRING_RANGE = { min: 40, max: 88 };
+
+export interface Tuning {
+  id: string;
+  /** The bundled tuning that this one is, or was copied from. */
+  baseId: string;
+  name: Localised;
+  caption?: Localised;
+  instrument: Instrument;
+  /** Strings 1 to 10. */
+  midi: readonly number[];
+  /** Semitones from temple natural to the bundled tuning. */
+  offset: number;
+}
 
 /** Strings 1 to 10 of temple natural. Every bundled tuning is a transposition of it. */
 export const TEMPLE_NATURAL: readonly number[] = [
@@ -31,4 +50,37 @@ export function gaugeOf(midi: readonly number[], string: number): Gauge | null {
 /** Semitones from temple natural, for a bundled tuning. */
 export function offsetOf(midi: readonly number[]): number {
   return midi[0] - TEMPLE_NATURAL[0];
+}
+
+/** The same strings pulled to a smaller instrument's pitch can snap. */
+export function isRiskyChange(from: Tuning, to: Tuning): boolean {
+  return (
+    from.instrument !== to.instrument &&
+    to.midi.some((note, string) => note > from.midi[string])
+  );
+}
+
+/** Each instrument's highest bundled tuning, in semitones from temple natural. */
+const HIGHEST_OFFSET: Record<Instrument, number> = {
+  charango: 0,
+  ronroco: -5,
+  walaycho: 7,
+};
+/** Two semitones add a quarter to a string's tension. */
+const UNSAFE_SEMITONES = 2;
+
+export function unsafeStrings(
+  midi: readonly number[],
+  instrument: Instrument,
+): number[] {
+  return midi.flatMap((note, string) => {
+    // The octave pair may be strung either way round: its higher note is the thin string's.
+    const pair = [TEMPLE_NATURAL[string], TEMPLE_NATURAL[partnerOf(string)]];
+    const above = note - midi[partnerOf(string)];
+    const usual =
+      above === 0 ? pair[0] : above > 0 ? Math.max(...pair) : Math.min(...pair);
+    return note >= usual + HIGHEST_OFFSET[instrument] + UNSAFE_SEMITONES
+      ? [string]
+      : [];
+  });
 }

@@ -1,16 +1,24 @@
 import type { NoteTracker } from '../hearing/NoteTracker';
 import type { Hearing } from '../hearing/PitchDetector';
 import { SLICES_PER_FRAME } from '../hearing/SignalHistory';
+import { median, sum } from '../range';
 
 export type PairResult =
   | { kind: 'waiting' | 'listening' | 'clean' | 'slow' | 'tooShort' }
   | { kind: 'beats'; perSecond: number };
+
+interface Dip {
+  at: number;
+  width: number;
+}
 
 const CLEAN_MS = 2000;
 /** About four seconds. */
 const MOST_SLICES = 352;
 /** A dip and a recovery of this much is a beat that a player would hear. */
 const BEAT_DEPTH_DB = 4;
+/** A lone dip briefer than this is a glitch in the capture. */
+const SLOW_DIP_SLICES = 12;
 /** A beat swells smoothly from slice to slice. A rougher envelope is noise, which dips by itself. */
 const SMOOTHNESS = 50;
 
@@ -65,46 +73,46 @@ export class PairCheck {
   private judge(heardMs: number): void {
     const dips = this.findDips();
     if (dips.length >= 2) {
-      const gaps = dips
-        .slice(1)
-        .map((dip, i) => dip - dips[i])
-        .sort((a, b) => a - b);
-      const median = gaps[Math.floor(gaps.length / 2)];
-      const regular = gaps.filter(gap => Math.abs(gap - median) < 0.3 * median);
-      const slices = regular.reduce((sum, gap) => sum + gap) / regular.length;
+      const gaps = dips.slice(1).map((dip, i) => dip.at - dips[i].at);
+      const usual = median(gaps);
+      const regular = gaps.filter(gap => Math.abs(gap - usual) < 0.3 * usual);
+      const slices = sum(regular) / regular.length;
       const perSecond = (1000 * this.length) / heardMs / slices / this.order;
       this.result = {
         kind: 'beats',
         perSecond: Math.round(10 * perSecond) / 10,
       };
     } else if (heardMs >= CLEAN_MS && this.result.kind === 'listening') {
-      this.result = { kind: dips.length === 0 ? 'clean' : 'slow' };
-      if (dips.length === 0) {
+      const slow = dips.some(({ width }) => width >= SLOW_DIP_SLICES);
+      this.result = { kind: slow ? 'slow' : 'clean' };
+      if (!slow) {
         this.length = MOST_SLICES;
       }
     }
   }
 
   /** The slices at which loudness, with the decay taken out, dips and recovers. */
-  private findDips(): number[] {
+  private findDips(): Dip[] {
     const { loudness, length } = this;
     const middle = (length - 1) / 2;
     let decay = 0;
     for (let i = 0; i < length; i++) {
       decay += (12 * (i - middle) * loudness[i]) / (length ** 3 - length);
     }
-    const dips: number[] = [];
+    const dips: Dip[] = [];
     let falling = false;
     let extreme = -Infinity;
     let extremeAt = 0;
+    let turnedAt = 0;
     for (let i = 0; i < length; i++) {
       const level = loudness[i] - decay * i;
       const onward = falling ? extreme - level : level - extreme;
       if (onward < -BEAT_DEPTH_DB) {
         if (falling) {
-          dips.push(extremeAt);
+          dips.push({ at: extremeAt, width: i - turnedAt });
         }
         falling = !falling;
+        turnedAt = i;
       } else if (onward <= 0) {
         continue;
       }

@@ -27,6 +27,10 @@ export interface Verdict {
   ticked: boolean;
 }
 
+export function isSameAim(a: Aim, b: Aim | null): boolean {
+  return a.selected === b?.selected && a.midi === b.midi && a.a4Hz === b.a4Hz;
+}
+
 function place(hz: number, aim: Aim): StringPitch {
   const midi = midiOfHz(hz, aim.a4Hz);
   const partner = partnerOf(aim.selected);
@@ -44,17 +48,16 @@ export class StringJudge {
   private aim: Aim | null = null;
   private spentPluck = 0;
 
+  restart(): void {
+    this.timer.restart();
+  }
+
   isSpent(hearing: Hearing): boolean {
     return hearing.pluck === this.spentPluck;
   }
 
   judge(hearing: Hearing, aim: Aim): Verdict {
-    const last = this.aim;
-    if (
-      aim.selected !== last?.selected ||
-      aim.midi !== last.midi ||
-      aim.a4Hz !== last.a4Hz
-    ) {
+    if (!isSameAim(aim, this.aim)) {
       this.timer.restart();
     }
     this.aim = aim;

@@ -1,0 +1,8 @@
+import common from './common.json';
+import menu from './menu.json';
+import music from './music.json';
+import screens from './screens.json';
+import settings from './settings.json';
+import tuner from './tuner.json';
+
+export const en = { common, menu, music, screens, settings, tuner };

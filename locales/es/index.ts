@@ -1,0 +1,9 @@
+import type { en } from '../en';
+import common from './common.json';
+import menu from './menu.json';
+import music from './music.json';
+import screens from './screens.json';
+import settings from './settings.json';
+import tuner from './tuner.json';
+
+export const es: typeof en = { common, menu, music, screens, settings, tuner };

@@ -1,0 +1,72 @@
+import * as v from 'valibot';
+
+export interface RecordType<Value> {
+  empty: Value;
+  /** Keeps whatever is readable, and says whether that was everything. */
+  read(stored: unknown): { value: Value; intact: boolean };
+  /** Joins what was stored with changes made, from `empty`, while it could not be read. */
+  merge(stored: Value, changed: Value): Value;
+}
+
+type Schema = v.ObjectSchema<v.ObjectEntries, undefined>;
+
+/** The valid fields of `stored`, over the given defaults. */
+function salvage(schema: Schema, stored: unknown, defaults: object): unknown {
+  const fields = Object.entries(Object(stored)).filter(
+    ([key, value]) =>
+      Object.hasOwn(schema.entries, key) && v.is(schema.entries[key], value),
+  );
+  return { ...defaults, ...Object.fromEntries(fields) };
+}
+
+export function singleRecord<Shape extends Schema>(
+  schema: Shape,
+  empty: v.InferOutput<Shape>,
+): RecordType<v.InferOutput<Shape>> {
+  return {
+    empty,
+    read: stored => ({
+      value: v.parse(schema, salvage(schema, stored, empty)),
+      intact: v.is(schema, stored),
+    }),
+    merge: (stored, changed) => ({
+      ...stored,
+      ...Object.fromEntries(
+        Object.entries(changed).filter(([key, value]) => value !== empty[key]),
+      ),
+    }),
+  };
+}
+
+/** `repairs` stand in for damaged fields that an item can do without. */
+export function recordList<
+  Shape extends Schema,
+  Item extends v.InferOutput<Shape> = v.InferOutput<Shape>,
+>(
+  schema: Shape,
+  key: keyof NoInfer<Item>,
+  repairs: Partial<NoInfer<Item>> = {},
+): RecordType<Item[]> {
+  const lastOfEach = (items: Item[]): Item[] => [
+    ...new Map(items.map(item => [item[key], item])).values(),
+  ];
+  return {
+    empty: [],
+    read(stored) {
+      let intact = Array.isArray(stored);
+      const items = (Array.isArray(stored) ? stored : []).flatMap(
+        (item: unknown) => {
+          if (v.is(schema, item)) {
+            return [item as Item];
+          }
+          intact = false;
+          const repaired = salvage(schema, item, repairs);
+          return v.is(schema, repaired) ? [repaired as Item] : [];
+        },
+      );
+      const value = lastOfEach(items);
+      return { value, intact: intact && value.length === items.length };
+    },
+    merge: (stored, changed) => lastOfEach([...stored, ...changed]),
+  };
+}

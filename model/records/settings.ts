@@ -1,0 +1,42 @@
+import * as v from 'valibot';
+import { LANGUAGES } from '../language';
+import { CONCERT_A_HZ } from '../theory/pitch';
+import { DEFAULT_TUNING_ID } from '../theory/tuning';
+import { id, wholeNumber } from './fields';
+import { singleRecord } from './RecordType';
+
+export const A4_RANGE = { min: 430, max: 450 };
+export const TAP_DELAY_RANGE = { min: -150, max: 500 };
+export const THEMES = ['light', 'dark', 'system'] as const;
+export const NOTATIONS = ['letter', 'solfege'] as const;
+export const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
+
+const schema = v.object({
+  tuningId: id,
+  paletteId: wholeNumber({ min: 1, max: 12 }),
+  theme: v.picklist(THEMES),
+  leftHanded: v.boolean(),
+  a4Hz: v.pipe(v.number(), v.minValue(A4_RANGE.min), v.maxValue(A4_RANGE.max)),
+  notation: v.picklist(NOTATIONS),
+  chromatic: v.boolean(),
+  language: v.picklist(LANGUAGE_CHOICES),
+  followPluck: v.boolean(),
+  pitchTrace: v.boolean(),
+  tapDelayMs: wholeNumber(TAP_DELAY_RANGE),
+});
+
+export type Settings = v.InferOutput<typeof schema>;
+
+export const settings = singleRecord(schema, {
+  tuningId: DEFAULT_TUNING_ID,
+  paletteId: 1,
+  theme: 'dark',
+  leftHanded: false,
+  a4Hz: CONCERT_A_HZ,
+  notation: 'letter',
+  chromatic: false,
+  language: 'system',
+  followPluck: false,
+  pitchTrace: false,
+  tapDelayMs: 0,
+});

@@ -1,0 +1,25 @@
+import { createListenerMiddleware } from '@reduxjs/toolkit';
+import { RECORD_NAMES, type Records } from '../model/records';
+import { createStore, type AppState, type AppStore } from '../slices/store';
+import type { StoragePort } from './ports';
+import { StoredRecord } from './StoredRecord';
+
+/** The store exists only once every key has been read, so nothing can be written before. */
+export async function openStore(storage: StoragePort): Promise<AppStore> {
+  const records = RECORD_NAMES.map(name => new StoredRecord(name, storage));
+  const loaded = await Promise.all(
+    records.map(async record => [record.name, await record.load()]),
+  );
+  const listener = createListenerMiddleware<AppState>();
+  const store = createStore(
+    Object.fromEntries(loaded) as Records,
+    listener.middleware,
+  );
+  for (const record of records) {
+    listener.startListening({
+      predicate: (_, now, before) => now[record.name] !== before[record.name],
+      effect: () => record.save(store),
+    });
+  }
+  return store;
+}

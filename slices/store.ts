@@ -1,0 +1,63 @@
+import {
+  combineReducers,
+  configureStore,
+  createAction,
+  type Middleware,
+  type Reducer,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Records } from '../model/records';
+import { drillResultsReducer } from './drillResults';
+import {
+  customTunings,
+  favourites,
+  lessonProgress,
+  recordings,
+  songPrefs,
+  stringChanges,
+} from './lists';
+import { noticeSlice } from './notice';
+import { settingsSlice } from './settings';
+import { tunerSessionSlice } from './tunerSession';
+
+const slices = combineReducers({
+  settings: settingsSlice.reducer,
+  tunerSession: tunerSessionSlice.reducer,
+  customTunings: customTunings.reducer,
+  lessonProgress: lessonProgress.reducer,
+  drillResults: drillResultsReducer,
+  favourites: favourites.reducer,
+  songPrefs: songPrefs.reducer,
+  recordings: recordings.reducer,
+  stringChanges: stringChanges.reducer,
+  notice: noticeSlice.reducer,
+});
+
+export type AppState = ReturnType<typeof slices>;
+export type AppThunk = ThunkAction<void, AppState, undefined, UnknownAction>;
+export type AppDispatch = ThunkDispatch<AppState, undefined, UnknownAction>;
+export type AppStore = Store<AppState> & { dispatch: AppDispatch };
+
+/** Records that turned up after launch. */
+export const recordsRestored =
+  createAction<Partial<Records>>('records/restored');
+
+const reducer: Reducer<AppState> = (state, action) => {
+  const next = slices(state, action);
+  return recordsRestored.match(action) ? { ...next, ...action.payload } : next;
+};
+
+export function createStore(records: Records, saving: Middleware): AppStore {
+  return configureStore({
+    reducer,
+    preloadedState: { ...records, notice: null },
+    // The development checks walk every record on each action, and the schemas already cover them.
+    middleware: defaults =>
+      defaults({ immutableCheck: false, serializableCheck: false }).prepend(
+        saving,
+      ),
+  });
+}

@@ -1,0 +1,75 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { bundledTuning, fromCustom } from '../content/tuningList';
+import type { CustomTuning } from '../model/records/tuner';
+import type { Tuning } from '../model/theory/tuning';
+import { freshSession } from '../model/tuner/session';
+import { customTunings } from './lists';
+import { settingsChanged } from './settings';
+import type { AppState, AppThunk } from './store';
+import { sessionChanged } from './tunerSession';
+
+/** The tuning that the tuner aims at, which may be the player's own. */
+export const selectTuning = createSelector(
+  [
+    (state: AppState) => state.settings.tuningId,
+    (state: AppState) =>
+      state.customTunings.find(({ id }) => id === state.settings.tuningId),
+  ],
+  (id, custom) => (custom ? fromCustom(custom) : bundledTuning(id)),
+);
+
+/** The tuning that chords, songs and drills use: always a bundled one, so the shapes hold. */
+export function selectPlayingTuning(state: AppState): Tuning {
+  return bundledTuning(selectTuning(state).baseId);
+}
+
+/** The two records are stored apart, so ticks count only if they are this tuning's. */
+export const selectSession = createSelector(
+  [(state: AppState) => state.tunerSession, selectTuning],
+  (session, { id }) => (session.tuningId === id ? session : freshSession(id)),
+);
+
+export const resetTicks = (): AppThunk => (dispatch, getState) => {
+  dispatch(sessionChanged(freshSession(selectTuning(getState()).id)));
+};
+
+export const selectString =
+  (selected: number): AppThunk =>
+  (dispatch, getState) => {
+    dispatch(sessionChanged({ ...selectSession(getState()), selected }));
+  };
+
+export const chooseTuning =
+  (tuningId: string): AppThunk =>
+  dispatch => {
+    dispatch(settingsChanged({ tuningId }));
+    dispatch(resetTicks());
+  };
+
+export const changeA4 =
+  (a4Hz: number): AppThunk =>
+  (dispatch, getState) => {
+    if (a4Hz !== getState().settings.a4Hz) {
+      dispatch(settingsChanged({ a4Hz }));
+      dispatch(resetTicks());
+    }
+  };
+
+export const saveCustomTuning =
+  (tuning: CustomTuning): AppThunk =>
+  (dispatch, getState) => {
+    dispatch(customTunings.saved(tuning));
+    if (selectTuning(getState()).id === tuning.id) {
+      dispatch(resetTicks());
+    }
+  };
+
+export const deleteCustomTuning =
+  (id: string): AppThunk =>
+  (dispatch, getState) => {
+    const inUse = selectTuning(getState());
+    if (inUse.id === id) {
+      dispatch(chooseTuning(inUse.baseId));
+    }
+    dispatch(customTunings.removed(id));
+  };

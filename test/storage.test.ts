@@ -1,0 +1,172 @@
+import { RECORD_NAMES, RECORD_TYPES } from '../model/records';
+import { favourites } from '../slices/lists';
+import { settingsChanged } from '../slices/settings';
+import { recordsRestored } from '../slices/store';
+import { selectSession, selectString, selectTuning } from '../slices/tuning';
+import fixture from './fixtures/store-v1.json';
+import { fakePorts } from './support/fakePorts';
+import { startServices, wait } from './support/services';
+
+const keyOf = name => `clavija.${name}.v1`;
+const filled = Object.fromEntries(
+  RECORD_NAMES.map(name => [name, fixture[keyOf(name)]]),
+);
+const OUT_OF_RANGE = {
+  settings: { a4Hz: 900 },
+  tunerSession: { selected: 10 },
+  customTunings: { midi: Array(10).fill(200) },
+  lessonProgress: { completedAt: 'yesterday' },
+  drillResults: { score: 11 },
+  favourites: { addedAt: 5 },
+  songPrefs: { capo: 8 },
+  recordings: { fileUri: '../../secrets.wav' },
+  stringChanges: { playMinutes: -1 },
+};
+
+test('the released format opens whole, and opening writes nothing', async () => {
+  const { store, storage } = await startServices(fakePorts(filled));
+  await wait(10_000);
+  expect(store.getState()).toEqual({ ...filled, notice: null });
+  expect(storage.write).not.toHaveBeenCalled();
+});
+
+describe.each(RECORD_NAMES)('%s', name => {
+  const key = keyOf(name);
+  const good = filled[name];
+  const isList = Array.isArray(good);
+
+  async function touch(store) {
+    store.dispatch(
+      recordsRestored({
+        [name]: JSON.parse(JSON.stringify(store.getState()[name])),
+      }),
+    );
+    await wait();
+  }
+
+  async function openWith(text) {
+    const ports = fakePorts(filled);
+    ports.storage.values.set(key, text);
+    const { store } = await startServices(ports);
+    await touch(store);
+    expect({ ...store.getState(), [name]: good }).toEqual({
+      ...filled,
+      notice: null,
+    });
+    const setAside = [...ports.storage.values].filter(([other]) =>
+      other.startsWith(`${key}.damaged.`),
+    );
+    expect(setAside.map(([, value]) => value)).toEqual([text]);
+    expect(ports.storage.record(name)).toEqual(store.getState()[name]);
+    return store.getState()[name];
+  }
+
+  test.each([
+    '{"cut off',
+    '',
+    'null',
+    '42',
+    '"words"',
+    '[[1]]',
+    '{"__proto__":{"a":1},"constructor":1}',
+  ])('%j gives defaults and is set aside', async text => {
+    expect(await openWith(text)).toEqual(RECORD_TYPES[name].empty);
+  });
+
+  test('a value out of range, or a bad item, costs nothing else', async () => {
+    const bad = OUT_OF_RANGE[name];
+    const [field] = Object.keys(bad);
+    const read = await openWith(
+      JSON.stringify(
+        isList ? [{ ...good[0], ...bad }, null, good[1]] : { ...good, ...bad },
+      ),
+    );
+    expect(isList ? read.at(-1) : read).toEqual(
+      isList ? good[1] : { ...good, [field]: RECORD_TYPES[name].empty[field] },
+    );
+    expect([read].flat().map(item => item[field])).not.toContainEqual(
+      bad[field],
+    );
+  });
+
+  test('after a failed read, nothing is written until it can be read and kept', async () => {
+    const ports = fakePorts({
+      [name]:
+        name === 'tunerSession'
+          ? { ...good, tuningId: 'natural', selected: 0 }
+          : good,
+    });
+    const before = ports.storage.record(name);
+    const read = ports.storage.read.getMockImplementation();
+    ports.storage.read.mockRejectedValue(new Error('busy'));
+    const { store } = await startServices(ports);
+    await touch(store);
+    expect(ports.storage.write).not.toHaveBeenCalled();
+    ports.storage.read.mockImplementation(read);
+    await wait(5000);
+    expect(ports.storage.write).toHaveBeenCalled();
+    expect(ports.storage.record(name)).toEqual(before);
+    expect(store.getState()[name]).toEqual(before);
+  });
+
+  test('a failed write keeps the value, says so and is tried again', async () => {
+    const { store, storage } = await startServices();
+    storage.write.mockRejectedValueOnce(new Error('full'));
+    store.dispatch(recordsRestored({ [name]: good }));
+    await wait();
+    expect(store.getState()).toMatchObject({
+      [name]: good,
+      notice: 'saveFailed',
+    });
+    await wait(5000);
+    expect(storage.record(name)).toEqual(good);
+  });
+});
+
+test('changes made while a key was unreadable join what it held', async () => {
+  const tuned = [true, ...Array(9).fill(false)];
+  const ports = fakePorts({
+    ...filled,
+    settings: { paletteId: 4 },
+    tunerSession: { tuned },
+  });
+  RECORD_NAMES.forEach(() =>
+    ports.storage.read.mockRejectedValueOnce(new Error('busy')),
+  );
+  const { store, storage } = await startServices(ports);
+  store.dispatch(settingsChanged({ theme: 'light' }));
+  store.dispatch(selectString(5));
+  store.dispatch(
+    favourites.saved({ songId: 'vidalita', addedAt: new Date().toISOString() }),
+  );
+  await wait();
+  expect(storage.record('settings')).toMatchObject({
+    paletteId: 4,
+    theme: 'light',
+  });
+  expect(storage.record('tunerSession')).toMatchObject({ tuned, selected: 5 });
+  expect(storage.record('favourites')).toHaveLength(3);
+});
+
+test('a slow older write never lands over a newer one', async () => {
+  const { store, storage } = await startServices();
+  storage.write.mockImplementationOnce(
+    (key, value) =>
+      new Promise(done =>
+        setTimeout(() => done(storage.values.set(key, value)), 500),
+      ),
+  );
+  store.dispatch(settingsChanged({ paletteId: 2 }));
+  await wait(10);
+  store.dispatch(settingsChanged({ paletteId: 3 }));
+  await wait(1000);
+  expect(storage.record('settings').paletteId).toBe(3);
+});
+
+test('an unknown tuning gives temple natural, without the other tuning’s ticks', async () => {
+  const { store } = await startServices(
+    fakePorts({ ...filled, customTunings: [] }),
+  );
+  expect(selectTuning(store.getState()).id).toBe('natural');
+  expect(selectSession(store.getState()).tuned).not.toContain(true);
+});
