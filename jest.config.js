@@ -7,7 +7,7 @@ module.exports = {
     '<rootDir>/test/support/setup.js',
   ],
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|react-redux|@reduxjs|immer))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify/flash-list|react-redux|@reduxjs|immer|react-error-boundary))',
   ],
   testTimeout: 120000,
 };

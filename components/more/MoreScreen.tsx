@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
+import { Menu } from '../../widgets/Menu';
+
+export function MoreScreen({ navigation }: ScreenProps<'Menu'>): ReactElement {
+  return (
+    <Menu
+      icons={{ Settings: 'cog-outline' }}
+      onOpen={name => navigation.navigate(name)}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppDispatch, useSetting } from '../../contexts/store';
+import {
+  A4_RANGE,
+  LANGUAGE_CHOICES,
+  NOTATIONS,
+  THEMES,
+} from '../../model/records/settings';
+import { Caption, Group } from '../../Primitives';
+import { changeA4 } from '../../slices/tuning';
+import { Choice } from '../../widgets/Choice';
+import { NumberSlider } from '../../widgets/NumberSlider';
+import { Screen } from '../../widgets/Screen';
+import { Toggle } from '../../widgets/Toggle';
+import { useNames } from '../../widgets/useNames';
+import { PalettePicker } from './PalettePicker';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const names = useNames();
+  const dispatch = useAppDispatch();
+  const [theme, setTheme] = useSetting('theme');
+  const [language, setLanguage] = useSetting('language');
+  const [notation, setNotation] = useSetting('notation');
+  const [leftHanded, setLeftHanded] = useSetting('leftHanded');
+  const [chromatic, setChromatic] = useSetting('chromatic');
+  const [a4Hz] = useSetting('a4Hz');
+
+  return (
+    <Screen>
+      <Choice
+        label={t('settings.theme')}
+        options={THEMES}
+        value={theme}
+        nameOf={option => t(`settings.themes.${option}`)}
+        onChange={setTheme}
+      />
+      <PalettePicker />
+      <Choice
+        label={t('settings.language')}
+        options={LANGUAGE_CHOICES}
+        value={language}
+        nameOf={option => t(`settings.languages.${option}`)}
+        onChange={setLanguage}
+      />
+      <Choice
+        label={t('settings.notation')}
+        options={NOTATIONS}
+        value={notation}
+        nameOf={option => t(`settings.notations.${option}`)}
+        onChange={setNotation}
+      />
+      <Toggle
+        label={t('settings.leftHanded')}
+        detail={t('settings.leftHandedDetail')}
+        value={leftHanded}
+        onChange={setLeftHanded}
+      />
+      <Toggle
+        label={t('settings.chromatic')}
+        detail={t('settings.chromaticDetail')}
+        value={chromatic}
+        onChange={setChromatic}
+      />
+      <Group>
+        <NumberSlider
+          label={t('settings.reference', { note: names.pitch(69) })}
+          valueText={t('music.hertz', { hz: a4Hz })}
+          value={a4Hz}
+          range={A4_RANGE}
+          onChange={hz => dispatch(changeA4(hz))}
+        />
+        <Caption>{t('settings.referenceDetail')}</Caption>
+      </Group>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import type { FrameListener } from '../model/audio/frames';
+import {
+  problemOf,
+  type MicrophoneProblem,
+} from '../model/audio/listeningStatus';
+import { Listening } from '../services/Listening';
+import type { CapturePurpose } from '../services/ports';
+import { useLivePart, useService, useServices } from './ServicesContext';
+
+export interface MicrophoneTrouble {
+  problem: MicrophoneProblem;
+  onOpenSettings(): void;
+  onRetry(): void;
+}
+
+/** Listens while the screen is in front and `onFrame`, which must keep its identity, is given. */
+export function useMicrophone(
+  purpose: CapturePurpose,
+  onFrame: FrameListener | null,
+): MicrophoneTrouble | null {
+  const { system } = useServices().ports;
+  const listening = useService(Listening);
+  useFocusEffect(
+    useCallback(
+      () => (onFrame ? listening.listen(purpose, onFrame) : undefined),
+      [listening, purpose, onFrame],
+    ),
+  );
+  const problem = useLivePart(listening.status, status =>
+    onFrame ? problemOf(status) : null,
+  );
+  return (
+    problem && {
+      problem,
+      onOpenSettings: () => system.openSettings(),
+      onRetry: listening.retry,
+    }
+  );
+}

@@ -1,0 +1,71 @@
+import { fromByteArray } from 'base64-js';
+import RNFS from 'react-native-fs';
+import Share from 'react-native-share';
+import Sound from 'react-native-sound';
+import type { FilesPort, Unsubscribe } from '../services/ports';
+
+/** Joined on each use, because the document folder moves on iOS. */
+const inDocuments = (path: string): string =>
+  `${RNFS.DocumentDirectoryPath}/${path}`;
+
+async function removeIfThere(absolutePath: string): Promise<void> {
+  if (await RNFS.exists(absolutePath)) {
+    await RNFS.unlink(absolutePath);
+  }
+}
+
+function play(path: string, onEnd: (played: boolean) => void): Unsubscribe {
+  let over = false;
+  const end = (played: boolean): void => {
+    sound.release();
+    if (!over) {
+      over = true;
+      onEnd(played);
+    }
+  };
+  // release() does nothing before loading ends, so a cancelled load is released here.
+  const sound: Sound = new Sound(inDocuments(path), '', error =>
+    error || over ? end(false) : sound.play(end),
+  );
+  return () => {
+    over = true;
+    sound.release();
+  };
+}
+
+export function createFiles(): FilesPort {
+  // Android shares only from the cache. The other app may read a copy late, so copies go at the next launch.
+  const shareFolder = `${RNFS.CachesDirectoryPath}/shared`;
+  const cleared = removeIfThere(shareFolder).catch(() => undefined);
+
+  return {
+    makeFolder: path =>
+      RNFS.mkdir(inDocuments(path), { NSURLIsExcludedFromBackupKey: true }),
+    list: async folder =>
+      (await RNFS.readDir(inDocuments(folder))).map(
+        ({ name, size, mtime }) => ({
+          name,
+          bytes: Number(size),
+          modifiedAt: mtime ?? new Date(),
+        }),
+      ),
+    exists: path => RNFS.exists(inDocuments(path)),
+    write: (path, bytes, position) =>
+      RNFS.write(inDocuments(path), fromByteArray(bytes), position, 'base64'),
+    remove: path => removeIfThere(inDocuments(path)),
+    freeBytes: async () => (await RNFS.getFSInfo()).freeSpace,
+    play,
+
+    async share(path, fileName) {
+      await cleared;
+      const folder = `${shareFolder}/${Date.now()}`;
+      await RNFS.mkdir(folder);
+      await RNFS.copyFile(inDocuments(path), `${folder}/${fileName}`);
+      await Share.open({
+        url: `file://${folder}/${encodeURIComponent(fileName)}`,
+        type: 'audio/wav',
+        failOnCancel: false,
+      });
+    },
+  };
+}

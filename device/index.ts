@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Ports } from '../services/ports';
+import { AudioSession } from './AudioSession';
+import { createFiles } from './files';
+import { createMicrophone } from './microphone';
+import { system } from './system';
+
+export function createDevicePorts(): Ports {
+  const session = new AudioSession();
+  return {
+    storage: {
+      read: async key => (await AsyncStorage.getItem(key)) ?? null,
+      write: (key, value) => AsyncStorage.setItem(key, value),
+    },
+    microphone: createMicrophone(session),
+    sound: session,
+    files: createFiles(),
+    system,
+  };
+}

@@ -1,0 +1,36 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
+import { renderHeader } from './Header';
+import type { RouteName, Routes } from './routes';
+import { guardScreen } from './ScreenGuard';
+import { SCREENS } from './screens';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+/** Every tab can show every screen, so a lesson opens a drill or a song and Back returns to it. */
+export function TabStack({ first }: { first: RouteName }): ReactElement {
+  const { t } = useTranslation();
+  const reducedMotion = useReducedMotion();
+  return (
+    <Stack.Navigator
+      initialRouteName={first}
+      screenLayout={guardScreen}
+      screenOptions={({ route }) => ({
+        title: t(`screens.${route.name}`),
+        headerShown: route.name !== 'Tuner',
+        header: renderHeader,
+        animation: reducedMotion ? 'none' : 'default',
+      })}
+    >
+      {(Object.keys(SCREENS) as RouteName[]).map(name => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          getComponent={SCREENS[name] as () => ComponentType}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

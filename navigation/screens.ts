@@ -1,0 +1,22 @@
+import type { ComponentType } from 'react';
+import { MoreScreen } from '../components/more/MoreScreen';
+import { SettingsScreen } from '../components/more/SettingsScreen';
+import { ChromaticScreen } from '../components/tuner/ChromaticScreen';
+import { PairCheckScreen } from '../components/tuner/PairCheckScreen';
+import { TunerScreen } from '../components/tuner/TunerScreen';
+import { TuningEditorScreen } from '../components/tuner/TuningEditorScreen';
+import { TuningsScreen } from '../components/tuner/TuningsScreen';
+import type { RouteName, ScreenProps } from './routes';
+
+/** Metro evaluates an import where it is first used, so each screen loads when it is opened. */
+export const SCREENS: {
+  [Name in RouteName]: () => ComponentType<ScreenProps<Name>>;
+} = {
+  Tuner: () => TunerScreen,
+  Tunings: () => TuningsScreen,
+  TuningEditor: () => TuningEditorScreen,
+  Chromatic: () => ChromaticScreen,
+  PairCheck: () => PairCheckScreen,
+  Menu: () => MoreScreen,
+  Settings: () => SettingsScreen,
+};

@@ -1,0 +1,214 @@
+import { AppState } from 'react-native';
+import { AudioManager } from 'react-native-audio-api';
+import AudioRecord from 'react-native-audio-record';
+import RNFS from 'react-native-fs';
+import { check, request } from 'react-native-permissions';
+import Share from 'react-native-share';
+import Sound from 'react-native-sound';
+import { createDevicePorts } from '../device';
+
+const mockCalls = [];
+const mockInterruptionListeners = [];
+
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  getItem: async () => undefined,
+}));
+jest.mock('@sayem314/react-native-keep-awake', () => ({}));
+jest.mock('react-native-haptic-feedback', () => ({}));
+jest.mock('react-native-localize', () => ({}));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-sound', () =>
+  jest.fn(() => ({ play: jest.fn(), release: jest.fn() })),
+);
+jest.mock('react-native-permissions', () => ({
+  PERMISSIONS: { IOS: { MICROPHONE: 'microphone' } },
+  check: jest.fn(),
+  request: jest.fn(),
+}));
+jest.mock('react-native-fs', () => ({
+  DocumentDirectoryPath: '/documents',
+  CachesDirectoryPath: '/caches',
+  exists: async path => path === '/caches/shared',
+  unlink: jest.fn(),
+  mkdir: jest.fn(),
+  copyFile: jest.fn(),
+  write: jest.fn(),
+}));
+jest.mock('react-native-audio-record', () => ({
+  init: () => mockCalls.push('init'),
+  start: () => mockCalls.push('start'),
+  stop: jest.fn(async () => mockCalls.push('stop')),
+  on: jest.fn(),
+}));
+jest.mock('react-native-audio-api', () => ({
+  AudioContext: class {
+    resume = async () => mockCalls.push('resume');
+    suspend = async () => mockCalls.push('suspend');
+  },
+  AudioManager: {
+    setAudioSessionOptions: ({ iosCategory, iosMode }) =>
+      mockCalls.push(`${iosCategory}/${iosMode}`),
+    setAudioSessionActivity: jest.fn(async on =>
+      mockCalls.push(on ? 'activate' : 'deactivate'),
+    ),
+    observeAudioInterruptions: on =>
+      mockCalls.push(on ? 'observe' : 'unobserve'),
+    addSystemEventListener: (_, listener) =>
+      mockInterruptionListeners.push(listener),
+  },
+}));
+
+const takeCalls = () => mockCalls.splice(0).join(' ');
+const interrupt = type =>
+  mockInterruptionListeners.forEach(listener => listener({ type }));
+let ports;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockCalls.length = mockInterruptionListeners.length = 0;
+  ports = createDevicePorts();
+});
+
+test.each([
+  ['granted', 'granted'],
+  ['denied', 'denied'],
+  ['blocked', 'denied'],
+  ['unavailable', 'absent'],
+])('permission %s is access %s', async (status, access) => {
+  check.mockResolvedValue(status);
+  request.mockResolvedValue(status);
+  expect(await ports.microphone.checkAccess()).toBe(access);
+  expect(request).not.toHaveBeenCalled();
+  expect(await ports.microphone.requestAccess()).toBe(access);
+});
+
+test.each([1, 441, 1024, 1792, 5000])(
+  'chunks of %d samples become whole frames, until stopped',
+  async size => {
+    const frames = [];
+    await ports.microphone.start(
+      'measure',
+      ({ samples, position, sampleRate }) =>
+        frames.push([position, samples[0], samples[2047], sampleRate]),
+    );
+    const pcm = Int16Array.from({ length: 5000 }, (_, i) => i - 3000);
+    const send = () => {
+      for (let at = 0; at < pcm.length; at += size) {
+        AudioRecord.on.mock.lastCall[1](
+          Buffer.from(pcm.slice(at, at + size).buffer).toString('base64'),
+        );
+      }
+    };
+    send();
+    await ports.microphone.stop();
+    send();
+    expect(frames).toEqual([
+      [0, -3000, -953, 44100],
+      [2048, -952, 1095, 44100],
+    ]);
+  },
+);
+
+test('hurried starts and stops run in order, and an idle microphone is not stopped', async () => {
+  const { microphone } = ports;
+  await Promise.all([
+    microphone.stop(),
+    microphone.start('measure'),
+    microphone.start('record'),
+    microphone.stop(),
+    microphone.stop(),
+  ]);
+  expect(takeCalls()).toBe(
+    'playAndRecord/measurement activate observe init start stop ' +
+      'playAndRecord/default activate init start stop playback/default deactivate unobserve',
+  );
+});
+
+test('a stop that never settles does not block the next start', async () => {
+  jest.useFakeTimers();
+  await ports.microphone.start('measure');
+  AudioRecord.stop.mockReturnValueOnce(new Promise(() => {}));
+  takeCalls();
+  ports.microphone.stop();
+  ports.microphone.start('measure');
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(takeCalls()).toMatch(/init start$/);
+});
+
+test('a refused session fails the start without opening the microphone', async () => {
+  AudioManager.setAudioSessionActivity.mockRejectedValueOnce(
+    new Error('in a call'),
+  );
+  await expect(ports.microphone.start('measure')).rejects.toThrow('in a call');
+  expect(takeCalls()).toBe(
+    'playAndRecord/measurement playback/default deactivate',
+  );
+});
+
+test('sound leaves the session alone while the microphone is on', async () => {
+  await ports.microphone.start('measure');
+  takeCalls();
+  await ports.sound.start();
+  await ports.sound.stop();
+  expect(takeCalls()).toBe('resume suspend');
+});
+
+test('interruptions are still observed through a call, so that its end is heard', async () => {
+  const events = [];
+  ports.system.subscribe(event => events.push(event));
+  await ports.microphone.start('measure');
+  interrupt('began');
+  await ports.microphone.stop();
+  expect(takeCalls()).not.toContain('unobserve');
+  interrupt('ended');
+  await ports.sound.stop();
+  expect(takeCalls()).toBe('unobserve');
+
+  ['inactive', 'background', 'active'].forEach(
+    AppState.addEventListener.mock.lastCall[1],
+  );
+  expect(events).toEqual([
+    'interrupted',
+    'interruptionEnded',
+    'background',
+    'foreground',
+  ]);
+});
+
+test('files live under the document folder, and a missing key or file is no error', async () => {
+  expect(await ports.storage.read('nothing')).toBeNull();
+  await ports.files.write('recordings/a.wav', new Uint8Array([1, 2, 3]), 44);
+  expect(RNFS.write).toHaveBeenCalledWith(
+    '/documents/recordings/a.wav',
+    'AQID',
+    44,
+    'base64',
+  );
+  await ports.files.remove('recordings/gone.wav');
+  expect(RNFS.unlink.mock.calls).toEqual([['/caches/shared']]);
+});
+
+test('a take is shared from a copy in the cache', async () => {
+  await ports.files.share('recordings/a.wav', 'Año 1.wav');
+  const [from, to] = RNFS.copyFile.mock.lastCall;
+  expect([from, to]).toEqual([
+    '/documents/recordings/a.wav',
+    expect.stringMatching(/^\/caches\/shared\/\d+\/Año 1.wav$/),
+  ]);
+  expect(Share.open).toHaveBeenCalledWith({
+    url: `file://${encodeURI(to)}`,
+    type: 'audio/wav',
+    failOnCancel: false,
+  });
+});
+
+test('a playback cancelled while loading is released and never plays', () => {
+  const onEnd = jest.fn();
+  ports.files.play('recordings/a.wav', onEnd)();
+  const sound = Sound.mock.results[0].value;
+  sound.release.mockClear();
+  Sound.mock.lastCall[2](null);
+  expect(sound.release).toHaveBeenCalled();
+  expect(sound.play).not.toHaveBeenCalled();
+  expect(onEnd).not.toHaveBeenCalled();
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Group, Heading, Wrap } from '../Primitives';
+import { OptionButton } from './Button';
+
+interface Props<Option> {
+  label: string;
+  options: readonly Option[];
+  value: Option;
+  nameOf(option: Option): string;
+  onChange(option: Option): void;
+}
+
+export function Choice<Option>({
+  label,
+  options,
+  value,
+  nameOf,
+  onChange,
+}: Props<Option>): ReactElement {
+  return (
+    <Group>
+      <Heading>{label}</Heading>
+      <Wrap role="radiogroup" aria-label={label}>
+        {options.map((option, i) => (
+          <OptionButton
+            key={i}
+            grow
+            label={nameOf(option)}
+            checked={option === value}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </Wrap>
+    </Group>
+  );
+}

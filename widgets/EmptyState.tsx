@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Caption, Centred, Strong } from '../Primitives';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+
+const Middle = styled(Centred)`
+  padding: 32px 16px;
+  gap: 16px;
+`;
+
+interface Props {
+  icon: IconName;
+  title: string;
+  detail: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function EmptyState({
+  icon,
+  title,
+  detail,
+  action,
+}: Props): ReactElement {
+  return (
+    <Middle>
+      <Icon name={icon} tone="accent" size={64} />
+      <Strong $centred>{title}</Strong>
+      <Caption $centred>{detail}</Caption>
+      {action && <Button {...action} />}
+    </Middle>
+  );
+}

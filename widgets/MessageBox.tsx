@@ -1,0 +1,49 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Caption, Group, Row, Strong } from '../Primitives';
+import { Announcement } from './Announcement';
+import { Icon, type IconName } from './Icon';
+
+const ICONS = {
+  good: 'check-circle-outline',
+  bad: 'alert-circle-outline',
+  waiting: 'alert-outline',
+  accent: 'information-outline',
+} as const;
+
+type BoxTone = keyof typeof ICONS;
+
+const Box = styled(Group)<{ $tone: BoxTone }>`
+  padding: 8px 16px;
+  border: 1px solid ${({ theme, $tone }) => theme[$tone]};
+  border-radius: 4px;
+  background-color: ${({ theme }) => theme.page};
+`;
+
+interface Props {
+  tone: BoxTone;
+  title: string;
+  detail?: string;
+  icon?: IconName;
+}
+
+export function MessageBox({
+  tone,
+  title,
+  detail,
+  icon,
+  children,
+}: PropsWithChildren<Props>): ReactElement {
+  return (
+    <Box $tone={tone}>
+      <Announcement text={[title, detail].filter(Boolean).join('. ')}>
+        <Row>
+          <Icon name={icon ?? ICONS[tone]} tone={tone} />
+          <Strong>{title}</Strong>
+        </Row>
+        {detail && <Caption>{detail}</Caption>}
+      </Announcement>
+      {children}
+    </Box>
+  );
+}

@@ -1,0 +1,49 @@
+import Slider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
+import { Heading, Row, Strong, TOUCH_SIZE } from '../Primitives';
+import { Stepper, type StepperProps } from './Stepper';
+
+const Head = styled(Row)`
+  flex-wrap: wrap;
+  justify-content: space-between;
+  margin-bottom: 4px;
+`;
+
+const styles = StyleSheet.create({ slider: { height: TOUCH_SIZE } });
+
+/** `valueText` is the value with its unit. */
+export function NumberSlider({
+  valueText,
+  ...props
+}: StepperProps & { valueText: string }): ReactElement {
+  const { label, value, range, step = 1, onChange } = props;
+  const theme = useTheme();
+  return (
+    <View>
+      <Head>
+        <Heading>{label}</Heading>
+        <Strong>{valueText}</Strong>
+      </Head>
+      <Stepper {...props}>
+        <Slider
+          style={styles.slider}
+          aria-label={label}
+          aria-valuemin={range.min}
+          aria-valuemax={range.max}
+          aria-valuenow={Math.round(value)}
+          aria-valuetext={valueText}
+          value={value}
+          minimumValue={range.min}
+          maximumValue={range.max}
+          step={step}
+          onValueChange={onChange}
+          minimumTrackTintColor={theme.accent}
+          maximumTrackTintColor={theme.outline}
+          thumbTintColor={theme.accent}
+        />
+      </Stepper>
+    </View>
+  );
+}
