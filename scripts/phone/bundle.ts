@@ -1,0 +1,55 @@
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { join, relative } from 'node:path';
+
+const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
+  linux: 'linux64-bin/hermesc',
+  darwin: 'osx-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+const NOT_FOR_PHONES =
+  /^(dev|test|scripts)\/|node_modules\/(react-native-web|react-dom|pitchy)\//;
+
+const megabytes = (file: string): string =>
+  `${(statSync(file).size / 1e6).toFixed(2)} MB`;
+
+for (const platform of ['android', 'ios']) {
+  const folder = join('build', platform);
+  const script = join(folder, 'index.js');
+  const bytecode = join(folder, 'index.hbc');
+  mkdirSync(folder, { recursive: true });
+  execFileSync(process.execPath, [
+    'node_modules/react-native/cli.js',
+    'bundle',
+    '--entry-file=index.js',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=false',
+    `--bundle-output=${script}`,
+    `--sourcemap-output=${script}.map`,
+  ]);
+  execFileSync(
+    `node_modules/hermes-compiler/hermesc/${HERMESC[process.platform]}`,
+    [
+      '-O',
+      '-w',
+      '-output-source-map',
+      '-emit-binary',
+      `-out=${bytecode}`,
+      script,
+    ],
+  );
+
+  const { sources }: { sources: string[] } = JSON.parse(
+    readFileSync(`${script}.map`, 'utf8'),
+  );
+  const strays = sources
+    .map(source => relative('.', source).replaceAll('\\', '/'))
+    .filter(source => NOT_FOR_PHONES.test(source));
+  if (strays.length > 0) {
+    throw new Error(`The ${platform} bundle holds ${strays.join(', ')}`);
+  }
+  console.log(
+    `${platform}: ${sources.length} modules, ${megabytes(bytecode)} of Hermes bytecode`,
+  );
+}
