@@ -4,12 +4,14 @@ import {
   accidentalsOf,
   letterOf,
   octaveOf,
+  simplified,
   spellInKey,
   spellPlainly,
   spellTonic,
   type Key,
   type Spelling,
 } from '../model/theory/spelling';
+import type { Chord } from '../model/theory/chords';
 import { pitchClass } from '../model/theory/pitch';
 import { TEMPLE_NATURAL, type Tuning } from '../model/theory/tuning';
 
@@ -20,7 +22,20 @@ export interface NoteNames {
   string(tuning: Pick<Tuning, 'midi' | 'offset'>, string: number): string;
   /** Courses 5 to 1, as players recite them. */
   courses(tuning: Tuning): string;
+  /** Courses 1 to 5, without octaves. */
+  openCourses(tuning: Tuning): string[];
+  chord(chord: Chord, key?: Key): string;
   key(key: Key): string;
+}
+
+/** Half a step down is F♯ B D♯ G♯ D♯, as in its key. A string that the player moved has no key. */
+function spellString(
+  { midi, offset }: Pick<Tuning, 'midi' | 'offset'>,
+  string: number,
+): Spelling {
+  return midi[string] === TEMPLE_NATURAL[string] + offset
+    ? spellInKey(midi[string], { tonic: pitchClass(offset), minor: false })
+    : spellPlainly(midi[string]);
 }
 
 export function noteNames(
@@ -38,19 +53,8 @@ export function noteNames(
     },
     pitch: (midi, spelling = spellPlainly(midi)) =>
       names.note(spelling) + octaveOf(midi, spelling),
-    string({ midi, offset }, string) {
-      // Half a step down is F♯ B D♯ G♯ D♯, as in its key; a string that the player moved has no key.
-      const inKey = midi[string] === TEMPLE_NATURAL[string] + offset;
-      return names.pitch(
-        midi[string],
-        inKey
-          ? spellInKey(midi[string], {
-              tonic: pitchClass(offset),
-              minor: false,
-            })
-          : undefined,
-      );
-    },
+    string: (tuning, string) =>
+      names.pitch(tuning.midi[string], spellString(tuning, string)),
     courses: tuning =>
       [8, 6, 4, 2, 0]
         .map(first =>
@@ -62,6 +66,11 @@ export function noteNames(
           ].join('/'),
         )
         .join(' · '),
+    openCourses: tuning =>
+      [0, 2, 4, 6, 8].map(string => names.note(spellString(tuning, string))),
+    chord: ({ root, type }, key) =>
+      names.note(key ? simplified(spellInKey(root, key)) : spellPlainly(root)) +
+      (type === 'major' ? '' : type.replace('b', '♭')),
     key: key =>
       t(key.minor ? 'music.minorKey' : 'music.majorKey', {
         tonic: names.note(spellTonic(key)),

@@ -21,6 +21,8 @@ export function TabStack({ first }: { first: RouteName }): ReactElement {
         title: t(`screens.${route.name}`),
         headerShown: route.name !== 'Tuner',
         header: renderHeader,
+        // A swipe from the edge would leave the screen in the middle of a chord.
+        gestureEnabled: route.name !== 'Simulation',
         animation: reducedMotion ? 'none' : 'default',
       })}
     >

@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Chord } from '../model/theory/chords';
 
 export type Routes = {
   Tuner: undefined;
@@ -7,6 +8,10 @@ export type Routes = {
   Chromatic: undefined;
   PairCheck: undefined;
   Menu: undefined;
+  Chords: undefined;
+  Fingering: Chord & { shape: number };
+  ShapeDrill: Chord;
+  Simulation: undefined;
   Settings: undefined;
 };
 

@@ -1,6 +1,10 @@
 import type { ComponentType } from 'react';
+import { ChordsScreen } from '../components/chords/ChordsScreen';
+import { FingeringScreen } from '../components/chords/FingeringScreen';
+import { ShapeDrillScreen } from '../components/chords/ShapeDrillScreen';
 import { MoreScreen } from '../components/more/MoreScreen';
 import { SettingsScreen } from '../components/more/SettingsScreen';
+import { SimulationScreen } from '../components/simulation/SimulationScreen';
 import { ChromaticScreen } from '../components/tuner/ChromaticScreen';
 import { PairCheckScreen } from '../components/tuner/PairCheckScreen';
 import { TunerScreen } from '../components/tuner/TunerScreen';
@@ -18,5 +22,9 @@ export const SCREENS: {
   Chromatic: () => ChromaticScreen,
   PairCheck: () => PairCheckScreen,
   Menu: () => MoreScreen,
+  Chords: () => ChordsScreen,
+  Fingering: () => FingeringScreen,
+  ShapeDrill: () => ShapeDrillScreen,
+  Simulation: () => SimulationScreen,
   Settings: () => SettingsScreen,
 };

@@ -5,7 +5,11 @@ import { Menu } from '../../widgets/Menu';
 export function MoreScreen({ navigation }: ScreenProps<'Menu'>): ReactElement {
   return (
     <Menu
-      icons={{ Settings: 'cog-outline' }}
+      icons={{
+        Chords: 'grid',
+        Simulation: 'guitar-acoustic',
+        Settings: 'cog-outline',
+      }}
       onOpen={name => navigation.navigate(name)}
     />
   );

@@ -1,3 +1,4 @@
+import chords from './chords.json';
 import common from './common.json';
 import menu from './menu.json';
 import music from './music.json';
@@ -5,4 +6,4 @@ import screens from './screens.json';
 import settings from './settings.json';
 import tuner from './tuner.json';
 
-export const en = { common, menu, music, screens, settings, tuner };
+export const en = { chords, common, menu, music, screens, settings, tuner };

@@ -1,4 +1,5 @@
 import type { en } from '../en';
+import chords from './chords.json';
 import common from './common.json';
 import menu from './menu.json';
 import music from './music.json';
@@ -6,4 +7,12 @@ import screens from './screens.json';
 import settings from './settings.json';
 import tuner from './tuner.json';
 
-export const es: typeof en = { common, menu, music, screens, settings, tuner };
+export const es: typeof en = {
+  chords,
+  common,
+  menu,
+  music,
+  screens,
+  settings,
+  tuner,
+};

@@ -31,6 +31,10 @@ export class Speaker {
     return this.services.ports.sound.context();
   }
 
+  holds(player: Player): boolean {
+    return this.player === player;
+  }
+
   isReadyFor(player: Player): boolean {
     return (
       this.player === player && this.started && this.context.state === 'running'

@@ -1,0 +1,63 @@
+import { useImperativeHandle, type ReactElement, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useTheme } from 'styled-components/native';
+
+export interface Vibration {
+  ring(seconds: number): void;
+}
+
+const styles = StyleSheet.create({
+  string: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+});
+
+export function VibratingString({
+  y,
+  thick,
+  ref,
+}: {
+  y: number;
+  thick: boolean;
+  ref: Ref<Vibration>;
+}): ReactElement {
+  const theme = useTheme();
+  const energy = useSharedValue(0);
+  // With reduced motion a sounding string only brightens.
+  const swing = useReducedMotion() ? 0 : 3.5;
+  useImperativeHandle(ref, () => ({
+    ring(seconds) {
+      energy.set(1);
+      energy.set(
+        withTiming(0, {
+          duration: 1000 * seconds,
+          easing: Easing.linear,
+          reduceMotion: ReduceMotion.Never,
+        }),
+      );
+    },
+  }));
+  const motion = useAnimatedStyle(() => ({
+    opacity: 0.55 + 0.45 * energy.get(),
+    transform: [
+      { translateY: swing * energy.get() ** 2 * Math.sin(130 * energy.get()) },
+    ],
+  }));
+  const height = thick ? 4 : 2;
+  return (
+    <Animated.View
+      testID="string"
+      style={[
+        styles.string,
+        { top: y - height / 2, height, backgroundColor: theme.text },
+        motion,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,87 @@
+import { useRef, useState, type RefObject } from 'react';
+import {
+  usePanGesture,
+  type GestureTouchEvent,
+  type PanGesture,
+} from 'react-native-gesture-handler';
+import { shallowEqual } from 'react-redux';
+import { useSetting } from '../../contexts/store';
+import { usePreparedNotes } from '../../contexts/usePlayback';
+import { useServiceWhileInFront } from '../../contexts/useServiceWhileInFront';
+import { usePlayingTuning } from '../../contexts/useTuning';
+import { sequence } from '../../model/range';
+import { LAST_FRET, type NeckLayout } from '../../model/simulation/layout';
+import { NeckTouches } from '../../model/simulation/NeckTouches';
+import {
+  MUTED_SECONDS,
+  RING_SECONDS,
+} from '../../model/synthesis/PluckedString';
+import { crossing } from '../../model/synthesis/strokes';
+import { OPEN_FRETS, stringNotes } from '../../model/theory/neck';
+import { LiveStrings } from '../../services/sound/LiveStrings';
+import type { Vibration } from './VibratingString';
+
+interface PlayableNeck {
+  gesture: PanGesture;
+  frets: number[];
+  vibrations: RefObject<(Vibration | null)[]>;
+  mute(): void;
+  liftFrets(): void;
+}
+
+export function usePlayableNeck(
+  layout: NeckLayout,
+  palmMute: boolean,
+): PlayableNeck {
+  const { midi } = usePlayingTuning();
+  const [leftHanded] = useSetting('leftHanded');
+  const strings = useServiceWhileInFront(LiveStrings);
+  const [touches] = useState(() => new NeckTouches());
+  const [frets, setFrets] = useState(OPEN_FRETS);
+  const vibrations = useRef<(Vibration | null)[]>([]);
+  usePreparedNotes(
+    sequence(LAST_FRET + 1).flatMap(fret => midi.map(open => open + fret)),
+  );
+
+  const on =
+    (action: 'down' | 'move' | 'up' | 'cancel') =>
+    (event: GestureTouchEvent) => {
+      const sounded = event.changedTouches.flatMap(({ id, x, y }) =>
+        touches[action](
+          { id, y, x: leftHanded ? layout.width - x : x },
+          layout,
+        ),
+      );
+      const held = touches.frets();
+      if (sounded.length > 0) {
+        strings.play(crossing(stringNotes(midi, held), sounded, palmMute));
+        sounded.forEach(string =>
+          vibrations.current[string]?.ring(
+            palmMute ? MUTED_SECONDS : RING_SECONDS,
+          ),
+        );
+      }
+      setFrets(shown => (shallowEqual(shown, held) ? shown : held));
+    };
+
+  return {
+    frets,
+    vibrations,
+    gesture: usePanGesture({
+      minDistance: 0,
+      disableReanimated: true,
+      onTouchesDown: on('down'),
+      onTouchesMove: on('move'),
+      onTouchesUp: on('up'),
+      onTouchesCancel: on('cancel'),
+    }),
+    mute() {
+      strings.stop();
+      vibrations.current.forEach(vibration => vibration?.ring(0));
+    },
+    liftFrets() {
+      touches.liftFrets();
+      setFrets(touches.frets());
+    },
+  };
+}

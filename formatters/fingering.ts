@@ -1,0 +1,25 @@
+import type { TFunction } from 'i18next';
+import { FINGERS, type Finger, type Fingering } from '../model/theory/neck';
+
+export function describeFinger(
+  { frets, fingers, barre }: Fingering,
+  finger: Finger,
+  t: TFunction,
+): string {
+  const name = t(`music.fingers.${finger}`);
+  const course = fingers.indexOf(finger);
+  if (course < 0) {
+    return t('music.fingerFree', { name });
+  }
+  return barre?.fromCourse === course + 1
+    ? t('music.fingerBarre', { name, ...barre })
+    : t('music.fingerAt', { name, course: course + 1, fret: frets[course] });
+}
+
+export function describeFingering(fingering: Fingering, t: TFunction): string {
+  const used = FINGERS.filter(finger => fingering.fingers.includes(finger));
+  return (
+    used.map(finger => describeFinger(fingering, finger, t)).join(' ') ||
+    t('music.allOpen')
+  );
+}

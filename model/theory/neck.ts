@@ -1,0 +1,66 @@
+import { sequence } from '../range';
+import { pitchClass } from './pitch';
+import { COURSE_COUNT, courseOf } from './tuning';
+
+/** Both lists run from course 1 to course 5. A barre's courses count from 1. */
+export interface Fingering {
+  frets: number[];
+  fingers: number[];
+  barre?: { fret: number; fromCourse: number; toCourse: number };
+}
+
+export interface Position {
+  course: number;
+  fret: number;
+}
+
+export const FINGERS = [1, 2, 3, 4] as const;
+export type Finger = (typeof FINGERS)[number];
+
+export const COURSES = sequence(COURSE_COUNT);
+export const OPEN_FRETS = COURSES.map(() => 0);
+
+/** Presses a fret, or lifts it if it was pressed. */
+export function toggleFret(
+  frets: readonly number[],
+  { course, fret }: Position,
+): number[] {
+  const next = [...frets];
+  next[course] = frets[course] === fret ? 0 : fret;
+  return next;
+}
+
+/** What each of the ten strings sounds with these frets held. */
+export function stringNotes(
+  midi: readonly number[],
+  frets: readonly number[],
+  capo: number = 0,
+): number[] {
+  return midi.map((open, string) => open + capo + frets[courseOf(string)]);
+}
+
+/** An octave course is heard as its lower note. */
+export function noteAt(
+  midi: readonly number[],
+  { course, fret }: Position,
+): number {
+  return Math.min(midi[2 * course], midi[2 * course + 1]) + fret;
+}
+
+/** Lowest fret first. */
+export function positionsUpTo(lastFret: number): Position[] {
+  return sequence(lastFret + 1).flatMap(fret =>
+    COURSES.map(course => ({ course, fret })),
+  );
+}
+
+/** Every place where a pitch lies, in any octave. */
+export function positionsOf(
+  pitch: number,
+  midi: readonly number[],
+  lastFret: number,
+): Position[] {
+  return positionsUpTo(lastFret).filter(
+    position => pitchClass(noteAt(midi, position) - pitch) === 0,
+  );
+}

@@ -1,0 +1,106 @@
+import { button, expect, openFromMore, radio, test, toggle } from './fixtures';
+
+/** Notes the length and first samples of each buffer that the browser is asked to play. */
+function watchSound() {
+  window.notes = [];
+  const { start } = AudioBufferSourceNode.prototype;
+  AudioBufferSourceNode.prototype.start = function (time) {
+    window.notes.push({
+      seconds: this.buffer.duration,
+      sound: this.buffer.getChannelData(0).slice(0, 4).join(),
+    });
+    start.call(this, time);
+  };
+}
+
+async function takeNotes(page, count) {
+  await expect.poll(() => page.evaluate(() => window.notes.length)).toBe(count);
+  return page.evaluate(() => window.notes.splice(0));
+}
+
+async function openNeck(open, options = {}) {
+  const page = await open({ beforeLoad: watchSound, ...options });
+  await openFromMore(page, 'Simulation');
+  await page.getByTestId('nut').waitFor();
+  const { x, y, width, height } = await page.getByTestId('neck').boundingBox();
+  const at = (across, down) => ({
+    x: x + across * width,
+    y: y + down * height,
+  });
+  const swipe = async across => {
+    await page.mouse.move(at(across, 0.01).x, at(across, 0.01).y);
+    await page.mouse.down();
+    await page.mouse.move(at(across, 0.99).x, at(across, 0.99).y, { steps: 2 });
+    await page.mouse.up();
+    return takeNotes(page, 10);
+  };
+  return { page, at, swipe };
+}
+
+test('acceptance 6: C minor has 1–3 diagrams, and there are 168 chords', async ({
+  open,
+}) => {
+  const page = await open({ viewport: { width: 390, height: 1000 } });
+  await openFromMore(page, 'Chords');
+  await radio(page, 'Minor').click();
+  await expect(
+    button(page, 'Play Cm. Index finger: barre on fret 3, courses 1 to 4.'),
+  ).toBeVisible();
+
+  const options = await page.getByRole('radio').elementHandles();
+  const chords = new Set();
+  for (const root of options.slice(0, 12)) {
+    await root.dispatchEvent('click');
+    for (const type of options.slice(12)) {
+      await type.dispatchEvent('click');
+      const names = await page
+        .getByTestId('diagram')
+        .evaluateAll(all => all.map(each => each.ariaLabel.split('.')[0]));
+      expect([1, 2, 3]).toContain(names.length);
+      chords.add(names[0]);
+    }
+  }
+  expect(chords.size).toBe(168);
+});
+
+test('acceptance 8: a swipe sounds ten notes, and palm mute shortens them', async ({
+  open,
+}) => {
+  const { page, swipe } = await openNeck(open);
+  expect((await swipe(0.85)).every(note => note.seconds > 1)).toBe(true);
+  await toggle(page, 'Palm mute').click();
+  expect((await swipe(0.85)).every(note => note.seconds < 0.1)).toBe(true);
+});
+
+test('a fret held by one finger changes what another strums', async ({
+  open,
+}) => {
+  const { page, at } = await openNeck(open, { hasTouch: true });
+  const browser = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints) =>
+    browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const fretting = { id: 0, ...at(0.22, 0.1) };
+  await touch('touchStart', [fretting]);
+  for (let strums = 0; strums < 2; strums++) {
+    await touch('touchStart', [fretting, { id: 1, ...at(0.85, 0.01) }]);
+    await touch('touchMove', [fretting, { id: 1, ...at(0.85, 0.99) }]);
+    await touch('touchEnd', [{ id: 1, ...at(0.85, 0.99) }]);
+    const notes = await takeNotes(page, 10);
+    // Course 5 at fret 2 is the A of course 2.
+    expect(notes.filter(note => note.sound === notes[0].sound)).toHaveLength(4);
+  }
+  await touch('touchEnd', []);
+  await expect(page.getByTestId('neck')).toHaveAccessibleName(/G, C, E, A, E/);
+});
+
+test('acceptance 12: left-handed mode mirrors Simulation', async ({ open }) => {
+  const { page, at, swipe } = await openNeck(open, {
+    stored: { settings: { leftHanded: true } },
+  });
+  expect((await page.getByTestId('nut').boundingBox()).x).toBeGreaterThan(380);
+  expect((await button(page, 'Mute').boundingBox()).x).toBeLessThan(20);
+  await swipe(0.15);
+  await page.mouse.click(at(0.78, 0.1).x, at(0.78, 0.1).y);
+  await takeNotes(page, 1);
+  await expect(page.getByTestId('neck')).toHaveAccessibleName(/A, C, E, A, E/);
+});
