@@ -7,6 +7,8 @@ export type Routes = {
   TuningEditor: { tuningId: string };
   Chromatic: undefined;
   PairCheck: undefined;
+  SongList: undefined;
+  Song: { songId: string };
   Menu: undefined;
   Chords: undefined;
   Fingering: Chord & { shape: number };

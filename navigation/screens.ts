@@ -5,6 +5,8 @@ import { ShapeDrillScreen } from '../components/chords/ShapeDrillScreen';
 import { MoreScreen } from '../components/more/MoreScreen';
 import { SettingsScreen } from '../components/more/SettingsScreen';
 import { SimulationScreen } from '../components/simulation/SimulationScreen';
+import { SongListScreen } from '../components/songs/SongListScreen';
+import { SongScreen } from '../components/songs/SongScreen';
 import { ChromaticScreen } from '../components/tuner/ChromaticScreen';
 import { PairCheckScreen } from '../components/tuner/PairCheckScreen';
 import { TunerScreen } from '../components/tuner/TunerScreen';
@@ -21,6 +23,8 @@ export const SCREENS: {
   TuningEditor: () => TuningEditorScreen,
   Chromatic: () => ChromaticScreen,
   PairCheck: () => PairCheckScreen,
+  SongList: () => SongListScreen,
+  Song: () => SongScreen,
   Menu: () => MoreScreen,
   Chords: () => ChordsScreen,
   Fingering: () => FingeringScreen,

@@ -1,10 +1,4 @@
-import {
-  memo,
-  useEffect,
-  useRef,
-  type ReactElement,
-  type RefObject,
-} from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -19,6 +13,7 @@ import {
 import type { Tone } from '../Palettes';
 import { DrawingLabel } from './DrawingLabel';
 import { Touchable } from './Touchable';
+import { useLatest } from './useLatest';
 
 export interface Mark extends Position {
   label?: string;
@@ -60,7 +55,7 @@ const TouchCells = memo(
     rowHeight,
     fretCount,
     handler,
-  }: Grid & { handler: RefObject<Props['onPress']> }) => {
+  }: Grid & { handler: () => Props['onPress'] }) => {
     const { t } = useTranslation();
     const xOf = useCourseX(width);
     const gap = width / COLUMNS;
@@ -81,7 +76,7 @@ const TouchCells = memo(
             height: rowHeight,
           },
         ]}
-        onPress={() => handler.current?.({ course, fret })}
+        onPress={() => handler()?.({ course, fret })}
       />
     ));
   },
@@ -100,10 +95,7 @@ export function Fretboard({
   const theme = useTheme();
   const xOf = useCourseX(width);
   // The cells are many, so they keep one handler and are drawn once.
-  const handler = useRef(onPress);
-  useEffect(() => {
-    handler.current = onPress;
-  });
+  const handler = useLatest(onPress);
 
   const gap = width / COLUMNS;
   const radius = 0.46 * Math.min(gap, rowHeight);

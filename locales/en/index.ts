@@ -4,6 +4,16 @@ import menu from './menu.json';
 import music from './music.json';
 import screens from './screens.json';
 import settings from './settings.json';
+import songs from './songs.json';
 import tuner from './tuner.json';
 
-export const en = { chords, common, menu, music, screens, settings, tuner };
+export const en = {
+  chords,
+  common,
+  menu,
+  music,
+  screens,
+  settings,
+  songs,
+  tuner,
+};

@@ -5,6 +5,7 @@ import menu from './menu.json';
 import music from './music.json';
 import screens from './screens.json';
 import settings from './settings.json';
+import songs from './songs.json';
 import tuner from './tuner.json';
 
 export const es: typeof en = {
@@ -14,5 +15,6 @@ export const es: typeof en = {
   music,
   screens,
   settings,
+  songs,
   tuner,
 };
