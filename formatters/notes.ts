@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Settings } from '../model/records/settings';
+import { spellScale, type ScaleType } from '../model/theory/scales';
 import {
   accidentalsOf,
   letterOf,
@@ -26,6 +27,7 @@ export interface NoteNames {
   openCourses(tuning: Tuning): string[];
   chord(chord: Chord, key?: Key): string;
   key(key: Key): string;
+  scale(root: number, type: ScaleType): string;
 }
 
 /** Half a step down is F♯ B D♯ G♯ D♯, as in its key. A string that the player moved has no key. */
@@ -71,6 +73,8 @@ export function noteNames(
     chord: ({ root, type }, key) =>
       names.note(key ? simplified(spellInKey(root, key)) : spellPlainly(root)) +
       (type === 'major' ? '' : type.replace('b', '♭')),
+    scale: (root, type) =>
+      `${names.note(spellScale(root, type)[0])} ${t(`music.scales.${type}`).toLowerCase()}`,
     key: key =>
       t(key.minor ? 'music.minorKey' : 'music.majorKey', {
         tonic: names.note(spellTonic(key)),

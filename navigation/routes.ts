@@ -14,6 +14,17 @@ export type Routes = {
   Fingering: Chord & { shape: number };
   ShapeDrill: Chord;
   Simulation: undefined;
+  Tools: undefined;
+  Metronome: undefined;
+  Drone: undefined;
+  Scales: undefined;
+  KeyChords: undefined;
+  Fifths: undefined;
+  Capo: undefined;
+  Recorder: undefined;
+  Overtones: undefined;
+  StringHealth: undefined;
+  StringChange: { changeId?: string };
   Settings: undefined;
 };
 

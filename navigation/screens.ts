@@ -4,9 +4,20 @@ import { FingeringScreen } from '../components/chords/FingeringScreen';
 import { ShapeDrillScreen } from '../components/chords/ShapeDrillScreen';
 import { MoreScreen } from '../components/more/MoreScreen';
 import { SettingsScreen } from '../components/more/SettingsScreen';
+import { RecorderScreen } from '../components/recorder/RecorderScreen';
 import { SimulationScreen } from '../components/simulation/SimulationScreen';
 import { SongListScreen } from '../components/songs/SongListScreen';
 import { SongScreen } from '../components/songs/SongScreen';
+import { CapoScreen } from '../components/tools/CapoScreen';
+import { DroneScreen } from '../components/tools/DroneScreen';
+import { FifthsScreen } from '../components/tools/FifthsScreen';
+import { KeyChordsScreen } from '../components/tools/KeyChordsScreen';
+import { MetronomeScreen } from '../components/tools/MetronomeScreen';
+import { OvertonesScreen } from '../components/tools/OvertonesScreen';
+import { ScalesScreen } from '../components/tools/ScalesScreen';
+import { StringChangeScreen } from '../components/tools/StringChangeScreen';
+import { StringHealthScreen } from '../components/tools/StringHealthScreen';
+import { ToolsScreen } from '../components/tools/ToolsScreen';
 import { ChromaticScreen } from '../components/tuner/ChromaticScreen';
 import { PairCheckScreen } from '../components/tuner/PairCheckScreen';
 import { TunerScreen } from '../components/tuner/TunerScreen';
@@ -30,5 +41,16 @@ export const SCREENS: {
   Fingering: () => FingeringScreen,
   ShapeDrill: () => ShapeDrillScreen,
   Simulation: () => SimulationScreen,
+  Tools: () => ToolsScreen,
+  Metronome: () => MetronomeScreen,
+  Drone: () => DroneScreen,
+  Scales: () => ScalesScreen,
+  KeyChords: () => KeyChordsScreen,
+  Fifths: () => FifthsScreen,
+  Capo: () => CapoScreen,
+  Recorder: () => RecorderScreen,
+  Overtones: () => OvertonesScreen,
+  StringHealth: () => StringHealthScreen,
+  StringChange: () => StringChangeScreen,
   Settings: () => SettingsScreen,
 };

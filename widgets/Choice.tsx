@@ -6,8 +6,8 @@ interface Props<Option> {
   label: string;
   options: readonly Option[];
   value: Option;
-  nameOf(option: Option): string;
-  onChange(option: Option): void;
+  nameOf(option: NoInfer<Option>): string;
+  onChange(option: NoInfer<Option>): void;
 }
 
 export function Choice<Option>({

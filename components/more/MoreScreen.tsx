@@ -8,6 +8,7 @@ export function MoreScreen({ navigation }: ScreenProps<'Menu'>): ReactElement {
       icons={{
         Chords: 'grid',
         Simulation: 'guitar-acoustic',
+        Tools: 'toolbox-outline',
         Settings: 'cog-outline',
       }}
       onOpen={name => navigation.navigate(name)}

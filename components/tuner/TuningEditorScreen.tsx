@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { bundledTuning } from '../../content/tuningList';
 import { useAppDispatch, useAppSelector } from '../../contexts/store';
-import { NAME_LIMIT, checkName } from '../../model/records/text';
+import { checkName } from '../../model/records/text';
 import { STRING_RANGE, unsafeStrings } from '../../model/theory/tuning';
 import type { ScreenProps } from '../../navigation/routes';
 import { Caption, Group, Strong } from '../../Primitives';
 import { deleteCustomTuning, saveCustomTuning } from '../../slices/tuning';
 import { FormScreen } from '../../widgets/FormScreen';
+import { NameField } from '../../widgets/NameField';
 import { Stepper } from '../../widgets/Stepper';
-import { FieldError, TextField } from '../../widgets/TextField';
+import { FieldError } from '../../widgets/TextField';
 import { useLanguage, useNames } from '../../widgets/useNames';
 
 /** Edits one of the player's tunings, or a copy of a bundled one. */
@@ -61,15 +62,7 @@ export function TuningEditorScreen({
         }
       }
     >
-      <TextField
-        label={t('common.name')}
-        value={name}
-        onChangeText={setName}
-        error={
-          checked.problem &&
-          t(`common.nameProblem.${checked.problem}`, { limit: NAME_LIMIT })
-        }
-      />
+      <NameField value={name} onChangeText={setName} />
       <Caption>{t('tuner.tunings.servesTuner', { name: baseName })}</Caption>
       <Group>
         {midi.map((note, string) => (

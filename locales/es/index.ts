@@ -3,9 +3,11 @@ import chords from './chords.json';
 import common from './common.json';
 import menu from './menu.json';
 import music from './music.json';
+import recorder from './recorder.json';
 import screens from './screens.json';
 import settings from './settings.json';
 import songs from './songs.json';
+import tools from './tools.json';
 import tuner from './tuner.json';
 
 export const es: typeof en = {
@@ -13,8 +15,10 @@ export const es: typeof en = {
   common,
   menu,
   music,
+  recorder,
   screens,
   settings,
   songs,
+  tools,
   tuner,
 };

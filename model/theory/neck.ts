@@ -64,3 +64,9 @@ export function positionsOf(
     position => pitchClass(noteAt(midi, position) - pitch) === 0,
   );
 }
+
+/** The lowest note of this pitch that the instrument has. */
+export function lowestNote(pitch: number, midi: readonly number[]): number {
+  const lowest = Math.min(...midi);
+  return lowest + pitchClass(pitch - lowest);
+}

@@ -23,7 +23,7 @@ export function spellPlainly(pitch: number): Spelling {
 }
 
 export function spellTonic({ tonic, minor }: Key): Spelling {
-  return spellFrom(tonic, minor ? -3 : -5);
+  return spellFrom(tonic, minor ? -3 : -6);
 }
 
 /** From the key's flat second to its sharp fourth. */

@@ -9,6 +9,7 @@ const FADE_SECONDS = 0.04;
 const LEVEL = 0.8;
 /** A phone speaker gives little below 400 Hz, so a low note is carried by its overtones. */
 const OVERTONES_UP_TO_HZ = 1100;
+const SHRILL_HZ = 4000;
 
 /** Starts a tone and returns the function that fades it out. */
 function sound(context: SoundContext, hz: number): () => void {
@@ -20,16 +21,18 @@ function sound(context: SoundContext, hz: number): () => void {
 
   const orders = sequence(Math.max(3, Math.floor(OVERTONES_UP_TO_HZ / hz)), 1);
   const total = sum(orders.map(order => 1 / order));
-  const oscillators = orders.map(order => {
-    const oscillator = context.createOscillator();
-    const share = context.createGain();
-    oscillator.frequency.setValueAtTime(order * hz, start);
-    share.gain.setValueAtTime(1 / order / total, start);
-    oscillator.connect(share);
-    share.connect(envelope);
-    oscillator.start(start);
-    return oscillator;
-  });
+  const oscillators = orders
+    .filter(order => order === 1 || order * hz < SHRILL_HZ)
+    .map(order => {
+      const oscillator = context.createOscillator();
+      const share = context.createGain();
+      oscillator.frequency.setValueAtTime(order * hz, start);
+      share.gain.setValueAtTime(1 / order / total, start);
+      oscillator.connect(share);
+      share.connect(envelope);
+      oscillator.start(start);
+      return oscillator;
+    });
 
   return () => {
     const now = context.currentTime;

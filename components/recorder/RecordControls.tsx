@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLivePart } from '../../contexts/ServicesContext';
+import { clockTime } from '../../formatters/time';
+import { Fill, Headline, Row } from '../../Primitives';
+import type { Recorder } from '../../services/recorder/Recorder';
+import { PlayButton } from '../../widgets/PlayButton';
+import { ProgressBar } from '../../widgets/ProgressBar';
+
+function Meter({ recorder }: { recorder: Recorder }): ReactElement {
+  const time = useLivePart(recorder.progress, now =>
+    clockTime(Math.floor(now?.seconds ?? 0)),
+  );
+  const level = useLivePart(
+    recorder.progress,
+    now => Math.round(25 * (now?.level ?? 0)) / 25,
+  );
+  return (
+    <Row>
+      <Headline role="timer">{time}</Headline>
+      <Fill>
+        <ProgressBar share={level} />
+      </Fill>
+    </Row>
+  );
+}
+
+export function RecordControls({
+  recorder,
+  onRecord,
+}: {
+  recorder: Recorder;
+  onRecord(): void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const recording = useLivePart(recorder.progress, now => now !== null);
+  return (
+    <>
+      {recording && <Meter recorder={recorder} />}
+      <PlayButton
+        icon="microphone"
+        label={t('recorder.record')}
+        playing={recording}
+        onPlay={onRecord}
+        onStop={() => recorder.stop()}
+      />
+    </>
+  );
+}

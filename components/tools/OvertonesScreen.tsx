@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLive } from '../../contexts/ServicesContext';
+import { useSetting } from '../../contexts/store';
+import { useServiceWhileInFront } from '../../contexts/useServiceWhileInFront';
+import { usePlayingTuning, useTuningCaption } from '../../contexts/useTuning';
+import { oneDecimal, signed } from '../../formatters/numbers';
+import { harmonicsOf } from '../../model/theory/overtones';
+import { STRING_COUNT } from '../../model/theory/tuning';
+import { Caption, Inset, Strong } from '../../Primitives';
+import { SustainedTone } from '../../services/sound/SustainedTone';
+import { ListRow } from '../../widgets/ListRow';
+import { Screen } from '../../widgets/Screen';
+import { Stepper } from '../../widgets/Stepper';
+import { useNames } from '../../widgets/useNames';
+
+const TONE_SECONDS = 1.5;
+
+export function OvertonesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const names = useNames();
+  const tuning = usePlayingTuning();
+  const [a4Hz] = useSetting('a4Hz');
+  const [string, setString] = useState(2);
+  const tone = useServiceWhileInFront(SustainedTone);
+  const sounding = useLive(tone.hz);
+
+  return (
+    <Screen flush>
+      <Inset>
+        <Stepper
+          label={t('tools.string')}
+          value={string}
+          range={{ min: 0, max: STRING_COUNT - 1 }}
+          onChange={setString}
+        >
+          <Strong $centred>
+            {t('tuner.peg', {
+              string: string + 1,
+              note: names.string(tuning, string),
+            })}
+          </Strong>
+        </Stepper>
+        <Caption $centred>{useTuningCaption()}</Caption>
+      </Inset>
+      {harmonicsOf(tuning.midi[string], a4Hz).map(
+        ({ order, hz, midi, cents, fret }) => (
+          <ListRow
+            key={order}
+            icon={hz === sounding ? 'volume-high' : 'play'}
+            highlighted={hz === sounding}
+            title={t('tools.harmonic', { order, hz: oneDecimal(hz, t) })}
+            details={[
+              t('tools.nearest', {
+                note: names.pitch(midi),
+                cents: signed(cents),
+              }),
+              fret === null
+                ? t('tools.openString')
+                : t('tools.touchAt', {
+                    fret: Number.isInteger(fret) ? fret : oneDecimal(fret, t),
+                  }),
+            ]}
+            onPress={() => tone.play(hz, TONE_SECONDS)}
+          />
+        ),
+      )}
+    </Screen>
+  );
+}
