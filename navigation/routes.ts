@@ -7,6 +7,9 @@ export type Routes = {
   TuningEditor: { tuningId: string };
   Chromatic: undefined;
   PairCheck: undefined;
+  Drills: undefined;
+  Drill: { drillId: string; rhythmId?: string; bpm?: number };
+  TapDelay: undefined;
   SongList: undefined;
   Song: { songId: string };
   Menu: undefined;

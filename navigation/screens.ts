@@ -4,6 +4,9 @@ import { FingeringScreen } from '../components/chords/FingeringScreen';
 import { ShapeDrillScreen } from '../components/chords/ShapeDrillScreen';
 import { MoreScreen } from '../components/more/MoreScreen';
 import { SettingsScreen } from '../components/more/SettingsScreen';
+import { DrillScreen } from '../components/practice/DrillScreen';
+import { DrillsScreen } from '../components/practice/DrillsScreen';
+import { TapDelayScreen } from '../components/practice/TapDelayScreen';
 import { RecorderScreen } from '../components/recorder/RecorderScreen';
 import { SimulationScreen } from '../components/simulation/SimulationScreen';
 import { SongListScreen } from '../components/songs/SongListScreen';
@@ -34,6 +37,9 @@ export const SCREENS: {
   TuningEditor: () => TuningEditorScreen,
   Chromatic: () => ChromaticScreen,
   PairCheck: () => PairCheckScreen,
+  Drills: () => DrillsScreen,
+  Drill: () => DrillScreen,
+  TapDelay: () => TapDelayScreen,
   SongList: () => SongListScreen,
   Song: () => SongScreen,
   Menu: () => MoreScreen,

@@ -6,7 +6,7 @@ import { useTheme } from 'styled-components/native';
 import { sequence } from '../model/range';
 import {
   COURSES,
-  positionsUpTo,
+  positionsWithin,
   type Fingering,
   type Position,
 } from '../model/theory/neck';
@@ -54,12 +54,13 @@ const TouchCells = memo(
     width,
     rowHeight,
     fretCount,
+    firstFret,
     handler,
-  }: Grid & { handler: () => Props['onPress'] }) => {
+  }: Grid & { firstFret: number; handler: () => Props['onPress'] }) => {
     const { t } = useTranslation();
     const xOf = useCourseX(width);
     const gap = width / COLUMNS;
-    return positionsUpTo(fretCount).map(({ course, fret }) => (
+    return positionsWithin(fretCount, firstFret).map(({ course, fret }) => (
       <Touchable
         key={`${course} ${fret}`}
         testID="fret"
@@ -71,7 +72,7 @@ const TouchCells = memo(
           styles.cell,
           {
             left: xOf(course) - gap / 2,
-            top: fret * rowHeight,
+            top: Math.max(0, fret - firstFret + 1) * rowHeight,
             width: gap,
             height: rowHeight,
           },
@@ -175,7 +176,9 @@ export function Fretboard({
           tone="dim"
         />
       ))}
-      {onPress && <TouchCells {...grid} handler={handler} />}
+      {onPress && (
+        <TouchCells {...grid} firstFret={firstFret} handler={handler} />
+      )}
     </View>
   );
 }

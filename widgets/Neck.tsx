@@ -6,6 +6,7 @@ import { useNames } from './useNames';
 
 interface Props {
   tuning: Tuning;
+  firstFret?: number;
   fretCount: number;
   marks: Mark[];
   onPress?(position: Position): void;

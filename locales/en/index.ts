@@ -2,6 +2,7 @@ import chords from './chords.json';
 import common from './common.json';
 import menu from './menu.json';
 import music from './music.json';
+import practice from './practice.json';
 import recorder from './recorder.json';
 import screens from './screens.json';
 import settings from './settings.json';
@@ -14,6 +15,7 @@ export const en = {
   common,
   menu,
   music,
+  practice,
   recorder,
   screens,
   settings,

@@ -3,6 +3,7 @@ import chords from './chords.json';
 import common from './common.json';
 import menu from './menu.json';
 import music from './music.json';
+import practice from './practice.json';
 import recorder from './recorder.json';
 import screens from './screens.json';
 import settings from './settings.json';
@@ -15,6 +16,7 @@ export const es: typeof en = {
   common,
   menu,
   music,
+  practice,
   recorder,
   screens,
   settings,

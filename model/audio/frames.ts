@@ -11,8 +11,8 @@ export interface AudioFrame {
 
 export type FrameListener = (frame: AudioFrame) => void;
 
-export function frameEndMs({ position, sampleRate }: AudioFrame): number {
-  return (1000 * (position + FRAME_SIZE)) / sampleRate;
+export function frameEndSeconds({ position, sampleRate }: AudioFrame): number {
+  return (position + FRAME_SIZE) / sampleRate;
 }
 
 /** Regroups chunks of any length into whole frames. */

@@ -12,6 +12,8 @@ export interface Step {
   /** Until the next step. */
   seconds: number;
   plucks?: Pluck[];
+  /** Stops the strings that are ringing. */
+  damp?: boolean;
   click?: 'accent' | 'plain';
   cue?: Cue;
 }

@@ -47,9 +47,12 @@ export function noteAt(
   return Math.min(midi[2 * course], midi[2 * course + 1]) + fret;
 }
 
-/** Lowest fret first. */
-export function positionsUpTo(lastFret: number): Position[] {
-  return sequence(lastFret + 1).flatMap(fret =>
+/** The open courses and a stretch of frets, lowest first. */
+export function positionsWithin(
+  fretCount: number,
+  firstFret: number = 1,
+): Position[] {
+  return [0, ...sequence(fretCount, firstFret)].flatMap(fret =>
     COURSES.map(course => ({ course, fret })),
   );
 }
@@ -60,7 +63,7 @@ export function positionsOf(
   midi: readonly number[],
   lastFret: number,
 ): Position[] {
-  return positionsUpTo(lastFret).filter(
+  return positionsWithin(lastFret).filter(
     position => pitchClass(noteAt(midi, position) - pitch) === 0,
   );
 }

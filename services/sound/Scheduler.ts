@@ -98,13 +98,16 @@ export class Scheduler {
 
   private schedule(
     run: Run,
-    { seconds, plucks, click, cue }: Step,
+    { seconds, plucks, damp, click, cue }: Step,
     now: number,
   ): void {
     const time = run.nextTime;
     const voices = this.services.get(Voices);
     // A step missed in a long stall is dropped; the beat carries on where it would have been.
     if (time >= now) {
+      if (damp) {
+        voices.damp(time);
+      }
       plucks?.forEach(pluck => voices.pluck(pluck, time));
       if (click) {
         voices.click(

@@ -76,12 +76,15 @@ export class Voices {
     this.sound(buffer, CLICK_LEVEL[company], time);
   }
 
+  damp(time: number): void {
+    this.voices
+      .filter(voice => voice.end > time)
+      .forEach(voice => this.fade(voice, time));
+  }
+
   /** Fades what is sounding and cancels what is still to come. */
   silence(): void {
-    const end = this.context.currentTime + 2 * RELEASE_SECONDS;
-    this.voices
-      .filter(voice => voice.end > end)
-      .forEach(voice => this.fade(voice, end));
+    this.damp(this.context.currentTime + 2 * RELEASE_SECONDS);
   }
 
   /** Two identical voices half a period apart would cancel, which real strings never quite do. */

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { DRILLS } from '../../content/drillList';
+import { useAppSelector } from '../../contexts/store';
+import { bestScore } from '../../model/drills/history';
+import { LEVELS } from '../../model/records/progress';
+import type { ScreenProps } from '../../navigation/routes';
+import { Caption, Strong, Wrap } from '../../Primitives';
+import { Card } from '../../widgets/Card';
+import { Icon } from '../../widgets/Icon';
+import { Screen } from '../../widgets/Screen';
+import { useLanguage } from '../../widgets/useNames';
+
+const ICONS = {
+  ear: 'ear-hearing',
+  dictation: 'playlist-music',
+  fretboard: 'grid',
+  intervals: 'arrow-expand-vertical',
+  changes: 'swap-horizontal',
+  timing: 'metronome',
+  rhythm: 'gesture-double-tap',
+  scales: 'stairs',
+  reading: 'music-clef-treble',
+  strum: 'hand-wave-outline',
+} as const;
+
+const Tile = styled(Card)`
+  flex-grow: 1;
+  width: 45%;
+  align-items: center;
+  gap: 4px;
+  padding: 12px 4px;
+`;
+
+export function DrillsScreen({
+  navigation,
+}: ScreenProps<'Drills'>): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const history = useAppSelector(state => state.drillResults);
+
+  function bestOf(drillId: string): string {
+    const lines = LEVELS.flatMap(level => {
+      const score = bestScore(history, drillId, level);
+      return score === null ? [] : t('practice.bestAtLevel', { level, score });
+    });
+    return lines.join('\n') || t('practice.notPlayed');
+  }
+
+  return (
+    <Screen>
+      <Wrap>
+        {DRILLS.map(({ id, kind, title }) => (
+          <Tile
+            key={id}
+            onPress={() => navigation.navigate('Drill', { drillId: id })}
+          >
+            <Icon name={ICONS[kind]} tone="accent" size={36} />
+            <Strong $centred maxFontSizeMultiplier={1.3}>
+              {title[language]}
+            </Strong>
+            <Caption $centred>{bestOf(id)}</Caption>
+          </Tile>
+        ))}
+      </Wrap>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useMemo } from 'react';
+import { useSetting } from '../../contexts/store';
+import {
+  useMicrophone,
+  type MicrophoneTrouble,
+} from '../../contexts/useMicrophone';
+import type { AudioFrame } from '../../model/audio/frames';
+import { NoteListener } from '../../model/hearing/NoteListener';
+import { Live } from '../../services/Live';
+
+export interface DrillEar {
+  frames: Live<AudioFrame | null>;
+  /** Set for one frame as each pluck is named. */
+  notes: Live<number | null>;
+}
+
+/** One ear for a whole drill, so a note ringing on does not answer the next question. It is null when taps must do. */
+export function useDrillMicrophone(wanted: boolean): {
+  ear: DrillEar | null;
+  trouble: MicrophoneTrouble | null;
+} {
+  const [a4Hz] = useSetting('a4Hz');
+  const { ear, hear } = useMemo(() => {
+    const listener = new NoteListener(a4Hz);
+    const frames = new Live<AudioFrame | null>(null);
+    const notes = new Live<number | null>(null);
+    return {
+      ear: { frames, notes },
+      hear(frame: AudioFrame): void {
+        frames.set(frame);
+        notes.set(listener.hear(frame));
+      },
+    };
+  }, [a4Hz]);
+  const trouble = useMicrophone('record', wanted ? hear : null);
+  return { ear: wanted && !trouble ? ear : null, trouble };
+}

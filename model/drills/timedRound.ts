@@ -1,0 +1,75 @@
+import {
+  COUNT_IN,
+  fixedPerformance,
+  type Performance,
+  type Step,
+} from '../playback/performance';
+import { beatsOf, clickBar, clickOn, strumBar } from '../playback/rhythm';
+import { sequence } from '../range';
+import type { TimedQuestion } from './question';
+
+export const DEMONSTRATION = -2;
+/** Time for the last stroke to arrive, however late the device reports it. */
+const TAIL_SECONDS = 0.7;
+const LONGEST_ECHO_SECONDS = 0.5;
+
+const DEMONSTRATION_BARS = { pulse: 0, echo: 1, strum: 2 };
+
+export function barSeconds({ grid, bpm }: TimedQuestion): number {
+  return (60 * beatsOf(grid)) / bpm;
+}
+
+/** From the round's start to the player's first bar. */
+export function leadSeconds(question: TimedQuestion): number {
+  return (DEMONSTRATION_BARS[question.prompt] + 1) * barSeconds(question);
+}
+
+/** A demonstration, a bar of count-in, then the player's bars. */
+export function roundPerformance(
+  { prompt, grid, bpm, bars }: TimedQuestion,
+  notes: readonly number[],
+): Performance {
+  const beats = beatsOf(grid);
+  const play = (backing: TimedQuestion['bars'][number], bar: number): Step[] =>
+    [...strumBar(grid, { bar, beats, voicings: [notes] }, () => bpm)].map(
+      (step, slot) => ({
+        ...step,
+        plucks: backing === 'pattern' ? step.plucks : undefined,
+        click:
+          backing !== 'nothing' && slot % grid.slotsPerBeat === 0
+            ? clickOn(slot)
+            : undefined,
+      }),
+    );
+  return fixedPerformance([
+    ...sequence(DEMONSTRATION_BARS[prompt]).flatMap(() =>
+      play('pattern', DEMONSTRATION),
+    ),
+    ...clickBar(COUNT_IN, beats, bpm).map(step => ({ ...step, damp: true })),
+    ...bars.flatMap(play),
+    { seconds: TAIL_SECONDS },
+  ]);
+}
+
+/**
+ * The delay from speaker to microphone, read off the round's first stroke and
+ * its count-in. Null if the microphone did not hear them, as with headphones.
+ */
+export function echoSeconds(
+  question: TimedQuestion,
+  heard: readonly number[],
+): number | null {
+  const clicks = sequence(beatsOf(question.grid), 1).map(
+    beatsLeft => leadSeconds(question) - (60 * beatsLeft) / question.bpm,
+  );
+  const wasHeard = (time: number): boolean =>
+    heard.some(each => Math.abs(each - time) < 0.035);
+  return (
+    heard.find(
+      delay =>
+        delay > -0.03 &&
+        delay < LONGEST_ECHO_SECONDS &&
+        clicks.every(click => wasHeard(click + delay)),
+    ) ?? null
+  );
+}
