@@ -8,6 +8,7 @@ import { Touchable } from '../widgets/Touchable';
 
 export const TABS = [
   { name: 'tune', icon: 'speedometer', first: 'Tuner' },
+  { name: 'learn', icon: 'school-outline', first: 'Courses' },
   { name: 'practice', icon: 'target', first: 'Drills' },
   { name: 'songs', icon: 'music', first: 'SongList' },
   { name: 'more', icon: 'dots-horizontal', first: 'Menu' },

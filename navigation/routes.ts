@@ -7,6 +7,9 @@ export type Routes = {
   TuningEditor: { tuningId: string };
   Chromatic: undefined;
   PairCheck: undefined;
+  Courses: undefined;
+  Course: { courseId: string };
+  Lesson: { lessonId: string };
   Drills: undefined;
   Drill: { drillId: string; rhythmId?: string; bpm?: number };
   TapDelay: undefined;
@@ -29,6 +32,7 @@ export type Routes = {
   StringHealth: undefined;
   StringChange: { changeId?: string };
   Settings: undefined;
+  About: undefined;
 };
 
 export type RouteName = keyof Routes;

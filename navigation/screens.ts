@@ -2,6 +2,10 @@ import type { ComponentType } from 'react';
 import { ChordsScreen } from '../components/chords/ChordsScreen';
 import { FingeringScreen } from '../components/chords/FingeringScreen';
 import { ShapeDrillScreen } from '../components/chords/ShapeDrillScreen';
+import { CourseScreen } from '../components/learn/CourseScreen';
+import { CoursesScreen } from '../components/learn/CoursesScreen';
+import { LessonScreen } from '../components/learn/LessonScreen';
+import { AboutScreen } from '../components/more/AboutScreen';
 import { MoreScreen } from '../components/more/MoreScreen';
 import { SettingsScreen } from '../components/more/SettingsScreen';
 import { DrillScreen } from '../components/practice/DrillScreen';
@@ -37,6 +41,9 @@ export const SCREENS: {
   TuningEditor: () => TuningEditorScreen,
   Chromatic: () => ChromaticScreen,
   PairCheck: () => PairCheckScreen,
+  Courses: () => CoursesScreen,
+  Course: () => CourseScreen,
+  Lesson: () => LessonScreen,
   Drills: () => DrillsScreen,
   Drill: () => DrillScreen,
   TapDelay: () => TapDelayScreen,
@@ -59,4 +66,5 @@ export const SCREENS: {
   StringHealth: () => StringHealthScreen,
   StringChange: () => StringChangeScreen,
   Settings: () => SettingsScreen,
+  About: () => AboutScreen,
 };

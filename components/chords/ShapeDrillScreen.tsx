@@ -12,7 +12,6 @@ import {
   type Chord,
 } from '../../model/theory/chords';
 import { OPEN_FRETS, stringNotes } from '../../model/theory/neck';
-import { spellPlainly } from '../../model/theory/spelling';
 import type { ScreenProps } from '../../navigation/routes';
 import { Caption, Title, Wrap } from '../../Primitives';
 import { Button } from '../../widgets/Button';
@@ -55,14 +54,7 @@ export function ShapeDrillScreen({
   }
 
   const listed = (pitches: number[]): string =>
-    pitches
-      .map(pitch =>
-        names.note(
-          spellInChord(pitch, spellPlainly(chord.root), chord.type) ??
-            spellPlainly(pitch),
-        ),
-      )
-      .join(', ');
+    pitches.map(pitch => names.note(spellInChord(pitch, chord))).join(', ');
   const faultText = (['missing', 'foreign'] as const)
     .flatMap(kind =>
       faults?.[kind].length

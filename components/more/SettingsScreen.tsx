@@ -7,8 +7,10 @@ import {
   NOTATIONS,
   THEMES,
 } from '../../model/records/settings';
+import type { ScreenProps } from '../../navigation/routes';
 import { Caption, Group } from '../../Primitives';
 import { changeA4 } from '../../slices/tuning';
+import { Button } from '../../widgets/Button';
 import { Choice } from '../../widgets/Choice';
 import { NumberSlider } from '../../widgets/NumberSlider';
 import { Screen } from '../../widgets/Screen';
@@ -16,7 +18,9 @@ import { Toggle } from '../../widgets/Toggle';
 import { useNames } from '../../widgets/useNames';
 import { PalettePicker } from './PalettePicker';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({
+  navigation,
+}: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
   const dispatch = useAppDispatch();
@@ -73,6 +77,12 @@ export function SettingsScreen(): ReactElement {
         />
         <Caption>{t('settings.referenceDetail')}</Caption>
       </Group>
+      <Button
+        tone="outline"
+        icon="information-outline"
+        label={t('screens.About')}
+        onPress={() => navigation.navigate('About')}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import chords from './chords.json';
 import common from './common.json';
+import learn from './learn.json';
 import menu from './menu.json';
 import music from './music.json';
 import practice from './practice.json';
@@ -13,6 +14,7 @@ import tuner from './tuner.json';
 export const en = {
   chords,
   common,
+  learn,
   menu,
   music,
   practice,

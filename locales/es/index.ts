@@ -1,6 +1,7 @@
 import type { en } from '../en';
 import chords from './chords.json';
 import common from './common.json';
+import learn from './learn.json';
 import menu from './menu.json';
 import music from './music.json';
 import practice from './practice.json';
@@ -14,6 +15,7 @@ import tuner from './tuner.json';
 export const es: typeof en = {
   chords,
   common,
+  learn,
   menu,
   music,
   practice,

@@ -1,5 +1,5 @@
 import { pitchClass } from './pitch';
-import { pitchOf, simplified, type Spelling } from './spelling';
+import { pitchOf, simplified, spellPlainly, type Spelling } from './spelling';
 
 /** Each type's notes, as steps along the line of fifths from the root: 4 is the major third, -3 the minor. */
 const RECIPES = {
@@ -35,15 +35,15 @@ export function chordPitches({ root, type }: Chord): number[] {
   return RECIPES[type].map(step => pitchClass(root + pitchOf(step)));
 }
 
-/** The name of a pitch in the chord on this root, if it is in it. */
-export function spellInChord(
-  pitch: number,
-  root: Spelling,
-  type: ChordType,
-): Spelling | undefined {
-  return RECIPES[type]
-    .map(step => simplified(root + step))
-    .find(note => pitchOf(note) === pitchClass(pitch));
+/** A pitch's name as a note of this chord, or its plain name if it is not one. */
+export function spellInChord(pitch: number, { root, type }: Chord): Spelling {
+  const notes = RECIPES[type].map(step =>
+    simplified(spellPlainly(root) + step),
+  );
+  return (
+    notes.find(note => pitchOf(note) === pitchClass(pitch)) ??
+    spellPlainly(pitch)
+  );
 }
 
 export function transposeChord(

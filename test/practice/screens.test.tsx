@@ -171,7 +171,7 @@ test.each([
     } = await startDrill('strum', { microphone: true });
     const rehearsal = sound.currentTime;
     await press('Go');
-    await settle(10_000);
+    await hear(new Scene(10, { rate: 48000 }));
     await press('Stop');
     const speaker = sound.render(rehearsal - 0.15, rehearsal + 10);
 
@@ -187,6 +187,7 @@ test.each([
     }
     await press('Go');
     await hear(room);
+    expect(screen.queryByText(/^The microphone/)).toBeNull();
     shows(verdict);
     shows(
       strums ? 'You are right on the beat.' : 'No stroke landed near the beat.',

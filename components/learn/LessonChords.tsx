@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { fingeringsOf } from '../../content/chordBook';
+import { useSetting } from '../../contexts/store';
+import { usePlayback } from '../../contexts/usePlayback';
+import { usePlayingTuning } from '../../contexts/useTuning';
+import { parseChordList } from '../../model/lessons/lesson';
+import { chordPerformance } from '../../model/playback/performance';
+import { spellInChord, transposeChord } from '../../model/theory/chords';
+import { noteAt, stringNotes } from '../../model/theory/neck';
+import { Caption, Headline, Wrap } from '../../Primitives';
+import { ChordDiagram } from '../../widgets/ChordDiagram';
+import { useNames } from '../../widgets/useNames';
+
+const WIDTH = 138;
+
+const Figure = styled.View`
+  width: ${WIDTH}px;
+`;
+
+/** Lessons teach shapes, so in another tuning the shape stays and its sound is named. */
+export function LessonChords({ list }: { list: string }): ReactElement {
+  const { t } = useTranslation();
+  const names = useNames();
+  const { midi, offset } = usePlayingTuning();
+  const [chromatic] = useSetting('chromatic');
+  const { play } = usePlayback();
+  return (
+    <Wrap>
+      {parseChordList(list).map(({ chord, number = 1 }, i) => {
+        const fingering = fingeringsOf(chord, 0)[number - 1];
+        const sounding = transposeChord(chord, offset);
+        const noteNames = fingering.frets.map((fret, course) =>
+          names.note(spellInChord(noteAt(midi, { course, fret }), sounding)),
+        );
+        return (
+          <Figure key={i}>
+            <Headline $centred>{names.chord(chord)}</Headline>
+            <ChordDiagram
+              name={names.chord(chord)}
+              fingering={fingering}
+              width={WIDTH}
+              noteNames={chromatic ? noteNames : undefined}
+              onPlay={() =>
+                play(chordPerformance(stringNotes(midi, fingering.frets)))
+              }
+            />
+            {sounding.root !== chord.root && (
+              <Caption $centred>
+                {t('learn.soundsAs', { chord: names.chord(sounding) })}
+              </Caption>
+            )}
+          </Figure>
+        );
+      })}
+    </Wrap>
+  );
+}
