@@ -50,6 +50,15 @@ const DEVICE_LIBRARIES = [
   'react-native-share',
   'react-native-sound',
 ];
+const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+const NETWORK_METHODS = [
+  'sendBeacon',
+  'downloadFile',
+  'uploadFiles',
+  'openURL',
+  'decodeAudioData',
+];
+const OFFLINE = 'Clavija makes no network calls.';
 
 const nameOf = layer => layer.replace(/\.\w+$/, '');
 const relative = name =>
@@ -111,6 +120,23 @@ module.exports = {
       rules: {
         '@typescript-eslint/explicit-module-boundary-types': 'error',
         '@typescript-eslint/no-explicit-any': 'error',
+      },
+    },
+    {
+      files: ['*.js', '*.ts', '*.tsx'],
+      excludedFiles: ['dev/**', 'scripts/**', 'test/**'],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          ...NETWORK.map(name => ({ name, message: OFFLINE })),
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...[...NETWORK, ...NETWORK_METHODS].map(property => ({
+            property,
+            message: OFFLINE,
+          })),
+        ],
       },
     },
     {

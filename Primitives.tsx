@@ -46,7 +46,7 @@ export const Lettering = styled(Strong).attrs({ allowFontScaling: false })<{
   $size: number;
 }>`
   font-size: ${({ $size }) => $size}px;
-  font-variant: tabular-nums;
+  font-variant: lining-nums tabular-nums;
   text-align: center;
 `;
 

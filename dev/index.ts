@@ -1,4 +1,5 @@
 import { AppRegistry } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { name } from '../app.json';
 import type { Ports } from '../services/ports';
@@ -21,6 +22,8 @@ const ports: Ports = {
   system,
 };
 
+// Phones detach the tabs that are out of sight by default; browsers must be asked to.
+enableScreens();
 connectControls(microphone, system);
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, {

@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Clavija</title>
-    <link rel="icon" href="/mark.svg" />
+    <link rel="icon" href="data:," />
     <link rel="preload" href="/icons.ttf" as="font" crossorigin />
     <style>
       @font-face {
@@ -69,7 +69,7 @@
         text-align: right;
         font-variant-numeric: tabular-nums;
       }
-      @media (min-width: 1100px) {
+      @media (min-width: 960px) and (orientation: landscape) {
         body {
           display: grid;
           grid-template-columns: 1fr 390px 1fr;
@@ -150,7 +150,7 @@
         note.textContent = 'The build failed. The terminal says why.';
       };
       document.body.append(bundle);
-      document.querySelector('#controls').open = innerWidth >= 1100;
+      document.querySelector('#controls').open = innerWidth >= 960;
     </script>
   </body>
 </html>

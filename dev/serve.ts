@@ -8,7 +8,6 @@ const HOST = '127.0.0.1';
 const FILES: Record<string, [path: string, type: string]> = {
   '/': ['page.html', 'text/html; charset=utf-8'],
   '/capture.js': ['ports/captureWorklet.js', 'text/javascript'],
-  '/mark.svg': ['../assets/mark.svg', 'image/svg+xml'],
   '/icons.ttf': [
     '../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf',
     'font/ttf',

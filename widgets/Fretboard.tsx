@@ -126,6 +126,17 @@ export function Fretboard({
         {firstFret === 1 && (
           <Path d={across(rowHeight)} stroke={theme.text} strokeWidth={4} />
         )}
+        {onPress &&
+          COURSES.map(course => (
+            <Circle
+              key={course}
+              cx={xOf(course)}
+              cy={yOf(0)}
+              r={0.65 * radius - 1}
+              stroke={theme.outline}
+              fill="none"
+            />
+          ))}
         {barre && (
           <Path
             d={`M${xOf(barre.fromCourse - 1)} ${yOf(barre.fret)}H${xOf(barre.toCourse - 1)}`}
@@ -153,7 +164,7 @@ export function Fretboard({
             key={i}
             at={[xOf(course), yOf(fret)]}
             text={label}
-            size={Math.min(22, (4.2 * radius) / (label.length + 1.7))}
+            size={Math.min(22, (4.5 * radius) / (label.length + 1.7))}
             tone={hollow ? 'text' : 'page'}
           />
         ) : null,

@@ -42,31 +42,36 @@ export function FingeringScreen({
   return (
     <Screen
       foot={
-        <Row>
-          <Button
-            iconOnly
-            icon="chevron-left"
-            label={t('chords.previousFinger')}
-            disabled={step === 0}
-            onPress={() => setStep(step - 1)}
-          />
-          {finger < 4 ? (
+        <>
+          <Announcement text={instruction}>
+            <Body $centred>{instruction}</Body>
+          </Announcement>
+          <Row>
             <Button
-              grow
-              label={t('chords.nextFinger')}
-              onPress={() => setStep(step + 1)}
+              iconOnly
+              icon="chevron-left"
+              label={t('chords.previousFinger')}
+              disabled={step === 0}
+              onPress={() => setStep(step - 1)}
             />
-          ) : (
-            <Button
-              grow
-              icon="play"
-              label={t('common.play')}
-              onPress={() =>
-                play(chordPerformance(stringNotes(tuning.midi, frets)))
-              }
-            />
-          )}
-        </Row>
+            {finger < 4 ? (
+              <Button
+                grow
+                label={t('chords.nextFinger')}
+                onPress={() => setStep(step + 1)}
+              />
+            ) : (
+              <Button
+                grow
+                icon="play"
+                label={t('common.play')}
+                onPress={() =>
+                  play(chordPerformance(stringNotes(tuning.midi, frets)))
+                }
+              />
+            )}
+          </Row>
+        </>
       }
     >
       <Title>
@@ -82,9 +87,6 @@ export function FingeringScreen({
         }
         courseNames={names.openCourses(tuning)}
       />
-      <Announcement text={instruction}>
-        <Body $centred>{instruction}</Body>
-      </Announcement>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { View } from 'react-native';
 import { fingeringsOf } from '../../content/chordBook';
 import { useSetting } from '../../contexts/store';
 import { usePlayback } from '../../contexts/usePlayback';
@@ -13,11 +13,8 @@ import { Caption, Headline, Wrap } from '../../Primitives';
 import { ChordDiagram } from '../../widgets/ChordDiagram';
 import { useNames } from '../../widgets/useNames';
 
-const WIDTH = 138;
-
-const Figure = styled.View`
-  width: ${WIDTH}px;
-`;
+/** Note names need bigger dots than finger numbers do. */
+const WIDTH = { fingers: 138, notes: 174 };
 
 /** Lessons teach shapes, so in another tuning the shape stays and its sound is named. */
 export function LessonChords({ list }: { list: string }): ReactElement {
@@ -26,6 +23,7 @@ export function LessonChords({ list }: { list: string }): ReactElement {
   const { midi, offset } = usePlayingTuning();
   const [chromatic] = useSetting('chromatic');
   const { play } = usePlayback();
+  const width = chromatic ? WIDTH.notes : WIDTH.fingers;
   return (
     <Wrap>
       {parseChordList(list).map(({ chord, number = 1 }, i) => {
@@ -35,12 +33,12 @@ export function LessonChords({ list }: { list: string }): ReactElement {
           names.note(spellInChord(noteAt(midi, { course, fret }), sounding)),
         );
         return (
-          <Figure key={i}>
+          <View key={i} style={{ width }}>
             <Headline $centred>{names.chord(chord)}</Headline>
             <ChordDiagram
               name={names.chord(chord)}
               fingering={fingering}
-              width={WIDTH}
+              width={width}
               noteNames={chromatic ? noteNames : undefined}
               onPlay={() =>
                 play(chordPerformance(stringNotes(midi, fingering.frets)))
@@ -51,7 +49,7 @@ export function LessonChords({ list }: { list: string }): ReactElement {
                 {t('learn.soundsAs', { chord: names.chord(sounding) })}
               </Caption>
             )}
-          </Figure>
+          </View>
         );
       })}
     </Wrap>

@@ -44,6 +44,10 @@ export function NeckDrawing({ layout, frets, noteNames }: Props): ReactElement {
               .join('')}
             stroke={theme.outline}
           />
+          <Path
+            d={`M0 1H${width}M0 ${height - 1}H${width}`}
+            stroke={theme.accent}
+          />
           {firstFret === 1 && (
             <Rect testID="nut" width={6} height={height} fill={theme.text} />
           )}

@@ -19,7 +19,15 @@ import { usePlayableNeck } from './usePlayableNeck';
 import { VibratingString } from './VibratingString';
 
 const Hint = styled.View`
+  flex-grow: 1;
+  justify-content: center;
   padding: 8px 16px;
+`;
+
+/** No taller than a thumb can strum. */
+const Board = styled.View`
+  flex: 100;
+  max-height: 460px;
 `;
 
 const Controls = styled(Row)`
@@ -56,7 +64,7 @@ export function SimulationScreen(): ReactElement {
         </Caption>
       </Hint>
       <GestureDetector gesture={gesture}>
-        <Fill
+        <Board
           testID="neck"
           accessible
           role="img"
@@ -79,7 +87,7 @@ export function SimulationScreen(): ReactElement {
                 }}
               />
             ))}
-        </Fill>
+        </Board>
       </GestureDetector>
       <Controls>
         <Button

@@ -51,25 +51,31 @@ export function roundPerformance(
   ]);
 }
 
+/** When each stroke of this many bars falls due. */
+export function strokeSeconds(question: TimedQuestion, bars: number): number[] {
+  const { slots } = question.grid;
+  return sequence(bars * slots.length)
+    .filter(slot => slots[slot % slots.length])
+    .map(slot => (barSeconds(question) * slot) / slots.length);
+}
+
 /**
- * The delay from speaker to microphone, read off the round's first stroke and
- * its count-in. Null if the microphone did not hear them, as with headphones.
+ * The delay from speaker to microphone, read off the demonstration. Null if the
+ * microphone did not hear most of it, as with headphones.
  */
 export function echoSeconds(
   question: TimedQuestion,
   heard: readonly number[],
 ): number | null {
-  const clicks = sequence(beatsOf(question.grid), 1).map(
-    beatsLeft => leadSeconds(question) - (60 * beatsLeft) / question.bpm,
-  );
-  const wasHeard = (time: number): boolean =>
-    heard.some(each => Math.abs(each - time) < 0.035);
-  return (
-    heard.find(
-      delay =>
-        delay > -0.03 &&
-        delay < LONGEST_ECHO_SECONDS &&
-        clicks.every(click => wasHeard(click + delay)),
-    ) ?? null
-  );
+  const played = strokeSeconds(question, DEMONSTRATION_BARS[question.prompt]);
+  const heardAfter = (delay: number): number =>
+    played.filter(time =>
+      heard.some(each => Math.abs(each - time - delay) < 0.03),
+    ).length;
+  const [best] = heard
+    .filter(delay => delay < LONGEST_ECHO_SECONDS)
+    .sort((a, b) => heardAfter(b) - heardAfter(a) || a - b);
+  return best !== undefined && heardAfter(best) >= 0.75 * played.length
+    ? best
+    : null;
 }

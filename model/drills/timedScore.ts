@@ -1,7 +1,7 @@
 import { clamp, median, sequence } from '../range';
 import { TAP_DELAY_RANGE } from '../records/settings';
 import type { TimedQuestion } from './question';
-import { barSeconds } from './timedRound';
+import { barSeconds, strokeSeconds } from './timedRound';
 
 const ON_TIME_MS = 50;
 const CLOSE_MS = 100;
@@ -65,8 +65,8 @@ export function judgeRound(
   const { grid, bars, closeCounts } = question;
   const barMs = 1000 * barSeconds(question);
   const slots = grid.slots.flatMap((stroke, slot) => (stroke ? [slot] : []));
-  const targets = bars.flatMap((_, bar) =>
-    slots.map(slot => barMs * (bar + slot / grid.slots.length)),
+  const targets = strokeSeconds(question, bars.length).map(
+    seconds => 1000 * seconds,
   );
   const taps = [...tapsMs].sort((a, b) => a - b);
   const matched = match(targets, taps);

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
+import { LICENCES_FILE, licenceNotices } from './licences';
 
 const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
   linux: 'linux64-bin/hermesc',
@@ -13,7 +14,8 @@ const NOT_FOR_PHONES =
 const megabytes = (file: string): string =>
   `${(statSync(file).size / 1e6).toFixed(2)} MB`;
 
-for (const platform of ['android', 'ios']) {
+/** Builds a release bundle and its bytecode, and returns the files in it. */
+function bundle(platform: string): string[] {
   const folder = join('build', platform);
   const script = join(folder, 'index.js');
   const bytecode = join(folder, 'index.hbc');
@@ -43,13 +45,22 @@ for (const platform of ['android', 'ios']) {
   const { sources }: { sources: string[] } = JSON.parse(
     readFileSync(`${script}.map`, 'utf8'),
   );
-  const strays = sources
-    .map(source => relative('.', source).replaceAll('\\', '/'))
-    .filter(source => NOT_FOR_PHONES.test(source));
+  const files = sources.map(source =>
+    relative('.', source).replaceAll('\\', '/'),
+  );
+  const strays = files.filter(source => NOT_FOR_PHONES.test(source));
   if (strays.length > 0) {
     throw new Error(`The ${platform} bundle holds ${strays.join(', ')}`);
   }
   console.log(
     `${platform}: ${sources.length} modules, ${megabytes(bytecode)} of Hermes bytecode`,
   );
+  return files;
+}
+
+const notices = licenceNotices(['android', 'ios'].flatMap(bundle));
+if (process.argv.includes('--write-licences')) {
+  writeFileSync(LICENCES_FILE, notices);
+} else if (readFileSync(LICENCES_FILE, 'utf8') !== notices) {
+  throw new Error(`${LICENCES_FILE} is stale: run npm run licences`);
 }

@@ -181,7 +181,11 @@ test.each([
       const at = 0.21 + leadSeconds(question) + ms / 1000;
       [67, 72, 64, 69, 76].forEach((midi, i) =>
         room
-          .pluck(at + 0.006 * i, midi, { dbfs: -30, seconds: 0.5 })
+          .pluck(at + 0.006 * i, midi, {
+            dbfs: -30,
+            seconds: 1.2,
+            dbPerSecond: 50,
+          })
           .noise(at + 0.006 * i, 0.004, -45),
       );
     }
