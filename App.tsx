@@ -1,4 +1,5 @@
 import {
+  useDeferredValue,
   useEffect,
   useMemo,
   useState,
@@ -32,8 +33,10 @@ function Appearance({ children }: PropsWithChildren): ReactElement {
     () => ({ ...coloursOf(paletteId, mode), mode, leftHanded, notation }),
     [paletteId, mode, leftHanded, notation],
   );
+  // Every mounted screen restyles, which must not hold up the control that was tapped.
+  const shown = useDeferredValue(theme);
   return (
-    <ThemeProvider theme={theme}>
+    <ThemeProvider theme={shown}>
       <StatusBar
         barStyle={mode === 'dark' ? 'light-content' : 'dark-content'}
       />

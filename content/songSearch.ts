@@ -12,24 +12,25 @@ function wordsOf(song: Song): string {
   return [song.title, name, ...otherNames].join(' ');
 }
 
-const index = new Fuse(SONGS.map(wordsOf), {
+const MATCHING = {
   ignoreDiacritics: true,
   ignoreLocation: true,
   ignoreFieldNorm: true,
   includeScore: true,
   threshold: 0.3,
-});
+};
 
-/** The songs that match every word typed. A word's misspellings count only if it matches nothing as typed. */
+function bestMatches(songs: Song[], word: string): Song[] {
+  const hits = new Fuse(songs.map(wordsOf), MATCHING).search(word);
+  return hits
+    .filter(({ score }) => score === hits[0].score)
+    .map(({ refIndex }) => songs[refIndex]);
+}
+
+/** The songs that match every word typed. Each word keeps only its closest matches. */
 export function searchSongs(query: string): Song[] {
   const words = query.split(/[\s,.;:!¡?¿"“”«»]+/).filter(Boolean);
-  let songs = words.join('').length > LONGEST_QUERY ? [] : SONGS;
-  for (const word of words) {
-    const hits = songs.length > 0 ? index.search(word) : [];
-    const best = hits
-      .filter(({ score }) => score === hits[0].score)
-      .map(({ refIndex }) => SONGS[refIndex]);
-    songs = songs.filter(song => best.includes(song));
-  }
-  return songs;
+  return words.join('').length > LONGEST_QUERY
+    ? []
+    : words.reduce(bestMatches, SONGS);
 }

@@ -1,5 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -24,33 +25,35 @@ const Name = styled(Headline)`
   text-align: center;
 `;
 
-function Header({
+const Header = memo(
+  ({ title, canGoBack }: { title?: string; canGoBack: boolean }) => {
+    const navigation = useNavigation();
+    const { t } = useTranslation();
+    return (
+      <Bar style={{ paddingTop: useSafeAreaInsets().top }}>
+        <Side>
+          {canGoBack && (
+            <Button
+              bare
+              iconOnly
+              icon="arrow-left"
+              label={t('common.back')}
+              onPress={() => navigation.goBack()}
+            />
+          )}
+        </Side>
+        <Name role="heading" aria-level={1} maxFontSizeMultiplier={1.3}>
+          {title}
+        </Name>
+        <Side />
+      </Bar>
+    );
+  },
+);
+
+export function renderHeader({
   options,
   back,
-  navigation,
 }: NativeStackHeaderProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Bar style={{ paddingTop: useSafeAreaInsets().top }}>
-      <Side>
-        {back && (
-          <Button
-            bare
-            iconOnly
-            icon="arrow-left"
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
-        )}
-      </Side>
-      <Name role="heading" aria-level={1} maxFontSizeMultiplier={1.3}>
-        {options.title}
-      </Name>
-      <Side />
-    </Bar>
-  );
-}
-
-export function renderHeader(props: NativeStackHeaderProps): ReactElement {
-  return <Header {...props} />;
+  return <Header title={options.title} canGoBack={Boolean(back)} />;
 }

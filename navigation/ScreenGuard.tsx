@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  useDeferredValue,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../widgets/EmptyState';
@@ -20,7 +25,23 @@ function Fault({ resetErrorBoundary }: FallbackProps): ReactElement {
   );
 }
 
+/** Lets the header and the transition answer the tap while the screen's body renders. */
+function AfterFirstPaint({ children }: PropsWithChildren): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
+
 /** A screen that throws shows a way back, and the tabs keep working. */
-export function guardScreen({ children }: PropsWithChildren): ReactElement {
-  return <ErrorBoundary FallbackComponent={Fault}>{children}</ErrorBoundary>;
+export function guardScreen({
+  route,
+  children,
+}: PropsWithChildren<{ route: { name: string } }>): ReactElement {
+  return (
+    <ErrorBoundary FallbackComponent={Fault}>
+      {route.name === 'Tuner' ? (
+        children
+      ) : (
+        <AfterFirstPaint>{children}</AfterFirstPaint>
+      )}
+    </ErrorBoundary>
+  );
 }

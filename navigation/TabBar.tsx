@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Lettering } from '../Primitives';
 import { Icon } from '../widgets/Icon';
 import { Touchable } from '../widgets/Touchable';
+import { useHandler } from '../widgets/useLatest';
 
 export const TABS = [
   { name: 'tune', icon: 'speedometer', first: 'Tuner' },
@@ -30,40 +31,56 @@ const Tab = styled(Touchable)<{ $chosen: boolean }>`
   border-color: ${({ theme, $chosen }) => ($chosen ? theme.accent : theme.panel)};
 `;
 
+const TabButton = memo(
+  ({
+    index,
+    chosen,
+    onOpen,
+  }: {
+    index: number;
+    chosen: boolean;
+    onOpen(index: number): void;
+  }) => {
+    const { t } = useTranslation();
+    const { name, icon } = TABS[index];
+    const tone = chosen ? 'accent' : 'dim';
+    return (
+      <Tab
+        role="tab"
+        aria-selected={chosen}
+        $chosen={chosen}
+        onPress={() => onOpen(index)}
+      >
+        <Icon name={icon} tone={tone} size={26} />
+        <Lettering $size={13} $tone={tone}>
+          {t(`common.tabs.${name}`)}
+        </Lettering>
+      </Tab>
+    );
+  },
+);
+
 function TabBar({
   state,
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
+  const open = useHandler((index: number) => {
+    const { key, name } = state.routes[index];
+    // A tap on the tab already in front takes its stack back to the top.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  });
   return (
     <Bar role="tablist" style={{ paddingBottom: insets.bottom }}>
-      {TABS.map(({ name, icon }, i) => {
-        const chosen = i === state.index;
-        const open = (): void => {
-          // A tap on the tab already in front takes its stack back to the top.
-          navigation.emit({
-            type: 'tabPress',
-            target: state.routes[i].key,
-            canPreventDefault: true,
-          });
-          navigation.navigate(name);
-        };
-        return (
-          <Tab
-            key={name}
-            role="tab"
-            aria-selected={chosen}
-            $chosen={chosen}
-            onPress={open}
-          >
-            <Icon name={icon} tone={chosen ? 'accent' : 'dim'} size={26} />
-            <Lettering $size={13} $tone={chosen ? 'accent' : 'dim'}>
-              {t(`common.tabs.${name}`)}
-            </Lettering>
-          </Tab>
-        );
-      })}
+      {TABS.map(({ name }, i) => (
+        <TabButton
+          key={name}
+          index={i}
+          chosen={i === state.index}
+          onOpen={open}
+        />
+      ))}
     </Bar>
   );
 }

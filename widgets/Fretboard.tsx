@@ -13,7 +13,7 @@ import {
 import type { Tone } from '../Palettes';
 import { DrawingLabel } from './DrawingLabel';
 import { Touchable } from './Touchable';
-import { useLatest } from './useLatest';
+import { useHandler } from './useLatest';
 
 export interface Mark extends Position {
   label?: string;
@@ -56,7 +56,7 @@ const TouchCells = memo(
     fretCount,
     firstFret,
     handler,
-  }: Grid & { firstFret: number; handler: () => Props['onPress'] }) => {
+  }: Grid & { firstFret: number; handler(position: Position): void }) => {
     const { t } = useTranslation();
     const xOf = useCourseX(width);
     const gap = width / COLUMNS;
@@ -77,7 +77,7 @@ const TouchCells = memo(
             height: rowHeight,
           },
         ]}
-        onPress={() => handler()?.({ course, fret })}
+        onPress={() => handler({ course, fret })}
       />
     ));
   },
@@ -96,7 +96,7 @@ export function Fretboard({
   const theme = useTheme();
   const xOf = useCourseX(width);
   // The cells are many, so they keep one handler and are drawn once.
-  const handler = useLatest(onPress);
+  const handler = useHandler((position: Position) => onPress?.(position));
 
   const gap = width / COLUMNS;
   const radius = 0.46 * Math.min(gap, rowHeight);

@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { byId } from '../../content/byId';
 import genres from '../../content/genres.json';
@@ -16,7 +22,7 @@ import { SongFilters, type SongFilter } from './SongFilters';
 
 const NO_FILTER: SongFilter = { query: '', genre: null, favouritesOnly: false };
 
-function SongRow({ song }: { song: Song }): ReactElement {
+const SongRow = memo(({ song }: { song: Song }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
@@ -36,7 +42,7 @@ function SongRow({ song }: { song: Song }): ReactElement {
       onPress={() => navigation.navigate('Song', { songId: song.id })}
     />
   );
-}
+});
 
 const renderRow = ({ item }: { item: Song }): ReactElement => (
   <SongRow song={item} />

@@ -17,6 +17,7 @@ import { StringTuner } from '../../services/StringTuner';
 import { selectSession, selectString, selectTuning } from '../../slices/tuning';
 import { MicrophoneHelp } from '../../widgets/MicrophoneHelp';
 import { Screen } from '../../widgets/Screen';
+import { useHandler } from '../../widgets/useLatest';
 import { useNames } from '../../widgets/useNames';
 import { Dial } from './dial/Dial';
 import { PitchTrace } from './dial/PitchTrace';
@@ -53,20 +54,18 @@ export function TunerScreen(): ReactElement {
     );
   }
 
-  function select(string: number): void {
+  const select = useHandler((string: number) => {
     dispatch(selectString(string));
     if (trouble || tonePlaying) {
       playTone(string);
     }
-  }
+  });
+  const toggleTone = useHandler(() =>
+    tonePlaying ? tone.stop() : playTone(session.selected),
+  );
 
   const tools = (
-    <TunerTools
-      tonePlaying={tonePlaying}
-      onToggleTone={() =>
-        tonePlaying ? tone.stop() : playTone(session.selected)
-      }
-    />
+    <TunerTools tonePlaying={tonePlaying} onToggleTone={toggleTone} />
   );
   return (
     <Fill>

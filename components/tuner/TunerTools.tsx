@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useSetting } from '../../contexts/store';
@@ -51,7 +51,7 @@ interface Props {
   onToggleTone(): void;
 }
 
-export function TunerTools({ tonePlaying, onToggleTone }: Props): ReactElement {
+export const TunerTools = memo(({ tonePlaying, onToggleTone }: Props) => {
   const navigation = useNavigation();
   const [follow, setFollow] = useSetting('followPluck');
   const [trace, setTrace] = useSetting('pitchTrace');
@@ -87,4 +87,4 @@ export function TunerTools({ tonePlaying, onToggleTone }: Props): ReactElement {
       />
     </ToolLine>
   );
-}
+});

@@ -56,13 +56,13 @@ export class BrowserMicrophone implements MicrophonePort {
   }
 
   async start(_: CapturePurpose, onFrame: FrameListener): Promise<void> {
-    // The stream comes first: a page that is capturing may start audio without a click.
-    this.stream =
+    const opening =
       this.source === 'real'
-        ? await navigator.mediaDevices.getUserMedia(UNPROCESSED)
+        ? navigator.mediaDevices.getUserMedia(UNPROCESSED)
         : undefined;
     const { context, ready } = this.open();
-    await ready;
+    [this.stream] = await Promise.all([opening, ready]);
+    // A page that is capturing may start audio without a click.
     context.resume();
     const input = this.stream
       ? context.createMediaStreamSource(this.stream)

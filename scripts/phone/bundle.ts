@@ -27,6 +27,7 @@ function bundle(platform: string): string[] {
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
+    `--assets-dest=${folder}`,
     `--bundle-output=${script}`,
     `--sourcemap-output=${script}.map`,
   ]);

@@ -9,8 +9,8 @@ import type { Services } from '../Services';
 
 const CACHE_BYTES = 20e6;
 const SLICE_SAMPLES = 4096;
-/** Half a screen frame, after which the thread is handed back. */
-const WORK_MS = 7;
+/** A third of a screen frame, after which the thread is handed back. */
+const WORK_MS = 5;
 
 interface Note {
   buffer: SoundBuffer;

@@ -10,7 +10,7 @@ import { stringNotes } from '../../../model/theory/neck';
 import { Body, Fill, Headline, Row } from '../../../Primitives';
 import { ChordDiagram } from '../../../widgets/ChordDiagram';
 import { ShapeNeck } from '../../../widgets/ShapeNeck';
-import { useLatest } from '../../../widgets/useLatest';
+import { useHandler } from '../../../widgets/useLatest';
 import { useNames } from '../../../widgets/useNames';
 import type { QuestionProps } from '../answer';
 
@@ -43,12 +43,12 @@ export function ChangeView({
       return () => clearInterval(clock);
     }, [answered]),
   );
-  const giveUp = useLatest(() =>
+  const giveUp = useHandler(() =>
     onAnswer({ correct: 0, outOf: 1, detail: t('practice.timeUp', { chord }) }),
   );
   useEffect(() => {
     if (secondsLeft === 0) {
-      giveUp()();
+      giveUp();
     }
   }, [secondsLeft, giveUp]);
 

@@ -17,7 +17,7 @@ import { Caption, Group, Headline } from '../../../Primitives';
 import type { Mark } from '../../../widgets/Fretboard';
 import { Neck } from '../../../widgets/Neck';
 import { Staff } from '../../../widgets/Staff';
-import { useLatest } from '../../../widgets/useLatest';
+import { useHandler } from '../../../widgets/useLatest';
 import { useNames } from '../../../widgets/useNames';
 import type { QuestionProps } from '../answer';
 import type { DrillEar } from '../useDrillMicrophone';
@@ -79,14 +79,14 @@ export function NotesView({
     }
   }
 
-  const onHeard = useLatest((note: number) =>
+  const onHeard = useHandler((note: number) =>
     conclude(
       isRightNote(question, notes[0], note),
       t('practice.heard', { note: names.pitch(note) }),
     ),
   );
   useEffect(
-    () => ear?.notes.subscribe(note => note !== null && onHeard()(note)),
+    () => ear?.notes.subscribe(note => note !== null && onHeard(note)),
     [ear, onHeard],
   );
 

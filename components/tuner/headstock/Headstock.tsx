@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import type { Tuning } from '../../../model/theory/tuning';
 import type { Advice } from '../../../model/tuner/advice';
@@ -31,7 +31,10 @@ export function Headstock({
   const { leftHanded } = useTheme();
   const names = useNames();
   const [size, onLayout] = useSize();
-  const head = size && headstockGeometry(size, leftHanded);
+  const head = useMemo(
+    () => size && headstockGeometry(size, leftHanded),
+    [size, leftHanded],
+  );
   return (
     <Area onLayout={onLayout}>
       {head && (
@@ -52,7 +55,7 @@ export function Headstock({
               tuned={tuned}
               selected={string === session.selected}
               advice={advice}
-              onPress={() => onSelect(string)}
+              onPress={onSelect}
             />
           ))}
         </>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useLivePart } from '../../../contexts/ServicesContext';
@@ -38,67 +38,61 @@ interface Props {
   tuned: boolean;
   selected: boolean;
   advice: Live<Advice>;
-  onPress(): void;
+  onPress(string: number): void;
 }
 
-export function Peg({
-  head,
-  string,
-  note,
-  tuned,
-  selected,
-  advice,
-  onPress,
-}: Props): ReactElement {
-  const { t } = useTranslation();
-  const turn = useLivePart(advice, now => (selected ? now.turn : undefined));
-  const { scale, rowHeight, width } = head;
-  const { side, y, edge } = head.pegs[string];
-  const inner = width / 2 + edge + SHAFT_LENGTH;
-  const idleTone = tuned ? 'good' : 'outline';
+export const Peg = memo(
+  ({ head, string, note, tuned, selected, advice, onPress }: Props) => {
+    const { t } = useTranslation();
+    const turn = useLivePart(advice, now => (selected ? now.turn : undefined));
+    const { scale, rowHeight, width } = head;
+    const { side, y, edge } = head.pegs[string];
+    const inner = width / 2 + edge + SHAFT_LENGTH;
+    const idleTone = tuned ? 'good' : 'outline';
 
-  return (
-    <Place
-      $side={side}
-      style={{
-        top: y - rowHeight / 2,
-        height: rowHeight,
-        width: width - inner,
-        [side > 0 ? 'left' : 'right']: inner,
-      }}
-      aria-label={t(tuned ? 'tuner.pegTuned' : 'tuner.peg', {
-        string: string + 1,
-        note,
-      })}
-      // Phones read the first; the web allows a button only the second.
-      accessibilityState={{ selected }}
-      aria-current={selected}
-      onPress={onPress}
-    >
-      <Knob
-        $tone={selected ? 'accent' : idleTone}
-        $filled={selected}
-        style={{ width: 54 * scale, height: 36 * scale }}
+    return (
+      <Place
+        $side={side}
+        style={{
+          top: y - rowHeight / 2,
+          height: rowHeight,
+          width: width - inner,
+          [side > 0 ? 'left' : 'right']: inner,
+        }}
+        aria-label={t(tuned ? 'tuner.pegTuned' : 'tuner.peg', {
+          string: string + 1,
+          note,
+        })}
+        // Phones read the first; the web allows a button only the second.
+        accessibilityState={{ selected }}
+        aria-current={selected}
+        onPress={() => onPress(string)}
       >
-        <Lettering
-          $size={(note.length > 3 ? 15 : 19) * scale}
-          $tone={selected ? 'page' : 'text'}
+        <Knob
+          $tone={selected ? 'accent' : idleTone}
+          $filled={selected}
+          style={{ width: 54 * scale, height: 36 * scale }}
         >
-          {note}
-        </Lettering>
-      </Knob>
-      <Aside>
-        {turn ? (
-          <TurnArrow turn={turn} scale={scale} />
-        ) : (
-          <Lettering $size={16 * scale} $tone="dim">
-            {string + 1}
+          <Lettering
+            $size={(note.length > 3 ? 15 : 19) * scale}
+            $tone={selected ? 'page' : 'text'}
+          >
+            {note}
           </Lettering>
+        </Knob>
+        <Aside>
+          {turn ? (
+            <TurnArrow turn={turn} scale={scale} />
+          ) : (
+            <Lettering $size={16 * scale} $tone="dim">
+              {string + 1}
+            </Lettering>
+          )}
+        </Aside>
+        {tuned && !turn && (
+          <Icon name="check-bold" tone="good" size={24 * scale} />
         )}
-      </Aside>
-      {tuned && !turn && (
-        <Icon name="check-bold" tone="good" size={24 * scale} />
-      )}
-    </Place>
-  );
-}
+      </Place>
+    );
+  },
+);

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '../fixtures';
-import { FILLED, tour } from './tour';
+import { FILLED, tour } from '../../support/tour';
 
 /** Runs in the page. Browsers have no font scale, so this enlarges all but icons and lettering, as a phone would. */
 function enlargeText() {
@@ -84,14 +84,15 @@ for (const [width, height, theme] of [
       },
     });
     let count = 0;
-    await tour(page, 'es', async screen => {
+    const look = async screen => {
       await page.waitForTimeout(200);
       await page.evaluate(enlargeText);
       await page.screenshot({
         path: `build/screens/${width}/${String(++count).padStart(2, '0')}-${screen}.png`,
       });
       expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
-    });
+    };
+    await tour(page, 'es', { look });
   });
 }
 
@@ -105,7 +106,7 @@ test('acceptance 11: offline, every screen works, makes no request and passes ax
   await page.context().setOffline(true);
   const requests = [];
   page.on('request', request => requests.push(request.url()));
-  await tour(page, 'en', async screen => {
+  const look = async screen => {
     const { violations } = await new AxeBuilder({ page })
       .setLegacyMode()
       .exclude('#controls')
@@ -120,6 +121,7 @@ test('acceptance 11: offline, every screen works, makes no request and passes ax
         screen,
       )
       .toEqual([]);
-  });
+  };
+  await tour(page, 'en', { look });
   expect(requests).toEqual([]);
 });
