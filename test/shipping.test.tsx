@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { existsSync, readFileSync, readdirSync } from 'node:fs';
+import font from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
 import { colord, extend } from 'colord';
 import a11y from 'colord/plugins/a11y';
 import lab from 'colord/plugins/lab';
@@ -10,6 +11,7 @@ import { es } from '../locales/es';
 import * as keys from '../model/theory/keys';
 import { dependencies, version } from '../package.json';
 import { PALETTES, coloursOf } from '../Palettes';
+import glyphs from '../widgets/glyphs.json';
 import { openFromMore, press, shows, startApp } from './support/app';
 import { fakePorts } from './support/fakePorts';
 
@@ -47,6 +49,10 @@ describe.each(['light', 'dark'])('in %s mode', mode => {
     );
     expect([PALETTES.length, alike]).toEqual([12, []]);
   });
+});
+
+test('each icon has its place in the bundled font', () => {
+  expect(font).toMatchObject(glyphs);
 });
 
 test('the two catalogs have the same keys and placeholders', () => {

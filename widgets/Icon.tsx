@@ -1,12 +1,15 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { Tone } from '../Palettes';
+import glyphs from './glyphs.json';
 
-export type IconName = MaterialDesignIconsIconName;
+/** The icons in use. The font package's own component would bundle the names of all 7,000. */
+export type IconName = keyof typeof glyphs;
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: 'MaterialDesignIcons', userSelect: 'none' },
+});
 
 interface Props {
   name: IconName;
@@ -17,11 +20,12 @@ interface Props {
 /** Decoration only: whatever holds it carries the name. */
 export function Icon({ name, tone = 'text', size = 28 }: Props): ReactElement {
   return (
-    <MaterialDesignIcons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={useTheme()[tone]}
-    />
+      allowFontScaling={false}
+      style={[styles.icon, { fontSize: size, color: useTheme()[tone] }]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
   );
 }

@@ -1,5 +1,5 @@
 export const IN_TUNE_CENTS = 3;
-export const HOLD_MS = 1000;
+const HOLD_MS = 1000;
 
 /** The settle rule: within ±3 cents for a whole second, and any other frame starts it again. */
 export class SettleTimer {

@@ -8,6 +8,8 @@ const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
+const ICON_FONT =
+  'node_modules/@react-native-vector-icons/material-design-icons/fonts';
 const NOT_FOR_PHONES =
   /^(dev|test|scripts)\/|node_modules\/(react-native-web|react-dom|pitchy)\//;
 
@@ -59,7 +61,10 @@ function bundle(platform: string): string[] {
   return files;
 }
 
-const notices = licenceNotices(['android', 'ios'].flatMap(bundle));
+const notices = licenceNotices([
+  ICON_FONT,
+  ...['android', 'ios'].flatMap(bundle),
+]);
 if (process.argv.includes('--write-licences')) {
   writeFileSync(LICENCES_FILE, notices);
 } else if (readFileSync(LICENCES_FILE, 'utf8') !== notices) {
