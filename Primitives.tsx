@@ -97,3 +97,8 @@ export const Overlay = styled.View`
   justify-content: center;
   pointer-events: none;
 `;
+
+export const RadioGroup = styled(Wrap).attrs({
+  role: 'radiogroup',
+  collapsable: false,
+})``;

@@ -19,5 +19,8 @@ export function Announcement({
       });
     }
   }, [text]);
-  return <View role="status" aria-live="polite" {...props} />;
+  // Android would flatten the view away, live region and all.
+  return (
+    <View collapsable={false} role="status" aria-live="polite" {...props} />
+  );
 }

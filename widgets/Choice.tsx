@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Group, Heading, Wrap } from '../Primitives';
+import { Group, Heading, RadioGroup } from '../Primitives';
 import { OptionButton } from './Button';
 
 interface Props<Option> {
@@ -20,7 +20,7 @@ export function Choice<Option>({
   return (
     <Group>
       <Heading>{label}</Heading>
-      <Wrap role="radiogroup" aria-label={label}>
+      <RadioGroup aria-label={label}>
         {options.map((option, i) => (
           <OptionButton
             key={i}
@@ -30,7 +30,7 @@ export function Choice<Option>({
             onPress={() => onChange(option)}
           />
         ))}
-      </Wrap>
+      </RadioGroup>
     </Group>
   );
 }

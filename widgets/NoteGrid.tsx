@@ -8,7 +8,7 @@ import {
   type Key,
   type Spelling,
 } from '../model/theory/spelling';
-import { Group, Heading, Wrap } from '../Primitives';
+import { Group, Heading, RadioGroup } from '../Primitives';
 import { OptionButton } from './Button';
 import { useNames } from './useNames';
 
@@ -34,7 +34,7 @@ export function NoteGrid({
   return (
     <Group>
       <Heading>{label}</Heading>
-      <Wrap role="radiogroup" aria-label={label}>
+      <RadioGroup aria-label={label}>
         {sequence(12).map(pitch => (
           <Note
             key={pitch}
@@ -44,7 +44,7 @@ export function NoteGrid({
             onPress={() => onChange(pitch)}
           />
         ))}
-      </Wrap>
+      </RadioGroup>
     </Group>
   );
 }
@@ -67,7 +67,7 @@ export function KeyGrid({
         spell={tonic => spellTonic({ ...value, tonic })}
         onChange={tonic => onChange({ ...value, tonic })}
       />
-      <Wrap role="radiogroup" aria-label={t('music.type')}>
+      <RadioGroup aria-label={t('music.type')}>
         {[false, true].map(minor => (
           <OptionButton
             key={String(minor)}
@@ -77,7 +77,7 @@ export function KeyGrid({
             onPress={() => onChange({ ...value, minor })}
           />
         ))}
-      </Wrap>
+      </RadioGroup>
     </Group>
   );
 }

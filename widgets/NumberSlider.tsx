@@ -29,6 +29,9 @@ export function NumberSlider({
       <Stepper {...props}>
         <Slider
           style={styles.slider}
+          // The native slider reads only these two, and the web one only the aria props.
+          accessibilityLabel={label}
+          accessibilityValue={{ text: valueText }}
           aria-label={label}
           aria-valuemin={range.min}
           aria-valuemax={range.max}

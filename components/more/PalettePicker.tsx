@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import styled, { useTheme } from 'styled-components/native';
 import { useSetting } from '../../contexts/store';
 import { PALETTES } from '../../Palettes';
-import { Group, Heading, TOUCH_SIZE, Wrap } from '../../Primitives';
+import { Group, Heading, TOUCH_SIZE, RadioGroup } from '../../Primitives';
 import { Icon } from '../../widgets/Icon';
 import { Touchable } from '../../widgets/Touchable';
 
@@ -26,7 +26,7 @@ export function PalettePicker(): ReactElement {
         {t('settings.palette')} ·{' '}
         {t(`settings.palettes.${PALETTES[paletteId - 1].name}`)}
       </Heading>
-      <Wrap role="radiogroup" aria-label={t('settings.palette')}>
+      <RadioGroup aria-label={t('settings.palette')}>
         {PALETTES.map((palette, i) => (
           <Swatch
             key={palette.name}
@@ -39,7 +39,7 @@ export function PalettePicker(): ReactElement {
             {i + 1 === paletteId && <Icon name="check-bold" tone="page" />}
           </Swatch>
         ))}
-      </Wrap>
+      </RadioGroup>
     </Group>
   );
 }

@@ -22,7 +22,8 @@ const TONES = {
 } as const;
 
 const Area = styled.View<{ $compact: boolean }>`
-  flex: 1 0 ${({ $compact }) => ($compact ? 0.85 : 1) * DIAL_HEIGHT}px;
+  flex-grow: 1;
+  min-height: ${({ $compact }) => ($compact ? 0.85 : 1) * DIAL_HEIGHT}px;
   max-height: ${2 * DIAL_HEIGHT}px;
 `;
 

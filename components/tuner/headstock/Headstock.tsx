@@ -11,8 +11,10 @@ import { HEADSTOCK_HEIGHT, headstockGeometry } from './geometry';
 import { HeadstockDrawing } from './HeadstockDrawing';
 import { Peg } from './Peg';
 
+/** Phones ignore flex-basis inside a scroll view. */
 const Area = styled.View`
-  flex: 2.4 0 ${HEADSTOCK_HEIGHT}px;
+  flex-grow: 2.4;
+  min-height: ${HEADSTOCK_HEIGHT}px;
 `;
 
 interface Props {
