@@ -26,7 +26,7 @@ export interface NoteNames {
   /** Courses 1 to 5, without octaves. */
   openCourses(tuning: Tuning): string[];
   chord(chord: Chord, key?: Key): string;
-  key(key: Key): string;
+  key(key: Key, tonic?: Spelling): string;
   scale(root: number, type: ScaleType): string;
 }
 
@@ -75,9 +75,9 @@ export function noteNames(
       (type === 'major' ? '' : type.replace('b', '♭')),
     scale: (root, type) =>
       `${names.note(spellScale(root, type)[0])} ${t(`music.scales.${type}`).toLowerCase()}`,
-    key: key =>
+    key: (key, tonic = spellTonic(key)) =>
       t(key.minor ? 'music.minorKey' : 'music.majorKey', {
-        tonic: names.note(spellTonic(key)),
+        tonic: names.note(tonic),
       }),
   };
   return names;

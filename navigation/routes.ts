@@ -14,7 +14,8 @@ export type Routes = {
   Drill: { drillId: string; rhythmId?: string; bpm?: number };
   TapDelay: undefined;
   SongList: undefined;
-  Song: { songId: string };
+  /** A lesson's transpose and tempo apply until the player has set the song's own. */
+  Song: { songId: string; transpose?: number; tempoPct?: number };
   Menu: undefined;
   Chords: undefined;
   Fingering: Chord & { shape: number };
@@ -22,7 +23,7 @@ export type Routes = {
   Simulation: undefined;
   Tools: undefined;
   Metronome: undefined;
-  Drone: undefined;
+  Drone: { root: number } | undefined;
   Scales: undefined;
   KeyChords: undefined;
   Fifths: undefined;

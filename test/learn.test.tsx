@@ -78,3 +78,13 @@ test('an example plays its tablature and stops when the page is turned', async (
   ).toEqual(wanted);
   expect(sound.isSilentAfter()).toBe(true);
 });
+
+test('an exercise opens its song with the lesson’s shapes and tempo, and sets the metronome', async () => {
+  await openLesson('Your first huayno', { tuningId: 'ronroco-argentine' });
+  await press('Adiós pueblo de Ayacucho');
+  shows('Transpose −5');
+  shows('70%');
+  await openLesson('Hold it');
+  await press('Metronome');
+  shows('60 BPM');
+});

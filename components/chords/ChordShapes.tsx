@@ -4,18 +4,20 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { fingeringsOf } from '../../content/chordBook';
 import { usePlayback, usePreparedNotes } from '../../contexts/usePlayback';
-import { usePlayingTuning, useTuningCaption } from '../../contexts/useTuning';
+import { usePlayingTuning } from '../../contexts/useTuning';
 import { chordPerformance } from '../../model/playback/performance';
 import type { Chord } from '../../model/theory/chords';
 import { stringNotes } from '../../model/theory/neck';
-import { Caption, Group, Row, Title } from '../../Primitives';
+import { Group, Row, Title } from '../../Primitives';
 import { Button } from '../../widgets/Button';
 import { ChordDiagram } from '../../widgets/ChordDiagram';
 import { useNames } from '../../widgets/useNames';
 import { useSize } from '../../widgets/useSize';
 
 const Block = styled.View`
-  padding: 0 4px 12px;
+  padding: 8px 16px;
+  border-bottom-width: 1px;
+  border-color: ${({ theme }) => theme.divider};
 `;
 
 const Shapes = styled(Row)`
@@ -39,7 +41,7 @@ export function ChordShapes({ chord }: { chord: Chord }): ReactElement {
   return (
     <Block>
       <Title>{name}</Title>
-      <Caption $centred>{useTuningCaption()}</Caption>
+
       <Shapes onLayout={onLayout}>
         {size &&
           fingerings.map((fingering, shape) => (

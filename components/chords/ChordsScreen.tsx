@@ -9,6 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
+import { useTuningCaption } from '../../contexts/useTuning';
 import { sequence } from '../../model/range';
 import {
   CHORD_TYPES,
@@ -17,7 +18,7 @@ import {
 } from '../../model/theory/chords';
 import { spellPlainly } from '../../model/theory/spelling';
 import type { ScreenProps } from '../../navigation/routes';
-import { Column, Heading } from '../../Primitives';
+import { Caption, Column, Heading } from '../../Primitives';
 import { Button, OptionButton } from '../../widgets/Button';
 import { useNames } from '../../widgets/useNames';
 import { ChordShapes } from './ChordShapes';
@@ -79,8 +80,10 @@ export function ChordsScreen({
 }: ScreenProps<'Chords'>): ReactElement {
   const { t } = useTranslation();
   const [chord, setChord] = useState<Chord>({ root: 0, type: 'major' });
+  const tuningCaption = useTuningCaption();
   return (
     <Column>
+      <ChordShapes chord={chord} />
       <FlashList
         data={ITEMS}
         numColumns={COLUMNS}
@@ -97,7 +100,7 @@ export function ChordsScreen({
             }
           />
         )}
-        ListHeaderComponent={<ChordShapes chord={chord} />}
+        ListHeaderComponent={<Caption $centred>{tuningCaption}</Caption>}
         ListFooterComponent={
           <Cell>
             <Button

@@ -1,9 +1,10 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { byId } from '../../content/byId';
 import { DRILLS } from '../../content/drillList';
 import { SONGS } from '../../content/songs';
+import { useSetting } from '../../contexts/store';
 import { usePlayingTuning } from '../../contexts/useTuning';
 import type { Localised } from '../../model/language';
 import type { Destination } from '../../model/lessons/lesson';
@@ -22,31 +23,42 @@ export function Exercise({
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
+  const [metronome, setMetronome] = useSetting('metronome');
   const { offset } = usePlayingTuning();
 
-  function link(): { label: string; params?: object } {
+  function label(): string {
+    if (opens.screen === 'Drill') {
+      return byId(DRILLS, opens.params.drillId).title[language];
+    }
+    return opens.screen === 'Song'
+      ? byId(SONGS, opens.params.songId).title
+      : t(`screens.${opens.screen}`);
+  }
+
+  /** Other screens name what sounds, so the tuning's offset keeps the lesson's shapes. */
+  function open(): void {
     switch (opens.screen) {
       case 'Drill':
-        return {
-          label: byId(DRILLS, opens.params.drillId).title[language],
-          params: opens.params,
-        };
+        return navigation.navigate('Drill', opens.params);
       case 'Song':
-        return {
-          label: byId(SONGS, opens.params.songId).title,
-          params: opens.params,
-        };
+        return navigation.navigate('Song', {
+          ...opens.params,
+          transpose: offset % 12,
+        });
       case 'ShapeDrill':
-        return {
-          label: t('screens.ShapeDrill'),
-          params: transposeChord(parseChord(opens.shape), offset),
-        };
+      case 'Drone':
+        return navigation.navigate(
+          opens.screen,
+          transposeChord(parseChord(opens.shape), offset),
+        );
+      case 'Metronome':
+        setMetronome({ ...metronome, bpm: opens.bpm, meter: opens.meter });
+        return navigation.navigate('Metronome');
       default:
-        return { label: t(`screens.${opens.screen}`) };
+        return navigation.navigate(opens.screen);
     }
   }
 
-  const { label, params } = link();
   return (
     <Panel>
       <Heading role="heading">{t('learn.exercise')}</Heading>
@@ -54,10 +66,8 @@ export function Exercise({
       <Button
         testID="exercise"
         icon="arrow-right"
-        label={label}
-        onPress={() =>
-          navigation.dispatch(CommonActions.navigate(opens.screen, params))
-        }
+        label={label()}
+        onPress={open}
       />
     </Panel>
   );

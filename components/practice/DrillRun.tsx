@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Question } from '../../model/drills/question';
 import { sum } from '../../model/range';
 import type { Tuning } from '../../model/theory/tuning';
-import { Heading } from '../../Primitives';
+import { Caption, Heading } from '../../Primitives';
 import { Button } from '../../widgets/Button';
 import { MessageBox } from '../../widgets/MessageBox';
 import { MicrophoneHelp } from '../../widgets/MicrophoneHelp';
@@ -60,10 +60,12 @@ export function DrillRun({
     <Screen
       key={index}
       foot={
-        answered && (
+        // The button keeps its place, so a double tap on it cannot answer the next question.
+        (answered || question.kind !== 'timed') && (
           <>
-            <Feedback {...answers[index]} />
+            {answered && <Feedback {...answers[index]} />}
             <Button
+              disabled={!answered}
               label={t(last ? 'practice.seeResults' : 'common.next')}
               onPress={() =>
                 last
@@ -80,8 +82,11 @@ export function DrillRun({
           {t('practice.questionNumber', { number: index + 1 })}
         </Heading>
       )}
-      {trouble && index === 0 && (
-        <MicrophoneHelp {...trouble} meanwhile={t('practice.tapInstead')} />
+      {trouble && (
+        <Caption $centred $tone="waiting">
+          {t(`common.microphone.${trouble.problem}.title`)}.{' '}
+          {t('practice.tapInstead')}
+        </Caption>
       )}
       {question.kind === 'choice' && (
         <ChoiceView {...shared} question={question} />
@@ -95,6 +100,7 @@ export function DrillRun({
       {question.kind === 'timed' && (
         <TimedView {...shared} question={question} ear={ear} />
       )}
+      {trouble && <MicrophoneHelp {...trouble} />}
     </Screen>
   );
 }

@@ -47,7 +47,6 @@ export function DrillScreen({
     const questions = QUESTIONS[drill.kind]({
       level,
       tuning,
-      microphone,
       random: Math.random,
       strum: { grid: gridOf(rhythm), bpm },
     });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLivePart } from '../../contexts/ServicesContext';
 import { clockTime } from '../../formatters/time';
@@ -6,6 +6,8 @@ import { Fill, Headline, Row } from '../../Primitives';
 import type { Recorder } from '../../services/recorder/Recorder';
 import { PlayButton } from '../../widgets/PlayButton';
 import { ProgressBar } from '../../widgets/ProgressBar';
+
+const DOUBLE_TAP_MS = 300;
 
 function Meter({ recorder }: { recorder: Recorder }): ReactElement {
   const time = useLivePart(recorder.progress, now =>
@@ -34,6 +36,19 @@ export function RecordControls({
 }): ReactElement {
   const { t } = useTranslation();
   const recording = useLivePart(recorder.progress, now => now !== null);
+  const stoppedAt = useRef(-Infinity);
+
+  function record(): void {
+    if (Date.now() - stoppedAt.current > DOUBLE_TAP_MS) {
+      onRecord();
+    }
+  }
+
+  function stop(): void {
+    stoppedAt.current = Date.now();
+    recorder.stop();
+  }
+
   return (
     <>
       {recording && <Meter recorder={recorder} />}
@@ -41,8 +56,8 @@ export function RecordControls({
         icon="microphone"
         label={t('recorder.record')}
         playing={recording}
-        onPlay={onRecord}
-        onStop={() => recorder.stop()}
+        onPlay={record}
+        onStop={stop}
       />
     </>
   );

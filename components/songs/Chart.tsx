@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import styled from 'styled-components/native';
 import { useCue } from '../../contexts/usePlayback';
-import { BEATS } from '../../model/playback/rhythm';
+import { BEATS } from '../../model/theory/meter';
 import type { Bar, Song } from '../../model/playback/song';
 import { Heading, Lettering, TOUCH_SIZE } from '../../Primitives';
 import { Touchable } from '../../widgets/Touchable';

@@ -46,7 +46,7 @@ const ROOM_ABOVE_BAR = 80;
 
 export function SongScreen({
   route: {
-    params: { songId },
+    params: { songId, ...suggested },
   },
 }: ScreenProps<'Song'>): ReactElement {
   const { t } = useTranslation();
@@ -56,9 +56,10 @@ export function SongScreen({
   const tuningCaption = useTuningCaption();
   const song = byId(SONGS, songId);
   const rhythm = byId(RHYTHMS, song.rhythmId);
-  const prefs = useAppSelector(
-    state => state.songPrefs.find(each => each.songId === songId) ?? AS_WRITTEN,
+  const stored = useAppSelector(state =>
+    state.songPrefs.find(each => each.songId === songId),
   );
+  const prefs = stored ?? { ...AS_WRITTEN, ...suggested };
   const { transpose, capo, tempoPct } = prefs;
   const change = (changed: Partial<SongPrefs>): unknown =>
     dispatch(songPrefs.saved({ ...prefs, songId, ...changed }));

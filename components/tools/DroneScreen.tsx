@@ -6,6 +6,7 @@ import { useServiceWhileInFront } from '../../contexts/useServiceWhileInFront';
 import { useHomeKey } from '../../contexts/useTuning';
 import { oneDecimal } from '../../formatters/numbers';
 import { hzOfMidi, pitchClass } from '../../model/theory/pitch';
+import type { ScreenProps } from '../../navigation/routes';
 import { Title } from '../../Primitives';
 import { SustainedTone } from '../../services/sound/SustainedTone';
 import { Choice } from '../../widgets/Choice';
@@ -18,10 +19,11 @@ const OCTAVES = [2, 3, 4, 5];
 const midiOf = (pitch: number, octave: number): number =>
   12 * (octave + 1) + pitch;
 
-export function DroneScreen(): ReactElement {
+export function DroneScreen({ route }: ScreenProps<'Drone'>): ReactElement {
   const { t } = useTranslation();
   const [a4Hz] = useSetting('a4Hz');
-  const [midi, setMidi] = useState(midiOf(useHomeKey().tonic, 3));
+  const { tonic } = useHomeKey();
+  const [midi, setMidi] = useState(midiOf(route.params?.root ?? tonic, 3));
   const tone = useServiceWhileInFront(SustainedTone);
   const playing = useLive(tone.hz) !== null;
   const octave = Math.floor(midi / 12) - 1;

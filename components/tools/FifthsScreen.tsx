@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { relativeKey, signatureOf } from '../../model/theory/keys';
-import { pitchOf, transposeKey, type Key } from '../../model/theory/spelling';
+import { pitchOf, spellTonic, transposeKey } from '../../model/theory/spelling';
 import { Title } from '../../Primitives';
 import { Facts } from '../../widgets/Facts';
 import { Screen } from '../../widgets/Screen';
@@ -13,8 +13,14 @@ export function FifthsScreen(): ReactElement {
   const names = useNames();
   const [place, setPlace] = useState(0);
   const key = { tonic: pitchOf(place), minor: false };
-  const withRelative = (major: Key): string =>
-    `${names.key(major)}\n${names.key(relativeKey(major))}`;
+
+  /** Spelled from the chosen key, so that B major's dominant is F♯ and not G♭. */
+  function neighbour(fifths: number): string {
+    const major = transposeKey(key, 7 * fifths);
+    const tonic = spellTonic(key) + fifths;
+    return `${names.key(major, tonic)}\n${names.key(relativeKey(major), tonic + 3)}`;
+  }
+
   return (
     <Screen>
       <FifthsCircle chosen={place} onChoose={setPlace} />
@@ -31,8 +37,8 @@ export function FifthsScreen(): ReactElement {
       />
       <Facts
         facts={[
-          [t('tools.subdominant'), withRelative(transposeKey(key, 5))],
-          [t('tools.dominant'), withRelative(transposeKey(key, 7))],
+          [t('tools.subdominant'), neighbour(-1)],
+          [t('tools.dominant'), neighbour(1)],
         ]}
       />
     </Screen>

@@ -1,12 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSetting } from '../../contexts/store';
 import { useCue, usePlayback } from '../../contexts/usePlayback';
 import {
-  METRONOME_RANGE,
   createTapTempo,
   metronomePerformance,
 } from '../../model/playback/metronome';
-import { BEATS, METERS, type Meter } from '../../model/playback/rhythm';
+import {
+  BEATS,
+  METERS,
+  METRONOME_RANGE,
+  type Meter,
+} from '../../model/theory/meter';
 import { Caption } from '../../Primitives';
 import { BeatLights } from '../../widgets/BeatLights';
 import { Button } from '../../widgets/Button';
@@ -29,11 +34,12 @@ function Beat({
 
 export function MetronomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const [bpm, setBpm] = useState(90);
-  const [meter, setMeter] = useState<Meter>('2/4');
-  const [accent, setAccent] = useState(true);
+  const [settings, setSettings] = useSetting('metronome');
+  const { bpm, meter, accent } = settings;
+  const change = (changed: Partial<typeof settings>): void =>
+    setSettings({ ...settings, ...changed });
   const [tapTempo] = useState(createTapTempo);
-  const current = useLatest({ bpm, meter, accent });
+  const current = useLatest(settings);
   const { playing, play, stop } = usePlayback();
 
   return (
@@ -53,22 +59,26 @@ export function MetronomeScreen(): ReactElement {
         valueText={t('music.bpm', { bpm })}
         value={bpm}
         range={METRONOME_RANGE}
-        onChange={setBpm}
+        onChange={next => change({ bpm: next })}
       />
       <Button
         icon="gesture-tap"
         label={t('tools.tapTempo')}
-        onPress={() => setBpm(tapTempo(Date.now()) ?? bpm)}
+        onPress={() => change({ bpm: tapTempo(Date.now()) ?? bpm })}
       />
       <Choice
         label={t('music.meter')}
         options={METERS}
         value={meter}
         nameOf={String}
-        onChange={setMeter}
+        onChange={next => change({ meter: next })}
       />
       {meter === '6/8' && <Caption>{t('tools.sixEight')}</Caption>}
-      <Toggle label={t('tools.accent')} value={accent} onChange={setAccent} />
+      <Toggle
+        label={t('tools.accent')}
+        value={accent}
+        onChange={next => change({ accent: next })}
+      />
     </Screen>
   );
 }

@@ -1,10 +1,9 @@
 import { chordPerformance, melodyPerformance } from '../playback/performance';
-import { pick } from '../random';
+import { pick, type Random } from '../random';
 import { sequence } from '../range';
 import { chordPitches, type ChordType } from '../theory/chords';
-import { lowestNote } from '../theory/neck';
 import { scaleNotes } from '../theory/scales';
-import { STRING_COUNT, courseOf } from '../theory/tuning';
+import { STRING_COUNT, courseOf, type Tuning } from '../theory/tuning';
 import { byLevel, distinctRun } from './distinctRun';
 import {
   INTERVALS,
@@ -12,6 +11,10 @@ import {
   type DrillSetup,
   type NotesQuestion,
 } from './question';
+
+function anyLowNote({ midi }: Tuning, random: Random): number {
+  return Math.min(...midi) + pick(sequence(12), random);
+}
 
 export function chordTypeQuestions({
   level,
@@ -24,9 +27,11 @@ export function chordTypeQuestions({
     ['major', 'm', '7', 'sus4'],
     ['major', 'm', '7', 'm7', 'maj7', 'sus4', 'dim', 'aug'],
   );
-  return distinctRun(() => pick(types, random)).map(type => {
+  return distinctRun(() => ({
+    type: pick(types, random),
+    root: anyLowNote(tuning, random),
+  })).map(({ type, root }) => {
     // The root is lowest, since inverted chords of different types can share their notes.
-    const root = lowestNote(pick(sequence(12), random), tuning.midi);
     const steps = [...chordPitches({ root: 0, type }), 12, 0];
     return {
       kind: 'choice',
@@ -52,8 +57,10 @@ export function intervalQuestions({
     [2, 3, 4, 5, 7, 12],
     sequence(12, 1),
   );
-  return distinctRun(() => pick(sizes, random)).map(size => {
-    const low = lowestNote(pick(sequence(12), random), tuning.midi);
+  return distinctRun(() => ({
+    size: pick(sizes, random),
+    low: anyLowNote(tuning, random),
+  })).map(({ size, low }) => {
     const falling = level === 3 && random() < 0.5;
     return {
       kind: 'choice',

@@ -1,4 +1,4 @@
-import { positionsWithin, type Position } from '../theory/neck';
+import { noteAt, positionsWithin, type Position } from '../theory/neck';
 import { pitchClass } from '../theory/pitch';
 import { spellScale } from '../theory/scales';
 import { pitchOf, spellPlainly, type Spelling } from '../theory/spelling';
@@ -15,18 +15,21 @@ export function isRightNote(
     : pitchClass(sounded - wanted) === 0;
 }
 
-/** Every place that counts for a note, lowest fret first. Either string of a course will do. */
+/** Every place that counts for a note, those in its own octave first. Either string of a course will do. */
 export function rightPositions(
   question: NotesQuestion,
   wanted: number,
   midi: readonly number[],
 ): Position[] {
-  return positionsWithin(question.fretCount, question.firstFret).filter(
-    ({ course, fret }) =>
+  const distance = (position: Position): number =>
+    Math.abs(noteAt(midi, position) - wanted);
+  return positionsWithin(question.fretCount, question.firstFret)
+    .filter(({ course, fret }) =>
       midi
         .slice(2 * course, 2 * course + 2)
         .some(open => isRightNote(question, wanted, open + fret)),
-  );
+    )
+    .sort((a, b) => distance(a) - distance(b) || a.fret - b.fret);
 }
 
 export function spellAnswer(question: NotesQuestion, note: number): Spelling {

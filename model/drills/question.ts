@@ -65,5 +65,4 @@ export interface DrillSetup {
   random: Random;
   /** The strum trainer's. */
   strum: { grid: Grid; bpm: number };
-  microphone: boolean;
 }

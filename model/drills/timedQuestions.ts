@@ -57,15 +57,8 @@ export function rhythmQuestions({
   }));
 }
 
-export function strumQuestions({
-  level,
-  strum,
-  microphone,
-}: DrillSetup): TimedQuestion[] {
-  // The microphone would hear the app's own sound as strokes.
-  const backing = microphone
-    ? 'nothing'
-    : byLevel<'pattern' | 'click'>(level, 'pattern', 'click', 'click');
+export function strumQuestions({ level, strum }: DrillSetup): TimedQuestion[] {
+  const backing = level === 1 ? 'pattern' : 'click';
   return [
     {
       kind: 'timed',

@@ -7,6 +7,7 @@ const ON_TIME_MS = 50;
 const CLOSE_MS = 100;
 /** A median error within this is no tendency. */
 const STEADY_MS = 20;
+const WIDEST_LEAN_MS = 300;
 
 export interface JudgedStroke {
   slot: number;
@@ -97,22 +98,33 @@ export function judgeRound(
   });
 }
 
-export function tendencyOf(bars: JudgedBar[]): {
-  lean: 'early' | 'late' | 'steady' | 'unheard';
-  ms: number;
-} {
-  const errors = bars.flatMap(({ strokes }) =>
-    strokes.flatMap(({ errorMs }) => errorMs ?? []),
-  );
+/**
+ * The one shift that best lays all the taps over the pattern. Matched taps would not
+ * do: far enough behind, each answers the next stroke and looks early.
+ */
+export function tendencyOf(
+  question: TimedQuestion,
+  tapsMs: readonly number[],
+): { lean: 'early' | 'late' | 'veryLate' | 'steady' | 'unheard'; ms: number } {
+  const errors = strokeSeconds(question, question.bars.length)
+    .flatMap(seconds => tapsMs.map(at => at - 1000 * seconds))
+    .filter(error => Math.abs(error) <= WIDEST_LEAN_MS)
+    .sort((a, b) => Math.abs(a) - Math.abs(b));
   if (errors.length === 0) {
     return { lean: 'unheard', ms: 0 };
   }
-  const ms = median(errors);
-  const direction = ms < 0 ? 'early' : 'late';
-  return {
-    lean: Math.abs(ms) <= STEADY_MS ? 'steady' : direction,
-    ms: Math.abs(ms),
-  };
+  const cluster = errors
+    .map(shift =>
+      errors.filter(error => Math.abs(error - shift) <= 2 * STEADY_MS),
+    )
+    .reduce((best, next) => (next.length > best.length ? next : best));
+  const ms = Math.round(median(cluster));
+  if (Math.abs(ms) <= STEADY_MS) {
+    return { lean: 'steady', ms: Math.abs(ms) };
+  }
+  return ms < 0
+    ? { lean: 'early', ms: -ms }
+    : { lean: ms > CLOSE_MS ? 'veryLate' : 'late', ms };
 }
 
 export const TAP_ALONG = { bpm: 80, beats: 4, bars: 4 };

@@ -1,9 +1,8 @@
 import type { Localised } from '../language';
 import { parseChord, type Chord } from '../theory/chords';
+import type { Meter } from '../theory/meter';
 
 export const EXERCISE_TOOLS = [
-  'Metronome',
-  'Drone',
   'Scales',
   'Capo',
   'Recorder',
@@ -16,8 +15,9 @@ export type Destination =
       screen: 'Drill';
       params: { drillId: string; rhythmId?: string; bpm?: number };
     }
-  | { screen: 'Song'; params: { songId: string } }
-  | { screen: 'ShapeDrill'; shape: string }
+  | { screen: 'Song'; params: { songId: string; tempoPct: number } }
+  | { screen: 'ShapeDrill' | 'Drone'; shape: string }
+  | { screen: 'Metronome'; bpm: number; meter: Meter }
   | { screen: (typeof EXERCISE_TOOLS)[number] };
 
 export type StrumExample = { bpm: number; bars: string } & (

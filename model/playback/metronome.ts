@@ -1,8 +1,8 @@
 import { clamp } from '../range';
+import { BEATS, METRONOME_RANGE, type Meter } from '../theory/meter';
 import type { Performance, Step } from './performance';
-import { BEATS, clickOn, type Meter } from './rhythm';
+import { clickOn } from './rhythm';
 
-export const METRONOME_RANGE = { min: 30, max: 250 };
 /** A little longer than a beat at the slowest tempo. */
 const LONGEST_TAP_GAP_MS = 2500;
 

@@ -1,11 +1,7 @@
 import { sequence } from '../range';
 import { strum, type Stroke } from '../synthesis/strokes';
+import { BEATS, type Meter } from '../theory/meter';
 import type { Step } from './performance';
-
-/** Six-eight is counted in two. */
-export const BEATS = { '2/4': 2, '3/4': 3, '4/4': 4, '6/8': 2 };
-export type Meter = keyof typeof BEATS;
-export const METERS = Object.keys(BEATS) as Meter[];
 
 export interface Rhythm {
   id: string;

@@ -1,11 +1,12 @@
 import type { Localised } from '../language';
 import type { SongPrefs } from '../records/songs';
 import { parseChord, transposeChord, type Chord } from '../theory/chords';
+import { BEATS, type Meter } from '../theory/meter';
 import { stringNotes, type Fingering } from '../theory/neck';
 import { transposeKey, type Key } from '../theory/spelling';
 import type { Tuning } from '../theory/tuning';
 import { COUNT_IN, type Performance, type Step } from './performance';
-import { BEATS, clickBar, strumBar, type Grid, type Meter } from './rhythm';
+import { clickBar, strumBar, type Grid } from './rhythm';
 
 export const SECTIONS = [
   'intro',

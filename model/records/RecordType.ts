@@ -32,7 +32,10 @@ export function singleRecord<Shape extends Schema>(
     merge: (stored, changed) => ({
       ...stored,
       ...Object.fromEntries(
-        Object.entries(changed).filter(([key, value]) => value !== empty[key]),
+        Object.entries(changed).filter(
+          ([key, value]) =>
+            JSON.stringify(value) !== JSON.stringify(empty[key]),
+        ),
       ),
     }),
   };

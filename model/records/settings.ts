@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../language';
+import { METERS, METRONOME_RANGE } from '../theory/meter';
 import { CONCERT_A_HZ } from '../theory/pitch';
 import { DEFAULT_TUNING_ID } from '../theory/tuning';
 import { id, wholeNumber } from './fields';
@@ -23,6 +24,11 @@ const schema = v.object({
   followPluck: v.boolean(),
   pitchTrace: v.boolean(),
   tapDelayMs: wholeNumber(TAP_DELAY_RANGE),
+  metronome: v.object({
+    bpm: wholeNumber(METRONOME_RANGE),
+    meter: v.picklist(METERS),
+    accent: v.boolean(),
+  }),
 });
 
 export type Settings = v.InferOutput<typeof schema>;
@@ -39,4 +45,5 @@ export const settings = singleRecord(schema, {
   followPluck: false,
   pitchTrace: false,
   tapDelayMs: 0,
+  metronome: { bpm: 90, meter: '2/4', accent: true },
 });

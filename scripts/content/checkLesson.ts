@@ -14,7 +14,10 @@ import {
   type Lesson,
 } from '../../model/lessons/lesson';
 import { parseTab } from '../../model/lessons/tablature';
+import { clamp } from '../../model/range';
+import { TEMPO_RANGE } from '../../model/records/songs';
 import { parseChord } from '../../model/theory/chords';
+import { METERS } from '../../model/theory/meter';
 
 const PLACEMENT = {
   en: /finger (\d) on course (\d), fret (\d+)/g,
@@ -39,8 +42,16 @@ function checkDestination(id: string, opens: Destination): void {
       `${id}: the trainer has no ${rhythmId}`,
     );
   } else if (opens.screen === 'Song') {
-    byId(SONGS, opens.params.songId);
-  } else if (opens.screen === 'ShapeDrill') {
+    const { songId, tempoPct } = opens.params;
+    byId(SONGS, songId);
+    assert.equal(
+      clamp(tempoPct, TEMPO_RANGE),
+      tempoPct,
+      `${id}: tempo out of range`,
+    );
+  } else if (opens.screen === 'Metronome') {
+    assert(METERS.includes(opens.meter), `${id}: unknown meter`);
+  } else if ('shape' in opens) {
     parseChord(opens.shape);
   } else {
     assert(EXERCISE_TOOLS.includes(opens.screen), `${id}: unknown screen`);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { byId } from '../../content/byId';
 import genres from '../../content/genres.json';
 import { RHYTHMS } from '../../content/rhythmList';
-import { BEATS } from '../../model/playback/rhythm';
+import { BEATS } from '../../model/theory/meter';
 import { SECTIONS, type Song } from '../../model/playback/song';
 import { parseChord, transposeChord } from '../../model/theory/chords';
 

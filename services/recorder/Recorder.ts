@@ -44,6 +44,8 @@ export class Recorder {
         this.take?.writer
       ) {
         this.stop();
+      } else if (event === 'foreground' && this.microphoneProblem.get()) {
+        this.recheckAccess();
       }
     });
   }
@@ -69,8 +71,8 @@ export class Recorder {
         listening.listen('record', frame => this.hear(take, frame)),
         listening.status.subscribe(status => {
           if (problemOf(status)) {
-            this.microphoneProblem.set(problemOf(status));
             this.stop();
+            this.microphoneProblem.set(problemOf(status));
           }
         }),
       ];
@@ -81,6 +83,7 @@ export class Recorder {
     const { take } = this;
     this.take = null;
     this.progress.set(null);
+    this.microphoneProblem.set(null);
     take?.subscriptions.forEach(end => end());
     if (take?.writer) {
       const library = this.services.get(TakeLibrary);
@@ -92,6 +95,13 @@ export class Recorder {
         library.message.set(kept ? `${fault}ButKept` : fault);
       }
     }
+  }
+
+  private async recheckAccess(): Promise<void> {
+    const access = await this.services.ports.microphone
+      .checkAccess()
+      .catch(() => 'failed' as const);
+    this.microphoneProblem.set(access === 'granted' ? null : access);
   }
 
   private async checkDisk(): Promise<WriteFault | null> {

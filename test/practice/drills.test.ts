@@ -22,7 +22,7 @@ import {
 import { gridOf, parseGrid } from '../../model/playback/rhythm';
 import { sequence, sum } from '../../model/range';
 import { voicingFaults } from '../../model/theory/chords';
-import { stringNotes } from '../../model/theory/neck';
+import { noteAt, stringNotes } from '../../model/theory/neck';
 import { placeOf, strokeTimesMs } from './player';
 
 function ask(kind, level, seed) {
@@ -37,7 +37,6 @@ function ask(kind, level, seed) {
       level,
       tuning,
       strum,
-      microphone: false,
       random: seedrandom.alea(String(seed)),
     }),
   };
@@ -109,6 +108,25 @@ describe.each(Object.keys(QUESTIONS))('%s', kind => {
   });
 });
 
+test('major and minor do not simply alternate', () => {
+  expect(
+    ask('ear', 1, 0)
+      .questions.map(({ answer }) => answer)
+      .join(''),
+  ).toMatch(/00|11/);
+});
+
+test('the place shown for a dictated note is in its own octave', () => {
+  const { tuning, questions } = ask('dictation', 3, 0);
+  for (const question of questions) {
+    expect(
+      question.notes.map(note =>
+        noteAt(tuning.midi, rightPositions(question, note, tuning.midi)[0]),
+      ),
+    ).toEqual(question.notes);
+  }
+});
+
 describe('timed scoring', () => {
   const round = (text, bpm, closeCounts = true) => ({
     grid: parseGrid(text),
@@ -125,20 +143,33 @@ describe('timed scoring', () => {
     [-51, 'close', 'early'],
     [100, 'close', 'late'],
     [-100, 'close', 'early'],
-    [101, 'miss', 'unheard'],
-    [-101, 'miss', 'unheard'],
+    [101, 'miss', 'veryLate'],
+    [-101, 'miss', 'early'],
   ])('taps %d ms off are %s and %s', (error, verdict, lean) => {
     const taps = [0, 1000, 2000, 3000].map(at => at + error);
     const bars = judgeRound(round('D D', 60), taps);
     expect(
       bars.flatMap(bar => bar.strokes.map(stroke => stroke.verdict)),
     ).toEqual(Array(4).fill(verdict));
-    expect(tendencyOf(bars).lean).toBe(lean);
+    expect(tendencyOf(round('D D', 60), taps).lean).toBe(lean);
     expect(bars[0].correct).toBe(verdict !== 'miss');
     expect(judgeRound(round('D D', 60, false), taps)[0].correct).toBe(
       verdict === 'onTime',
     );
   });
+
+  test.each(['D.DU D.DU', 'DUX DUX'])(
+    'a player 150 ms behind %s is told so, not that the next stroke came early',
+    text => {
+      const question = round(text, 90);
+      expect(
+        tendencyOf(
+          question,
+          strokeTimesMs(question).map(at => at + 150),
+        ),
+      ).toEqual({ lean: 'veryLate', ms: 150 });
+    },
+  );
 
   test('tapping only the beats fails a pattern, and an extra tap fails only its own bar', () => {
     const correct = (text, taps) =>

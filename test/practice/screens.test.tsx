@@ -210,5 +210,9 @@ test.each(['reading', 'strum'])(
     shows('Microphone access is off');
     await PLAYERS[question.kind](question);
     shows(/^(Correct|10 of 10 bars right)$/);
+    await settle(100);
+    expect(ports.sound.played().at(-1).startTime).toBeGreaterThan(
+      ports.sound.currentTime - 5,
+    );
   },
 );

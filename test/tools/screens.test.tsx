@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   openFromMore,
   press,
@@ -17,7 +17,7 @@ async function openTool(name, settings = {}) {
   return app;
 }
 
-test('the metronome counts 6/8 in two, shows the beat and stops on leaving', async () => {
+test('the metronome counts 6/8 in two, shows the beat, stops on leaving and keeps its tempo', async () => {
   const { sound } = await openTool('Metronome');
   await press('Tap tempo');
   await settle(1000);
@@ -37,6 +37,8 @@ test('the metronome counts 6/8 in two, shows the beat and stops on leaving', asy
   }
   await press('Back');
   expect(sound.isSilentAfter()).toBe(true);
+  await press(/^Metronome/);
+  shows('60 BPM');
 });
 
 test('the drone follows A4, reaches a phone speaker, and starts, changes and stops without a click', async () => {
@@ -88,6 +90,8 @@ test('chord-and-scale, the circle, the capo and the overtones answer a tap', asy
   await press('D major, B minor', 'radio');
   shows('F♯ C♯');
   shows('A major F♯ minor');
+  await press('B major, G♯ minor', 'radio');
+  shows('F♯ major D♯ minor');
   await press('Back');
 
   await press(/^Capo and transpose/);
@@ -142,4 +146,17 @@ test('leaving the recorder saves the take, which still plays with the microphone
   expect(files.playing.path).toMatch(/^recordings\//);
   await press('Back');
   expect(files.playing).toBeNull();
+});
+
+test('the recorder notices access being granted, and a double tap on Stop does not record again', async () => {
+  const { microphone, system } = await openTool('Recorder');
+  microphone.access = 'denied';
+  await press('Record');
+  microphone.access = 'granted';
+  await act(() => system.emit('foreground'));
+  expect(screen.queryByText('Microphone access is off')).toBeNull();
+  for (const name of ['Record', 'Stop', 'Record']) {
+    await press(name);
+  }
+  expect(microphone.onFrame).toBeNull();
 });

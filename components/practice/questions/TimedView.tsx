@@ -104,11 +104,11 @@ export function TimedView({
   function judge(): void {
     const strokes = log.seconds();
     const delay = (ear && echoSeconds(question, strokes)) ?? tapDelayMs / 1000;
-    const bars = judgeRound(
-      question,
-      strokes.map(seconds => 1000 * (seconds - delay - leadSeconds(question))),
+    const tapsMs = strokes.map(
+      seconds => 1000 * (seconds - delay - leadSeconds(question)),
     );
-    const { lean, ms } = tendencyOf(bars);
+    const bars = judgeRound(question, tapsMs);
+    const { lean, ms } = tendencyOf(question, tapsMs);
     setJudged(bars);
     onAnswer({
       correct: bars.filter(bar => bar.correct).length,
@@ -118,9 +118,11 @@ export function TimedView({
   }
 
   function start(): void {
+    // The microphone would hear the app's own sound as strokes.
+    const bars = question.bars.map(backing => (ear ? 'nothing' : backing));
     log.clear();
     play(
-      roundPerformance(question, tuning.midi),
+      roundPerformance({ ...question, bars }, tuning.midi),
       finished => finished && judge(),
     );
   }
