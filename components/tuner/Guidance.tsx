@@ -96,7 +96,7 @@ export function Guidance({
           />
           <Answer
             label={t('common.no')}
-            onPress={() => tuner.answer('otherCourse')}
+            onPress={() => tuner.answer(tuning.midi[advice.string])}
           />
         </>
       )}

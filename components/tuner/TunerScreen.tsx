@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useLive, useService } from '../../contexts/ServicesContext';
+import { useLivePart, useService } from '../../contexts/ServicesContext';
 import {
   useAppDispatch,
   useAppSelector,
@@ -11,6 +11,7 @@ import {
 import { useMicrophone } from '../../contexts/useMicrophone';
 import { useServiceWhileInFront } from '../../contexts/useServiceWhileInFront';
 import { hzOfMidi } from '../../model/theory/pitch';
+import type { ScreenProps } from '../../navigation/routes';
 import { Fill, Inset } from '../../Primitives';
 import { SustainedTone } from '../../services/sound/SustainedTone';
 import { StringTuner } from '../../services/StringTuner';
@@ -32,7 +33,9 @@ const TONE_SECONDS = { listening: 3, byEar: 10 };
 /** Under this height the extra tools make way for the pegs. */
 const SHORT_SCREEN = 630;
 
-export function TunerScreen(): ReactElement {
+export function TunerScreen({
+  navigation,
+}: ScreenProps<'Tuner'>): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
   const dispatch = useAppDispatch();
@@ -42,7 +45,10 @@ export function TunerScreen(): ReactElement {
   const [trace] = useSetting('pitchTrace');
   const tuner = useService(StringTuner);
   const tone = useServiceWhileInFront(SustainedTone);
-  const tonePlaying = useLive(tone.hz) !== null;
+  const tonePlaying = useLivePart(
+    tone.hz,
+    hz => hz !== null && navigation.isFocused(),
+  );
   const trouble = useMicrophone('measure', tuner.hear);
   const short = useWindowDimensions().height < SHORT_SCREEN;
   useFocusEffect(tuner.clear);

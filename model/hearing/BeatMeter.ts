@@ -9,6 +9,8 @@ const BEATING_RIPPLE = 0.2;
 const CALM_RIPPLE = 0.7 * BEATING_RIPPLE;
 /** One deep trough must not outweigh the frames around it. */
 const FRAME_RIPPLE_LIMIT = 0.6;
+/** No one string's first two partials stay this far from an octave: it is an octave pair out of tune. */
+const FALSE_OCTAVE_CENTS = 12;
 const MEMORY = 0.9;
 const FRAMES_TO_JUDGE = 4;
 
@@ -30,6 +32,8 @@ function rippleAt(power: Float64Array, lag: number): number {
  */
 export class BeatMeter {
   beating = false;
+  private rippling = false;
+  private framesApart = 0;
   private readonly ripple: Float64Array;
   private readonly frames: Float64Array;
   private lastAge = 0;
@@ -42,7 +46,8 @@ export class BeatMeter {
   update(rate: number): void {
     const { note, ripple, frames } = this;
     if (!note.active || note.age <= this.lastAge) {
-      this.beating = false;
+      this.rippling = false;
+      this.framesApart = 0;
       ripple.fill(0);
       frames.fill(0);
     }
@@ -71,7 +76,18 @@ export class BeatMeter {
       }
     }
     if (least < Infinity) {
-      this.beating = least > (this.beating ? CALM_RIPPLE : BEATING_RIPPLE);
+      this.rippling = least > (this.rippling ? CALM_RIPPLE : BEATING_RIPPLE);
     }
+
+    const first = note.partials[0];
+    const second = note.partials[1];
+    // A nearly empty band holds only what leaks in from its neighbour.
+    const bothSound = Math.abs(Math.log10(first.level / second.level)) < 2;
+    if (note.heard && first.clear && second.clear && bothSound) {
+      const apart =
+        Math.abs(first.quickCents - second.quickCents) > FALSE_OCTAVE_CENTS;
+      this.framesApart = apart ? this.framesApart + 1 : 0;
+    }
+    this.beating = this.rippling || this.framesApart > FRAMES_TO_JUDGE;
   }
 }

@@ -12,8 +12,8 @@ const SEARCH_DOWN_TO_HZ = 48;
 const MIN_CLARITY = 0.7;
 /** Multiples of the period correlate as well as the period: take the first that comes this close. */
 const NEAR_BEST = 0.9;
-/** A partial 27 dB under the strongest still counts toward the octave. */
-const FAINT_PARTIAL = 0.002;
+/** A partial 24 dB under the strongest still counts toward the octave. */
+const FAINT_PARTIAL = 0.004;
 /** It must stand this far over the bins three away, within 20 cents of its place. */
 const PEAK_PROMINENCE = 10;
 const PEAK_TOLERANCE = 0.012;

@@ -1,5 +1,6 @@
 import { FRAME_SIZE, type AudioFrame } from '../audio/frames';
 import { BeatMeter } from './BeatMeter';
+import { HandoverWatch } from './HandoverWatch';
 import { NoteTracker } from './NoteTracker';
 import { PluckSearch } from './PluckSearch';
 import { RoomMonitor, type Room } from './RoomMonitor';
@@ -13,6 +14,8 @@ export interface Hearing {
   pluck: number;
   /** Two strings of slightly different pitch are sounding. */
   beating: boolean;
+  /** The pitch has moved as if a fainter string had taken over from the plucked one. */
+  strayed: boolean;
   room: Room;
 }
 
@@ -22,6 +25,7 @@ export class PitchDetector {
   readonly note = new NoteTracker(this.history.samples);
   private readonly search = new PluckSearch(this.history, this.note);
   private readonly beats = new BeatMeter(this.note);
+  private readonly handover = new HandoverWatch(this.note);
   private readonly monitor = new RoomMonitor();
   private nextPosition = 0;
   private atMs = 0;
@@ -43,12 +47,14 @@ export class PitchDetector {
     }
     search.update(rate);
     this.beats.update(rate);
+    this.handover.update(search.plucks);
     this.monitor.update(history.frameEnergy, note.active);
     return {
       atMs: this.atMs,
       hz: note.heard ? note.hz : null,
       pluck: search.plucks,
       beating: this.beats.beating,
+      strayed: this.handover.strayed,
       room: this.monitor.room,
     };
   }

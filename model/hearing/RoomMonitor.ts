@@ -1,11 +1,6 @@
-import { FULL_SCALE } from '../audio/frames';
-import { FILTER_GAIN } from './SignalHistory';
+import { energyAt } from './SignalHistory';
 
 export type Room = 'fine' | 'loud' | 'silent';
-
-/** The frame energy of A4 at this level: its first difference is a quarter of its size. */
-const energyAt = (dbfs: number): number =>
-  (0.25 * FILTER_GAIN * FULL_SCALE) ** 2 * 10 ** (dbfs / 10);
 
 /** No working microphone is this quiet. */
 const SILENT_ENERGY = energyAt(-100);

@@ -1,13 +1,17 @@
-import { FRAME_SIZE } from '../audio/frames';
+import { FRAME_SIZE, FULL_SCALE } from '../audio/frames';
 
 /** Four partials of the highest string (B5) still fit under a quarter of 44.1 kHz. */
 export const DECIMATION = 4;
 export const SLOW_FRAME = FRAME_SIZE / DECIMATION;
 /** The decimating filter's taps, 1 2 3 4 3 2 1, are left unscaled to stay in integers. */
-export const FILTER_GAIN = 16;
+const FILTER_GAIN = 16;
 export const SLICES_PER_FRAME = 4;
 export const SLICE = SLOW_FRAME / SLICES_PER_FRAME;
 export const HISTORY = 4 * SLOW_FRAME;
+
+/** The frame energy of A4 at this level: its first difference is a quarter of its size. */
+export const energyAt = (dbfs: number): number =>
+  (0.25 * FILTER_GAIN * FULL_SCALE) ** 2 * 10 ** (dbfs / 10);
 
 /** The last few frames at a quarter of the sample rate, newest at the end. */
 export class SignalHistory {

@@ -1,6 +1,7 @@
 import type { Hearing } from '../hearing/PitchDetector';
 import { advise, type Advice, type Question } from './advice';
-import type { Aim, Verdict } from './StringJudge';
+import { IN_TUNE_CENTS } from './SettleTimer';
+import type { Aim, StringPitch, Verdict } from './StringJudge';
 
 export const PLUCK: Advice = { kind: 'pluck' };
 
@@ -45,19 +46,9 @@ export class Guide {
     tuned: boolean[],
   ): Advice {
     const { atMs } = hearing;
-    let advice: Advice;
-    if (pitch === null) {
-      advice = this.adviseInSilence(hearing);
-    } else {
-      this.heardAtMs = atMs;
-      advice = hearing.beating
-        ? { kind: 'beating' }
-        : advise(pitch, aim, tuned, this.answered);
-      if (this.isStuck(hearing, pitch.cents) && advice.turn) {
-        advice = { kind: 'wrongPeg' };
-      }
-    }
-
+    const advice = pitch
+      ? this.adviseOnNote(hearing, pitch, aim, tuned)
+      : this.adviseInSilence(hearing);
     if (!isSame(advice, this.pending)) {
       this.pending = advice;
       this.pendingAtMs = atMs;
@@ -71,11 +62,39 @@ export class Guide {
     return this.shown;
   }
 
+  private adviseOnNote(
+    hearing: Hearing,
+    pitch: StringPitch,
+    aim: Aim,
+    tuned: boolean[],
+  ): Advice {
+    // A string that rose to another course's note while too tight is not that course.
+    const rose = this.shown.kind === 'overTight' && pitch.cents > 0;
+    const answered = rose ? new Set(aim.midi) : this.answered;
+    const advice = advise(pitch, aim, tuned, answered);
+    const stuck = this.isStuck(hearing, pitch.cents);
+    this.heardAtMs = hearing.atMs;
+    if (advice.kind === 'overTight') {
+      return advice;
+    }
+    if (hearing.beating) {
+      return { kind: 'beating' };
+    }
+    if (hearing.strayed && Math.abs(pitch.cents) <= IN_TUNE_CENTS) {
+      return { kind: 'strayed' };
+    }
+    return stuck && advice.turn ? { kind: 'wrongPeg' } : advice;
+  }
+
   private adviseInSilence({ atMs, room }: Hearing): Advice {
     const silentMs = atMs - this.heardAtMs;
     const { kind } = this.shown;
-    if (silentMs < DIED_MS) {
-      return this.pending.kind === 'beating' ? this.pending : this.shown;
+    // The last turn heard must reach the screen, or an older one would linger in its place.
+    if (
+      silentMs < DIED_MS ||
+      (this.pending.turn && !isSame(this.pending, this.shown))
+    ) {
+      return this.pending;
     }
     if (kind === 'otherCourse' || kind === 'slack') {
       return this.shown;

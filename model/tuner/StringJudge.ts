@@ -67,7 +67,7 @@ export class StringJudge {
         ? null
         : place(hearing.hz, aim);
     const hold = this.timer.judge(
-      pitch && !hearing.beating ? pitch.cents : null,
+      pitch && !hearing.beating && !hearing.strayed ? pitch.cents : null,
       hearing.atMs,
     );
     const ticked = hold === 1;

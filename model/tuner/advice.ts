@@ -6,7 +6,8 @@ export const NEEDLE_CENTS = 50;
 const SLACK_SEMITONES = 4;
 
 export type Turn = 'tighten' | 'loosen';
-export type Question = 'otherCourse' | 'slack';
+/** "New string?", or "Did you pluck this note's string?" */
+export type Question = 'slack' | number;
 
 interface Heard {
   heardMidi: number;
@@ -15,7 +16,16 @@ interface Heard {
 
 /** What to do next. `turn` is for the selected string's peg, and is absent when that might be the wrong one. */
 export type Advice = { turn?: Turn } & (
-  | { kind: 'pluck' | 'beating' | 'died' | 'wrongPeg' | 'loud' | 'silent' }
+  | {
+      kind:
+        | 'pluck'
+        | 'beating'
+        | 'died'
+        | 'strayed'
+        | 'wrongPeg'
+        | 'loud'
+        | 'silent';
+    }
   | { kind: 'hold'; gauge: Gauge | null }
   | { kind: 'near'; gauge: Gauge | null; direction: Turn }
   | { kind: 'partnerInTune'; gauge: Gauge }
@@ -76,7 +86,7 @@ export function advise(
   if (
     other !== null &&
     courseOf(other) !== courseOf(aim.selected) &&
-    !answered.has('otherCourse')
+    !answered.has(aim.midi[other])
   ) {
     return { kind: 'otherCourse', string: other };
   }

@@ -88,7 +88,7 @@ test.each([
 test('the thick string is never steered up from above its own note', async () => {
   for (let cents = 20; cents < 1200; cents += 58) {
     const { tuner, pluck, turn } = await tunerOn(4);
-    tuner.answer('otherCourse');
+    [67, 69, 72].forEach(note => tuner.answer(note));
     await pluck(64, cents, 0.5);
     expect(tuner.advice.get().kind).not.toBe('pluck');
     expect(turn()).not.toBe('tighten');
@@ -102,9 +102,11 @@ test('once its questions are answered, a far string is guided up', async () => {
   await pluck(57, 10);
   expect(says()).toMatch('Hearing A3, 12 semitones low');
   await pluck(67);
-  tuner.answer('otherCourse');
+  tuner.answer(67);
   await pluck(67);
   expect(says()).toMatch('Hearing G4, 2 semitones low');
+  await pluck(72);
+  expect(says()).toMatch('Did you pluck string 7');
 });
 
 test('"Wrong peg?" takes three plucks that stay put, and ends when the pitch moves', async () => {
@@ -237,3 +239,22 @@ test.each([
     expect(session().selected).toBe(selected);
   },
 );
+
+test('a string last heard sharp does not leave "tighten" on the screen', async () => {
+  const { microphone, turn } = await tunerOn(0);
+  await microphone.hear(
+    new Scene(3).pluck(0.3, 76, {
+      seconds: 1.3,
+      bend: s => -200 + 900 * Math.max(0, s - 0.7),
+    }),
+  );
+  expect(turn()).toBe('loosen');
+});
+
+test('the over-tightening warning outlasts repeated plucks and a rise to the next course’s note', async () => {
+  const { pluck, says } = await tunerOn(8);
+  for (const note of [68, 68, 68, 69]) {
+    await pluck(note);
+    expect(says()).toMatch('Too tight');
+  }
+});

@@ -166,6 +166,35 @@ describe.each(NOTES)('MIDI %d', note => {
     expect(play(scene, note).ticks).toHaveLength(1);
   });
 
+  test.each(
+    Object.entries({
+      'a tuned partner that rings on after the flat string is damped': scene =>
+        scene
+          .pluck(0.3, note, { cents: -20, seconds: 0.4 })
+          .pluck(0.3, note, { dbfs: -35, seconds: 3, dbPerSecond: 10 }),
+      'a tuned partner that outlasts the flat string': scene =>
+        scene
+          .pluck(0.3, note, { cents: -20, dbPerSecond: 40 })
+          .pluck(0.3, note, { dbfs: -40, seconds: 3, dbPerSecond: 8 }),
+      'a flat string under its true octave': scene =>
+        scene.pluck(0.3, note, { cents: -25, dbfs: -26 }).pluck(0.3, note + 12),
+      'a faint whine at its pitch': scene =>
+        scene.tone(0, note, { seconds: 4, dbfs: -48 }),
+    }),
+  )('is not ticked by %s', (_, fill) => {
+    expect(play(fill(room(3.5, note)), note).ticks).toEqual([]);
+  });
+
+  test.each([0, 0.05, 0.15])(
+    'a steady tone %d s after another is heard',
+    gap => {
+      const scene = room(3, note)
+        .tone(0.3, note + 5, { seconds: 0.7 })
+        .tone(1 + gap, note);
+      expect(play(scene, note).ticks).toHaveLength(1);
+    },
+  );
+
   test('a second, softer pluck ticks the partner', () => {
     const scene = room(3.6, note)
       .pluck(0.3, note, { seconds: 3 })
