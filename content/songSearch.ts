@@ -4,8 +4,9 @@ import { byId } from './byId';
 import genres from './genres.json';
 import { SONGS } from './songs';
 
-/** No title is this long, so a longer search matches nothing. */
+/** No title, or word in one, is this long, so a longer search matches nothing. */
 const LONGEST_QUERY = 60;
+const LONGEST_WORD = 18;
 
 function wordsOf(song: Song): string {
   const { name, otherNames } = byId(genres, song.genre);
@@ -30,7 +31,8 @@ function bestMatches(songs: Song[], word: string): Song[] {
 /** The songs that match every word typed. Each word keeps only its closest matches. */
 export function searchSongs(query: string): Song[] {
   const words = query.split(/[\s,.;:!¡?¿"“”«»]+/).filter(Boolean);
-  return words.join('').length > LONGEST_QUERY
-    ? []
-    : words.reduce(bestMatches, SONGS);
+  const tooLong =
+    words.join('').length > LONGEST_QUERY ||
+    words.some(word => word.length > LONGEST_WORD);
+  return tooLong ? [] : words.reduce(bestMatches, SONGS);
 }

@@ -73,6 +73,7 @@ export function SongListScreen(): ReactElement {
         <FlashList
           data={songs}
           renderItem={renderRow}
+          drawDistance={100}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={{ disabled: true }}
