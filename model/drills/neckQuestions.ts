@@ -95,13 +95,11 @@ export function changeQuestions({
     byLevel(level, 6, 12, Infinity),
   );
   const path = distinctRun(() => pick(chords, random), QUESTION_COUNT + 1);
-  return path
-    .slice(1)
-    .map((to, i) => ({
-      kind: 'change',
-      from: path[i],
-      to,
-      seconds: byLevel(level, 15, 12, 7),
-      showShape: level === 1,
-    }));
+  return path.slice(1).map((to, i) => ({
+    kind: 'change',
+    from: path[i],
+    to,
+    seconds: byLevel(level, 15, 12, 7),
+    showShape: level === 1,
+  }));
 }
