@@ -68,6 +68,9 @@ test('acceptance 8: a swipe sounds ten notes, and palm mute shortens them', asyn
 }) => {
   const { page, swipe } = await openNeck(open);
   expect((await swipe(0.85)).every(note => note.seconds > 1)).toBe(true);
+  const stringTop = async () =>
+    (await page.getByTestId('string').first().boundingBox()).y;
+  await expect.poll(stringTop).not.toBe(await stringTop());
   await toggle(page, 'Palm mute').click();
   expect((await swipe(0.85)).every(note => note.seconds < 0.1)).toBe(true);
 });

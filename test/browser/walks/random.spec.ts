@@ -1,5 +1,5 @@
 import seedrandom from 'seedrandom';
-import { expect, tab, test } from '../fixtures';
+import { expect, test } from '../fixtures';
 
 function watchDevices() {
   const tracks = [];
@@ -58,6 +58,10 @@ test('400 random taps, with trips to the background, leave no error, microphone 
   open,
 }) => {
   const page = await open({ beforeLoad: watchDevices });
+  await page.addScriptTag({
+    path: require.resolve('seedrandom/seedrandom.min.js'),
+  });
+  await page.evaluate(() => Math.seedrandom('app'));
   const random = seedrandom.alea('walk');
   const allOff = () =>
     expect
@@ -76,8 +80,9 @@ test('400 random taps, with trips to the background, leave no error, microphone 
       await page.evaluate(() => window.setHidden(false));
     }
   }
-  await page.keyboard.press('Escape');
-  await tab(page, 'More').click();
-  await tab(page, 'More').click();
+  // No screen under Songs listens, and a dialog may be covering the tabs.
+  for (const name of ['More', 'Songs']) {
+    await page.locator('[role=tab]', { hasText: name }).dispatchEvent('click');
+  }
   await allOff();
 });
