@@ -1,5 +1,20 @@
 import type { TFunction } from 'i18next';
-import { FINGERS, type Finger, type Fingering } from '../model/theory/neck';
+import {
+  FINGERS,
+  type Finger,
+  type Fingering,
+  type Position,
+} from '../model/theory/neck';
+
+export function describePosition(
+  { course, fret }: Position,
+  t: TFunction,
+): string {
+  return t(fret === 0 ? 'music.openCourse' : 'music.position', {
+    course: course + 1,
+    fret,
+  });
+}
 
 export function describeFinger(
   { frets, fingers, barre }: Fingering,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
+import { describePosition } from '../formatters/fingering';
 import { sequence } from '../model/range';
 import {
   COURSES,
@@ -64,10 +65,7 @@ const TouchCells = memo(
       <Touchable
         key={`${course} ${fret}`}
         testID="fret"
-        aria-label={t(fret === 0 ? 'music.openCourse' : 'music.position', {
-          course: course + 1,
-          fret,
-        })}
+        aria-label={describePosition({ course, fret }, t)}
         style={[
           styles.cell,
           {

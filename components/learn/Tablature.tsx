@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
+import { describePosition } from '../../formatters/fingering';
 import { COURSES, type Position } from '../../model/theory/neck';
 import { DrawingLabel } from '../../widgets/DrawingLabel';
 import { useSize } from '../../widgets/useSize';
@@ -25,12 +26,7 @@ export function Tablature({
   const notes = columns.flatMap((column, i) =>
     column.map(note => ({ ...note, x: (i + 0.5) * step })),
   );
-  const spoken = notes.map(({ course, fret }) =>
-    t(fret === 0 ? 'music.openCourse' : 'music.position', {
-      course: course + 1,
-      fret,
-    }),
-  );
+  const spoken = notes.map(note => describePosition(note, t));
 
   return (
     <View

@@ -10,8 +10,8 @@ import { Live } from '../../services/Live';
 
 export interface DrillEar {
   frames: Live<AudioFrame | null>;
-  /** Set for one frame as each pluck is named. */
-  notes: Live<number | null>;
+  /** Fed by the questions that ask for notes. */
+  notes: NoteListener;
 }
 
 /** One ear for a whole drill, so a note ringing on does not answer the next question. It is null when taps must do. */
@@ -21,15 +21,10 @@ export function useDrillMicrophone(wanted: boolean): {
 } {
   const [a4Hz] = useSetting('a4Hz');
   const { ear, hear } = useMemo(() => {
-    const listener = new NoteListener(a4Hz);
     const frames = new Live<AudioFrame | null>(null);
-    const notes = new Live<number | null>(null);
     return {
-      ear: { frames, notes },
-      hear(frame: AudioFrame): void {
-        frames.set(frame);
-        notes.set(listener.hear(frame));
-      },
+      ear: { frames, notes: new NoteListener(a4Hz) },
+      hear: (frame: AudioFrame) => frames.set(frame),
     };
   }, [a4Hz]);
   const trouble = useMicrophone('record', wanted ? hear : null);

@@ -27,8 +27,8 @@ function rippleAt(power: Float64Array, lag: number): number {
 }
 
 /**
- * Tells two strings from one by loudness alone, so a turning peg does not count.
- * One string may waver in a partial or two; a pair beats in all of them.
+ * Tells two strings from one by rippling loudness or a false octave, neither of which
+ * a turning peg causes. One string may waver in a partial or two; a pair beats in all.
  */
 export class BeatMeter {
   beating = false;

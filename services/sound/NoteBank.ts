@@ -24,6 +24,10 @@ export class NoteBank {
 
   constructor(private readonly services: Services) {}
 
+  hzOf(midi: number): number {
+    return hzOfMidi(midi, this.services.store.getState().settings.a4Hz);
+  }
+
   isReady(midi: number, muted: boolean): boolean {
     return this.notes.get(this.keyOf(midi, muted))?.unfinished === null;
   }
@@ -56,10 +60,6 @@ export class NoteBank {
 
   private keyOf(midi: number, muted: boolean): string {
     return `${this.hzOf(midi)} ${muted}`;
-  }
-
-  private hzOf(midi: number): number {
-    return hzOfMidi(midi, this.services.store.getState().settings.a4Hz);
   }
 
   private noteFor(midi: number, muted: boolean): Note {

@@ -1,6 +1,5 @@
 import { CLICK_SECONDS, renderClick } from '../../model/synthesis/click';
 import type { Pluck } from '../../model/synthesis/strokes';
-import { hzOfMidi } from '../../model/theory/pitch';
 import { STRING_COUNT } from '../../model/theory/tuning';
 import type {
   SoundBuffer,
@@ -93,7 +92,7 @@ export class Voices {
       ({ pluck, start }) =>
         pluck?.midi === midi && Math.abs(time - start) < 0.04,
     );
-    const hz = hzOfMidi(midi, this.services.store.getState().settings.a4Hz);
+    const hz = this.services.get(NoteBank).hzOf(midi);
     return twin ? twin.start + Math.round((time - twin.start) * hz) / hz : time;
   }
 

@@ -86,7 +86,13 @@ export function NotesView({
     ),
   );
   useEffect(
-    () => ear?.notes.subscribe(note => note !== null && onHeard(note)),
+    () =>
+      ear?.frames.subscribe(frame => {
+        const note = frame && ear.notes.hear(frame);
+        if (note !== null) {
+          onHeard(note);
+        }
+      }),
     [ear, onHeard],
   );
 
