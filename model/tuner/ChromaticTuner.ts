@@ -15,7 +15,8 @@ export class ChromaticTuner {
 
   hear(frame: AudioFrame): Readout | null {
     const { a4Hz } = this;
-    const { hz, atMs, beating } = this.detector.hear(frame);
+    const hearing = this.detector.hear(frame);
+    const { hz, atMs } = hearing;
     const note = hz === null ? null : nearestNote(hz, a4Hz);
     if (note?.midi !== this.lastMidi) {
       this.timer.restart();
@@ -24,7 +25,7 @@ export class ChromaticTuner {
     if (note === null) {
       return this.needle.rest(atMs);
     }
-    const hold = this.timer.judge(beating ? null : note.cents, atMs);
+    const hold = this.timer.judge(note.cents, hearing);
     return this.needle.move(
       { targetMidi: note.midi, cents: note.cents, hold, a4Hz },
       atMs,

@@ -1,7 +1,9 @@
+import type { Hearing } from '../hearing/PitchDetector';
+
 export const IN_TUNE_CENTS = 3;
 const HOLD_MS = 1000;
 
-/** The settle rule: within ±3 cents for a whole second, and any other frame starts it again. */
+/** The settle rule: one string within ±3 cents for a whole second, and any other frame starts it again. */
 export class SettleTimer {
   private sinceMs: number | null = null;
 
@@ -10,8 +12,13 @@ export class SettleTimer {
   }
 
   /** How much of the second has been held, from 0 to 1. */
-  judge(cents: number | null, atMs: number): number {
-    if (cents === null || Math.abs(cents) > IN_TUNE_CENTS) {
+  judge(cents: number | null, { atMs, beating, strayed }: Hearing): number {
+    if (
+      cents === null ||
+      beating ||
+      strayed ||
+      Math.abs(cents) > IN_TUNE_CENTS
+    ) {
       this.sinceMs = null;
       return 0;
     }

@@ -66,10 +66,7 @@ export class StringJudge {
       hearing.hz === null || this.isSpent(hearing)
         ? null
         : place(hearing.hz, aim);
-    const hold = this.timer.judge(
-      pitch && !hearing.beating && !hearing.strayed ? pitch.cents : null,
-      hearing.atMs,
-    );
+    const hold = this.timer.judge(pitch && pitch.cents, hearing);
     const ticked = hold === 1;
     if (ticked) {
       this.spentPluck = hearing.pluck;
