@@ -1,5 +1,6 @@
 import type { AudioFrame } from '../model/audio/frames';
-import { PitchDetector, type Hearing } from '../model/hearing/PitchDetector';
+import type { Hearing } from '../model/hearing/hearing';
+import { PitchDetector } from '../model/hearing/PitchDetector';
 import { freshSession, withTick } from '../model/tuner/session';
 import { StringJudge, type Aim } from '../model/tuner/StringJudge';
 

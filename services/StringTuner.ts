@@ -1,5 +1,6 @@
 import type { AudioFrame } from '../model/audio/frames';
-import { PitchDetector, type Hearing } from '../model/hearing/PitchDetector';
+import type { Hearing } from '../model/hearing/hearing';
+import { PitchDetector } from '../model/hearing/PitchDetector';
 import { midiOfHz } from '../model/theory/pitch';
 import {
   nearestString,

@@ -1,23 +1,11 @@
 import { FRAME_SIZE, type AudioFrame } from '../audio/frames';
 import { BeatMeter } from './BeatMeter';
 import { HandoverWatch } from './HandoverWatch';
+import type { Hearing, OpenStrings } from './hearing';
 import { NoteTracker } from './NoteTracker';
 import { PluckSearch } from './PluckSearch';
-import { RoomMonitor, type Room } from './RoomMonitor';
+import { RoomMonitor } from './RoomMonitor';
 import { DECIMATION, SignalHistory } from './SignalHistory';
-
-export interface Hearing {
-  /** Sound heard up to the end of this frame, counted in samples. Gaps add nothing. */
-  atMs: number;
-  hz: number | null;
-  /** Which pluck this is, from 1. */
-  pluck: number;
-  /** Two strings of slightly different pitch are sounding. */
-  beating: boolean;
-  /** The pitch has moved as if a fainter string had taken over from the plucked one. */
-  strayed: boolean;
-  room: Room;
-}
 
 /** Hears one plucked note at a time. It is never told the target. docs/tuner.md has the method. */
 export class PitchDetector {
@@ -29,8 +17,12 @@ export class PitchDetector {
   private readonly monitor = new RoomMonitor();
   private nextPosition = 0;
   private atMs = 0;
+  private pluckAtMs = 0;
 
-  hear({ samples, sampleRate, position }: AudioFrame): Hearing {
+  hear(
+    { samples, sampleRate, position }: AudioFrame,
+    _open?: OpenStrings,
+  ): Hearing {
     const { history, note, search } = this;
     if (position !== this.nextPosition) {
       history.clear();
@@ -45,16 +37,24 @@ export class PitchDetector {
     if (note.active) {
       note.follow();
     }
+    const { plucks } = search;
     search.update(rate);
+    if (search.plucks > plucks) {
+      this.pluckAtMs = this.atMs - (1000 * FRAME_SIZE) / sampleRate;
+    }
     this.beats.update(rate);
     this.handover.update(search.plucks);
     this.monitor.update(history.frameEnergy, note.active);
+    const strayed = this.handover.strayed ? 'strayed' : null;
     return {
       atMs: this.atMs,
       hz: note.heard ? note.hz : null,
       pluck: search.plucks,
-      beating: this.beats.beating,
-      strayed: this.handover.strayed,
+      pluckAtMs: this.pluckAtMs,
+      otherHz: null,
+      doubt: this.beats.beating ? 'twoStrings' : strayed,
+      strumming: false,
+      strum: null,
       room: this.monitor.room,
     };
   }

@@ -1,6 +1,5 @@
+import type { Room } from './hearing';
 import { energyAt } from './SignalHistory';
-
-export type Room = 'fine' | 'loud' | 'silent';
 
 /** No working microphone is this quiet. */
 const SILENT_ENERGY = energyAt(-100);

@@ -1,4 +1,4 @@
-import type { Hearing } from '../hearing/PitchDetector';
+import type { Hearing } from '../hearing/hearing';
 import { advise, type Advice, type Question } from './advice';
 import { IN_TUNE_CENTS } from './SettleTimer';
 import type { Aim, StringPitch, Verdict } from './StringJudge';
@@ -77,10 +77,10 @@ export class Guide {
     if (advice.kind === 'overTight') {
       return advice;
     }
-    if (hearing.beating) {
+    if (hearing.doubt === 'twoStrings') {
       return { kind: 'beating' };
     }
-    if (hearing.strayed && Math.abs(pitch.cents) <= IN_TUNE_CENTS) {
+    if (hearing.doubt === 'strayed' && Math.abs(pitch.cents) <= IN_TUNE_CENTS) {
       return { kind: 'strayed' };
     }
     return stuck && advice.turn ? { kind: 'wrongPeg' } : advice;

@@ -1,5 +1,5 @@
 import type { NoteTracker } from '../hearing/NoteTracker';
-import type { Hearing } from '../hearing/PitchDetector';
+import type { Hearing } from '../hearing/hearing';
 import { SLICES_PER_FRAME } from '../hearing/SignalHistory';
 import { median, sum } from '../range';
 

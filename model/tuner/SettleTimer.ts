@@ -1,4 +1,4 @@
-import type { Hearing } from '../hearing/PitchDetector';
+import type { Hearing } from '../hearing/hearing';
 
 export const IN_TUNE_CENTS = 3;
 const HOLD_MS = 1000;
@@ -12,13 +12,8 @@ export class SettleTimer {
   }
 
   /** How much of the second has been held, from 0 to 1. */
-  judge(cents: number | null, { atMs, beating, strayed }: Hearing): number {
-    if (
-      cents === null ||
-      beating ||
-      strayed ||
-      Math.abs(cents) > IN_TUNE_CENTS
-    ) {
+  judge(cents: number | null, { atMs, doubt }: Hearing): number {
+    if (cents === null || doubt !== null || Math.abs(cents) > IN_TUNE_CENTS) {
       this.sinceMs = null;
       return 0;
     }

@@ -1,4 +1,4 @@
-import type { Hearing } from '../hearing/PitchDetector';
+import type { Hearing } from '../hearing/hearing';
 import { midiOfHz } from '../theory/pitch';
 import { gaugeOf, partnerOf } from '../theory/tuning';
 import { SettleTimer } from './SettleTimer';
