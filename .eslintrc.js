@@ -1,25 +1,19 @@
 /** What each layer may import. docs/architecture.md explains the layers. */
 const LOOK = ['Primitives', 'Palettes'];
 const STATE = ['services', 'slices', 'content', 'model'];
-const SCREEN = [
-  'widgets',
-  'contexts',
-  'formatters',
-  'locales',
-  ...LOOK,
-  ...STATE,
-];
+const SCREEN = ['widgets', 'hooks', 'formatters', 'locales', ...LOOK, ...STATE];
 const MAY_IMPORT = {
   'index.js': ['App', 'device'],
-  'App.tsx': ['navigation', 'contexts', 'services', 'slices', ...LOOK],
+  'App.tsx': ['navigation', 'hooks', 'contexts', 'services', 'slices', ...LOOK],
   'Primitives.tsx': ['Palettes'],
   'Palettes.ts': [],
   dev: ['App', 'services', 'content', 'model'],
   device: ['services', 'model'],
   navigation: ['components', ...SCREEN],
   components: SCREEN,
-  widgets: ['formatters', 'locales', 'model', ...LOOK],
-  contexts: ['formatters', 'locales', ...STATE],
+  widgets: ['hooks', 'formatters', 'locales', 'model', ...LOOK],
+  hooks: ['formatters', 'locales', ...STATE],
+  contexts: ['hooks', 'locales', ...LOOK],
   services: ['slices', 'content', 'model'],
   slices: ['content', 'model'],
   formatters: ['locales', 'model'],
@@ -72,7 +66,6 @@ function importRule(layer, extraPatterns = []) {
     ...above.map(name => ({
       group: relative(name),
       message: `${layer} may not import ${name}.`,
-      allowTypeImports: layer === 'components' && name === 'navigation',
     })),
     layer !== 'device' && {
       group: DEVICE_LIBRARIES,
@@ -110,7 +103,7 @@ module.exports = {
       rules: importRule('components', [
         {
           group: AREAS.filter(other => other !== area).flatMap(relative),
-          message: 'Areas share code through widgets/ and contexts/.',
+          message: 'Areas share code through widgets/ and hooks/.',
         },
       ]),
     })),

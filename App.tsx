@@ -14,8 +14,8 @@ import {
 import { Provider as StoreProvider } from 'react-redux';
 import { ThemeProvider } from 'styled-components/native';
 import { LanguageProvider } from './contexts/LanguageProvider';
-import { ServicesContext } from './contexts/ServicesContext';
-import { useSetting } from './contexts/store';
+import { ServicesContext } from './hooks/services';
+import { useSetting } from './hooks/store';
 import { AppNavigation } from './navigation/AppNavigation';
 import { coloursOf } from './Palettes';
 import { openStore } from './services/openStore';

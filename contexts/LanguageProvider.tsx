@@ -6,8 +6,8 @@ import {
 } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { chooseLanguage, createTranslator } from '../locales';
-import { useServices } from './ServicesContext';
-import { useSetting } from './store';
+import { useServices } from '../hooks/services';
+import { useSetting } from '../hooks/store';
 
 export function LanguageProvider({
   children,

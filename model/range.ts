@@ -11,11 +11,3 @@ export function clamp(value: number, { min, max }: Range): number {
 export function sequence(count: number, first: number = 0): number[] {
   return Array.from({ length: count }, (_, i) => first + i);
 }
-
-export function sum(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
-export function median(values: readonly number[]): number {
-  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
-}

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { useAppDispatch, useAppSelector } from '../contexts/store';
+import { useAppDispatch, useAppSelector } from '../hooks/store';
 import { noticeDismissed } from '../slices/notice';
 import { MessageBox } from '../widgets/MessageBox';
 

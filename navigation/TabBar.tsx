@@ -5,7 +5,7 @@ import styled from 'styled-components/native';
 import { Lettering } from '../Primitives';
 import { Icon } from '../widgets/Icon';
 import { Touchable } from '../widgets/Touchable';
-import { useHandler } from '../widgets/useLatest';
+import { useHandler } from '../hooks/useLatest';
 
 export const TABS = [
   { name: 'tune', icon: 'speedometer', first: 'Tuner' },

@@ -3,7 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 import { renderHeader } from './Header';
-import type { RouteName, Routes } from './routes';
+import type { RouteName, Routes } from '../components/routes';
 import { guardScreen } from './ScreenGuard';
 import { SCREENS } from './screens';
 

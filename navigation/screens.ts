@@ -30,7 +30,7 @@ import { PairCheckScreen } from '../components/tuner/PairCheckScreen';
 import { TunerScreen } from '../components/tuner/TunerScreen';
 import { TuningEditorScreen } from '../components/tuner/TuningEditorScreen';
 import { TuningsScreen } from '../components/tuner/TuningsScreen';
-import type { RouteName, ScreenProps } from './routes';
+import type { RouteName, ScreenProps } from '../components/routes';
 
 /** Metro evaluates an import where it is first used, so each screen loads when it is opened. */
 export const SCREENS: {

@@ -1,6 +1,6 @@
 import { RECORD_TYPES, type RecordName, type Records } from '../model/records';
 import { noticeShown } from '../slices/notice';
-import { recordsRestored, type AppStore } from '../slices/store';
+import { recordsReplaced, type AppStore } from '../slices/store';
 import type { StoragePort } from './ports';
 
 const RETRY_MS = 5000;
@@ -69,7 +69,7 @@ export class StoredRecord<Name extends RecordName> {
       this.unread = false;
       const current: Records = store.getState();
       store.dispatch(
-        recordsRestored({
+        recordsReplaced({
           [this.name]: RECORD_TYPES[this.name].merge(
             stored,
             current[this.name],

@@ -42,12 +42,12 @@ export type AppDispatch = ThunkDispatch<AppState, undefined, UnknownAction>;
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
 
 /** Records that turned up after launch. */
-export const recordsRestored =
+export const recordsReplaced =
   createAction<Partial<Records>>('records/restored');
 
 const reducer: Reducer<AppState> = (state, action) => {
   const next = slices(state, action);
-  return recordsRestored.match(action) ? { ...next, ...action.payload } : next;
+  return recordsReplaced.match(action) ? { ...next, ...action.payload } : next;
 };
 
 export function createStore(records: Records, saving: Middleware): AppStore {

@@ -1,7 +1,7 @@
 import { RECORD_NAMES, RECORD_TYPES } from '../model/records';
 import { favourites } from '../slices/lists';
 import { settingsChanged } from '../slices/settings';
-import { recordsRestored } from '../slices/store';
+import { recordsReplaced } from '../slices/store';
 import { selectSession, selectString, selectTuning } from '../slices/tuning';
 import fixture from './fixtures/store-v1.json';
 import { fakePorts } from './support/fakePorts';
@@ -37,7 +37,7 @@ describe.each(RECORD_NAMES)('%s', name => {
 
   async function touch(store) {
     store.dispatch(
-      recordsRestored({
+      recordsReplaced({
         [name]: JSON.parse(JSON.stringify(store.getState()[name])),
       }),
     );
@@ -112,7 +112,7 @@ describe.each(RECORD_NAMES)('%s', name => {
   test('a failed write keeps the value, says so and is tried again', async () => {
     const { store, storage } = await startServices();
     storage.write.mockRejectedValueOnce(new Error('full'));
-    store.dispatch(recordsRestored({ [name]: good }));
+    store.dispatch(recordsReplaced({ [name]: good }));
     await wait();
     expect(store.getState()).toMatchObject({
       [name]: good,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CAPO_RANGE } from '../model/records/songs';
+import { CAPO_RANGE } from '../model/theory/neck';
 import { Strong } from '../Primitives';
 import { Stepper } from './Stepper';
 

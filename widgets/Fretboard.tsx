@@ -14,7 +14,7 @@ import {
 import type { Tone } from '../Palettes';
 import { DrawingLabel } from './DrawingLabel';
 import { Touchable } from './Touchable';
-import { useHandler } from './useLatest';
+import { useHandler } from '../hooks/useLatest';
 
 export interface Mark extends Position {
   label?: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Position } from '../model/theory/neck';
 import type { Tuning } from '../model/theory/tuning';
 import { Fretboard, type Mark } from './Fretboard';
-import { useNames } from './useNames';
+import { useNames } from '../hooks/useNames';
 
 interface Props {
   tuning: Tuning;

@@ -10,7 +10,7 @@ import {
 } from '../model/theory/spelling';
 import { Group, Heading, RadioGroup } from '../Primitives';
 import { OptionButton } from './Button';
-import { useNames } from './useNames';
+import { useNames } from '../hooks/useNames';
 
 const Note = styled(OptionButton)`
   width: 21%;

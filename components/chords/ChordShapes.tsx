@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { fingeringsOf } from '../../content/chordBook';
-import { usePlayback, usePreparedNotes } from '../../contexts/usePlayback';
-import { usePlayingTuning } from '../../contexts/useTuning';
+import { usePlayback, usePreparedNotes } from '../../hooks/usePlayback';
+import { usePlayingTuning } from '../../hooks/useTuning';
 import { chordPerformance } from '../../model/playback/performance';
 import type { Chord } from '../../model/theory/chords';
 import { stringNotes } from '../../model/theory/neck';
 import { Group, Row, Title } from '../../Primitives';
 import { Button } from '../../widgets/Button';
 import { ChordDiagram } from '../../widgets/ChordDiagram';
-import { useNames } from '../../widgets/useNames';
-import { useSize } from '../../widgets/useSize';
+import { useNames } from '../../hooks/useNames';
+import { useSize } from '../../hooks/useSize';
 
 const Block = styled.View`
   padding: 8px 16px;

@@ -9,7 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
-import { useTuningCaption } from '../../contexts/useTuning';
+import { useTuningCaption } from '../../hooks/useTuning';
 import { sequence } from '../../model/range';
 import {
   CHORD_TYPES,
@@ -17,10 +17,10 @@ import {
   type ChordType,
 } from '../../model/theory/chords';
 import { spellPlainly } from '../../model/theory/spelling';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Caption, Column, Heading } from '../../Primitives';
 import { Button, OptionButton } from '../../widgets/Button';
-import { useNames } from '../../widgets/useNames';
+import { useNames } from '../../hooks/useNames';
 import { ChordShapes } from './ChordShapes';
 
 type Item =

@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fingeringsOf } from '../../content/chordBook';
-import { usePlayback } from '../../contexts/usePlayback';
-import { usePlayingTuning } from '../../contexts/useTuning';
+import { usePlayback } from '../../hooks/usePlayback';
+import { usePlayingTuning } from '../../hooks/useTuning';
 import { describeFinger } from '../../formatters/fingering';
 import { chordPerformance } from '../../model/playback/performance';
 import { COURSES, FINGERS, stringNotes } from '../../model/theory/neck';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Body, Row, Title } from '../../Primitives';
 import { Announcement } from '../../widgets/Announcement';
 import { Button } from '../../widgets/Button';
 import { fretWindow } from '../../widgets/ChordDiagram';
 import { Fretboard, type Mark } from '../../widgets/Fretboard';
 import { Screen } from '../../widgets/Screen';
-import { useNames } from '../../widgets/useNames';
+import { useNames } from '../../hooks/useNames';
 
 export function FingeringScreen({
   route: { params },

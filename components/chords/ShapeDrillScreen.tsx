@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fingeringsOf } from '../../content/chordBook';
-import { usePlayback } from '../../contexts/usePlayback';
-import { usePlayingTuning } from '../../contexts/useTuning';
+import { usePlayback } from '../../hooks/usePlayback';
+import { usePlayingTuning } from '../../hooks/useTuning';
 import { chordPerformance } from '../../model/playback/performance';
 import { pick } from '../../model/random';
 import {
@@ -12,13 +12,13 @@ import {
   type Chord,
 } from '../../model/theory/chords';
 import { OPEN_FRETS, stringNotes } from '../../model/theory/neck';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Caption, Title, Wrap } from '../../Primitives';
 import { Button } from '../../widgets/Button';
 import { MessageBox } from '../../widgets/MessageBox';
 import { Screen } from '../../widgets/Screen';
 import { ShapeNeck } from '../../widgets/ShapeNeck';
-import { useNames } from '../../widgets/useNames';
+import { useNames } from '../../hooks/useNames';
 
 export function ShapeDrillScreen({
   route,

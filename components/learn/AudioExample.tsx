@@ -4,12 +4,8 @@ import styled from 'styled-components/native';
 import { byId } from '../../content/byId';
 import { fingeringsOf } from '../../content/chordBook';
 import { RHYTHMS } from '../../content/rhythmList';
-import {
-  useCue,
-  usePlayback,
-  usePreparedNotes,
-} from '../../contexts/usePlayback';
-import { usePlayingTuning } from '../../contexts/useTuning';
+import { useCue, usePlayback, usePreparedNotes } from '../../hooks/usePlayback';
+import { usePlayingTuning } from '../../hooks/useTuning';
 import {
   parseChordList,
   type StrumExample,
@@ -31,7 +27,7 @@ import { stringNotes } from '../../model/theory/neck';
 import { Group, Strong, Wrap } from '../../Primitives';
 import { PlayButton } from '../../widgets/PlayButton';
 import { StrumGrid } from '../../widgets/StrumGrid';
-import { useNames } from '../../widgets/useNames';
+import { useNames } from '../../hooks/useNames';
 import { Tablature } from './Tablature';
 
 const BarName = styled(Strong)<{ $current: boolean }>`

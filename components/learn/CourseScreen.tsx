@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { byId } from '../../content/byId';
 import courses from '../../content/courses.json';
 import { LESSONS } from '../../content/lessons';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Inset, Title } from '../../Primitives';
 import { ListRow } from '../../widgets/ListRow';
 import { Screen } from '../../widgets/Screen';
-import { useLanguage } from '../../widgets/useNames';
-import { useCompleted } from './useCompleted';
+import { useLanguage } from '../../hooks/useNames';
+import { useCompleted } from '../../hooks/useCompleted';
 
 export function CourseScreen({
   route,

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import courses from '../../content/courses.json';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Fill, Heading, Headline, Row, Strong } from '../../Primitives';
 import { Card } from '../../widgets/Card';
 import { ProgressBar } from '../../widgets/ProgressBar';
 import { Screen } from '../../widgets/Screen';
-import { useLanguage } from '../../widgets/useNames';
-import { useCompleted } from './useCompleted';
+import { useLanguage } from '../../hooks/useNames';
+import { useCompleted } from '../../hooks/useCompleted';
 
 export function CoursesScreen({
   navigation,

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { byId } from '../../content/byId';
 import { DRILLS } from '../../content/drillList';
 import { SONGS } from '../../content/songs';
-import { useSetting } from '../../contexts/store';
-import { usePlayingTuning } from '../../contexts/useTuning';
+import { useSetting } from '../../hooks/store';
+import { usePlayingTuning } from '../../hooks/useTuning';
 import type { Localised } from '../../model/language';
 import type { Destination } from '../../model/lessons/lesson';
 import { parseChord, transposeChord } from '../../model/theory/chords';
 import { Body, Heading, Panel } from '../../Primitives';
 import { Button } from '../../widgets/Button';
-import { useLanguage } from '../../widgets/useNames';
+import { useLanguage } from '../../hooks/useNames';
 
 export function Exercise({
   text,

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { fingeringsOf } from '../../content/chordBook';
-import { useSetting } from '../../contexts/store';
-import { usePlayback } from '../../contexts/usePlayback';
-import { usePlayingTuning } from '../../contexts/useTuning';
+import { useSetting } from '../../hooks/store';
+import { usePlayback } from '../../hooks/usePlayback';
+import { usePlayingTuning } from '../../hooks/useTuning';
 import { parseChordList } from '../../model/lessons/lesson';
 import { chordPerformance } from '../../model/playback/performance';
 import { spellInChord, transposeChord } from '../../model/theory/chords';
 import { noteAt, stringNotes } from '../../model/theory/neck';
 import { Caption, Headline, Wrap } from '../../Primitives';
 import { ChordDiagram } from '../../widgets/ChordDiagram';
-import { useNames } from '../../widgets/useNames';
+import { useNames } from '../../hooks/useNames';
 
 /** Note names need bigger dots than finger numbers do. */
 const WIDTH = { fingers: 138, notes: 174 };

@@ -1,19 +1,19 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LESSONS } from '../../content/lessons';
-import { useAppDispatch } from '../../contexts/store';
-import { usePlayingTuning, useTuningCaption } from '../../contexts/useTuning';
+import { useAppDispatch } from '../../hooks/store';
+import { usePlayingTuning, useTuningCaption } from '../../hooks/useTuning';
 import type { Block } from '../../model/lessons/lesson';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Body, Caption, Fill, Row, Title } from '../../Primitives';
 import { lessonProgress } from '../../slices/lists';
 import { Button } from '../../widgets/Button';
 import { Screen } from '../../widgets/Screen';
-import { useLanguage } from '../../widgets/useNames';
+import { useLanguage } from '../../hooks/useNames';
 import { AudioExample } from './AudioExample';
 import { Exercise } from './Exercise';
 import { LessonChords } from './LessonChords';
-import { useCompleted } from './useCompleted';
+import { useCompleted } from '../../hooks/useCompleted';
 
 const LessonBlock = memo(({ block }: { block: Block }) => {
   const language = useLanguage();

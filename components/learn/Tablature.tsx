@@ -6,7 +6,7 @@ import { useTheme } from 'styled-components/native';
 import { describePosition } from '../../formatters/fingering';
 import { COURSES, type Position } from '../../model/theory/neck';
 import { DrawingLabel } from '../../widgets/DrawingLabel';
-import { useSize } from '../../widgets/useSize';
+import { useSize } from '../../hooks/useSize';
 
 const LINE_GAP = 22;
 const HEIGHT = COURSES.length * LINE_GAP;

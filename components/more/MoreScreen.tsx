@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Menu } from '../../widgets/Menu';
 
 export function MoreScreen({ navigation }: ScreenProps<'Menu'>): ReactElement {

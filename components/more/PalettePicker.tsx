@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled, { useTheme } from 'styled-components/native';
-import { useSetting } from '../../contexts/store';
+import { useSetting } from '../../hooks/store';
 import { PALETTES } from '../../Palettes';
 import { Group, Heading, TOUCH_SIZE, RadioGroup } from '../../Primitives';
 import { Icon } from '../../widgets/Icon';

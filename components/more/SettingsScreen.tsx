@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch, useSetting } from '../../contexts/store';
+import { useAppDispatch, useSetting } from '../../hooks/store';
 import {
   A4_RANGE,
   LANGUAGE_CHOICES,
   NOTATIONS,
   THEMES,
 } from '../../model/records/settings';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Caption, Group } from '../../Primitives';
 import { changeA4 } from '../../slices/tuning';
 import { Button } from '../../widgets/Button';
@@ -15,7 +15,7 @@ import { Choice } from '../../widgets/Choice';
 import { NumberSlider } from '../../widgets/NumberSlider';
 import { Screen } from '../../widgets/Screen';
 import { Toggle } from '../../widgets/Toggle';
-import { useNames } from '../../widgets/useNames';
+import { useNames } from '../../hooks/useNames';
 import { PalettePicker } from './PalettePicker';
 
 export function SettingsScreen({

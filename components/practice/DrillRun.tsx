@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Question } from '../../model/drills/question';
-import { sum } from '../../model/range';
+import { sum } from '../../model/statistics';
 import type { Tuning } from '../../model/theory/tuning';
 import { Caption, Heading } from '../../Primitives';
 import { Button } from '../../widgets/Button';
@@ -13,7 +13,7 @@ import { ChangeView } from './questions/ChangeView';
 import { ChoiceView } from './questions/ChoiceView';
 import { NotesView } from './questions/NotesView';
 import { TimedView } from './questions/TimedView';
-import { useDrillMicrophone } from './useDrillMicrophone';
+import { useDrillMicrophone } from '../../hooks/useDrillMicrophone';
 
 export interface Run {
   questions: Question[];

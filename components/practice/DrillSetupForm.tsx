@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { byId } from '../../content/byId';
 import type { Drill } from '../../content/drillList';
 import { RHYTHMS } from '../../content/rhythmList';
-import { useSetting } from '../../contexts/store';
+import { useSetting } from '../../hooks/store';
 import {
   STRUM_BPM_RANGE,
   TRAINER_RHYTHMS,
@@ -18,7 +18,7 @@ import { NumberSlider } from '../../widgets/NumberSlider';
 import { Screen } from '../../widgets/Screen';
 import { StrumGrid } from '../../widgets/StrumGrid';
 import { Toggle } from '../../widgets/Toggle';
-import { useLanguage } from '../../widgets/useNames';
+import { useLanguage } from '../../hooks/useNames';
 
 export interface DrillOptions {
   level: Level;

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { DRILLS } from '../../content/drillList';
-import { useAppSelector } from '../../contexts/store';
+import { useAppSelector } from '../../hooks/store';
 import { bestScore } from '../../model/drills/history';
 import { LEVELS } from '../../model/records/progress';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Caption, Strong, Wrap } from '../../Primitives';
 import { Card } from '../../widgets/Card';
 import { Icon } from '../../widgets/Icon';
 import { Screen } from '../../widgets/Screen';
-import { useLanguage } from '../../widgets/useNames';
+import { useLanguage } from '../../hooks/useNames';
 
 const ICONS = {
   ear: 'ear-hearing',

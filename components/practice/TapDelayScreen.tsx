@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSetting } from '../../contexts/store';
-import { usePlayback } from '../../contexts/usePlayback';
+import { useSetting } from '../../hooks/store';
+import { usePlayback } from '../../hooks/usePlayback';
 import { StrokeLog } from '../../model/drills/StrokeLog';
 import { TAP_ALONG, measureDelayMs } from '../../model/drills/timedScore';
 import { fixedPerformance } from '../../model/playback/performance';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GestureResponderEvent } from 'react-native';
 import styled from 'styled-components/native';
-import { useService } from '../../contexts/ServicesContext';
+import { useService } from '../../hooks/services';
 import type { StrokeLog } from '../../model/drills/StrokeLog';
 import { Strong } from '../../Primitives';
 import { Scheduler } from '../../services/sound/Scheduler';

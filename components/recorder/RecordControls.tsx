@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLivePart } from '../../contexts/ServicesContext';
+import { useLivePart } from '../../hooks/services';
 import { clockTime } from '../../formatters/time';
 import { Fill, Headline, Row } from '../../Primitives';
 import type { Recorder } from '../../services/recorder/Recorder';

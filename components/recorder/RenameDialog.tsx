@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch } from '../../contexts/store';
+import { useAppDispatch } from '../../hooks/store';
 import { checkName } from '../../model/records/text';
 import type { Recording } from '../../model/records/tools';
 import { recordings } from '../../slices/lists';

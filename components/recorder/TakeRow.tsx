@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { useLivePart, useService } from '../../contexts/ServicesContext';
+import { useLivePart, useService } from '../../hooks/services';
 import { clockTime, dateAndTime } from '../../formatters/time';
 import type { Recording } from '../../model/records/tools';
 import { Row } from '../../Primitives';
@@ -12,7 +12,7 @@ import { Button } from '../../widgets/Button';
 import { DeleteButton } from '../../widgets/DeleteButton';
 import { ListRow } from '../../widgets/ListRow';
 import { PlayButton } from '../../widgets/PlayButton';
-import { useLanguage } from '../../widgets/useNames';
+import { useLanguage } from '../../hooks/useNames';
 import { RenameDialog } from './RenameDialog';
 
 const Tray = styled(Row)`

@@ -5,17 +5,17 @@ import {
   GestureHandlerRootView,
 } from 'react-native-gesture-handler';
 import styled, { useTheme } from 'styled-components/native';
-import { usePlayingTuning, useTuningCaption } from '../../contexts/useTuning';
+import { usePlayingTuning, useTuningCaption } from '../../hooks/useTuning';
 import { LAST_FRET, neckLayout } from '../../model/simulation/layout';
 import { noteAt } from '../../model/theory/neck';
 import { spellPlainly } from '../../model/theory/spelling';
 import { gaugeOf } from '../../model/theory/tuning';
 import { Caption, Fill, Row } from '../../Primitives';
 import { Button, OptionButton } from '../../widgets/Button';
-import { useNames } from '../../widgets/useNames';
-import { useSize } from '../../widgets/useSize';
+import { useNames } from '../../hooks/useNames';
+import { useSize } from '../../hooks/useSize';
 import { NeckDrawing } from './NeckDrawing';
-import { usePlayableNeck } from './usePlayableNeck';
+import { usePlayableNeck } from '../../hooks/usePlayableNeck';
 import { VibratingString } from './VibratingString';
 
 const Hint = styled.View`

@@ -9,10 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
-
-export interface Vibration {
-  ring(seconds: number): void;
-}
+import type { Vibration } from '../../hooks/usePlayableNeck';
 
 const styles = StyleSheet.create({
   string: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },

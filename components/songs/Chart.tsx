@@ -2,7 +2,7 @@ import { Fragment, memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import styled from 'styled-components/native';
-import { useCue } from '../../contexts/usePlayback';
+import { useCue } from '../../hooks/usePlayback';
 import { BEATS } from '../../model/theory/meter';
 import type { Bar, Song } from '../../model/playback/song';
 import { Heading, Lettering, TOUCH_SIZE } from '../../Primitives';

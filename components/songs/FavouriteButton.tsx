@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch, useAppSelector } from '../../contexts/store';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import type { Song } from '../../model/playback/song';
 import { favourites } from '../../slices/lists';
 import { Button } from '../../widgets/Button';

@@ -5,7 +5,7 @@ import type { Song } from '../../model/playback/song';
 import type { Key } from '../../model/theory/spelling';
 import { Caption, Group, Row, TOUCH_SIZE, Title } from '../../Primitives';
 import { Facts } from '../../widgets/Facts';
-import { useLanguage, useNames } from '../../widgets/useNames';
+import { useLanguage, useNames } from '../../hooks/useNames';
 import { FavouriteButton } from './FavouriteButton';
 
 const SongTitle = styled(Title)`

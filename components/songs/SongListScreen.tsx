@@ -11,12 +11,12 @@ import { useTranslation } from 'react-i18next';
 import { byId } from '../../content/byId';
 import genres from '../../content/genres.json';
 import { searchSongs } from '../../content/songSearch';
-import { useAppSelector } from '../../contexts/store';
+import { useAppSelector } from '../../hooks/store';
 import type { Song } from '../../model/playback/song';
 import { Column, Fill } from '../../Primitives';
 import { EmptyState } from '../../widgets/EmptyState';
 import { ListRow } from '../../widgets/ListRow';
-import { useLanguage } from '../../widgets/useNames';
+import { useLanguage } from '../../hooks/useNames';
 import { FavouriteButton } from './FavouriteButton';
 import { SongFilters, type SongFilter } from './SongFilters';
 

@@ -12,9 +12,9 @@ import { byId } from '../../content/byId';
 import { fingeringsOf } from '../../content/chordBook';
 import { RHYTHMS } from '../../content/rhythmList';
 import { SONGS } from '../../content/songs';
-import { useAppDispatch, useAppSelector } from '../../contexts/store';
-import { usePlayback, usePreparedNotes } from '../../contexts/usePlayback';
-import { usePlayingTuning, useTuningCaption } from '../../contexts/useTuning';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { usePlayback, usePreparedNotes } from '../../hooks/usePlayback';
+import { usePlayingTuning, useTuningCaption } from '../../hooks/useTuning';
 import { signed } from '../../formatters/numbers';
 import { chordPerformance } from '../../model/playback/performance';
 import { gridOf } from '../../model/playback/rhythm';
@@ -26,7 +26,7 @@ import {
   type SongPrefs,
 } from '../../model/records/songs';
 import { transposeChord } from '../../model/theory/chords';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Caption, Group, Heading, Strong } from '../../Primitives';
 import { songPrefs } from '../../slices/lists';
 import { CapoStepper } from '../../widgets/CapoStepper';
@@ -36,8 +36,8 @@ import { PlayButton } from '../../widgets/PlayButton';
 import { Screen } from '../../widgets/Screen';
 import { Stepper } from '../../widgets/Stepper';
 import { StrumGrid } from '../../widgets/StrumGrid';
-import { useLatest } from '../../widgets/useLatest';
-import { useNames } from '../../widgets/useNames';
+import { useLatest } from '../../hooks/useLatest';
+import { useNames } from '../../hooks/useNames';
 import { Chart } from './Chart';
 import { SongHead } from './SongHead';
 

@@ -6,7 +6,7 @@ import {
   useHomeKey,
   usePlayingTuning,
   useTuningCaption,
-} from '../../contexts/useTuning';
+} from '../../hooks/useTuning';
 import { transposeChord } from '../../model/theory/chords';
 import { chordsOfKey, easiestCapos } from '../../model/theory/keys';
 import { transposeKey, type Key } from '../../model/theory/spelling';
@@ -15,7 +15,7 @@ import { CapoStepper } from '../../widgets/CapoStepper';
 import { Choice } from '../../widgets/Choice';
 import { KeyGrid } from '../../widgets/NoteGrid';
 import { Screen } from '../../widgets/Screen';
-import { useNames } from '../../widgets/useNames';
+import { useNames } from '../../hooks/useNames';
 
 const STARTING_POINTS = ['shapes', 'key'] as const;
 

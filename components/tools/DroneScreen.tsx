@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLive } from '../../contexts/ServicesContext';
-import { useSetting } from '../../contexts/store';
-import { useServiceWhileInFront } from '../../contexts/useServiceWhileInFront';
-import { useHomeKey } from '../../contexts/useTuning';
+import { useLive } from '../../hooks/services';
+import { useSetting } from '../../hooks/store';
+import { useServiceWhileInFront } from '../../hooks/useServiceWhileInFront';
+import { useHomeKey } from '../../hooks/useTuning';
 import { oneDecimal } from '../../formatters/numbers';
 import { hzOfMidi, pitchClass } from '../../model/theory/pitch';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Title } from '../../Primitives';
 import { SustainedTone } from '../../services/sound/SustainedTone';
 import { Choice } from '../../widgets/Choice';
 import { NoteGrid } from '../../widgets/NoteGrid';
 import { PlayButton } from '../../widgets/PlayButton';
 import { Screen } from '../../widgets/Screen';
-import { useNames } from '../../widgets/useNames';
+import { useNames } from '../../hooks/useNames';
 
 const OCTAVES = [2, 3, 4, 5];
 const midiOf = (pitch: number, octave: number): number =>

@@ -7,7 +7,7 @@ import { pitchOf, spellTonic } from '../../model/theory/spelling';
 import { TOUCH_SIZE } from '../../Primitives';
 import { DrawingLabel } from '../../widgets/DrawingLabel';
 import { Touchable } from '../../widgets/Touchable';
-import { useNames } from '../../widgets/useNames';
+import { useNames } from '../../hooks/useNames';
 
 const CENTRE = 144;
 const RINGS = [46, 102, 143];

@@ -5,7 +5,7 @@ import { pitchOf, spellTonic, transposeKey } from '../../model/theory/spelling';
 import { Title } from '../../Primitives';
 import { Facts } from '../../widgets/Facts';
 import { Screen } from '../../widgets/Screen';
-import { useNames } from '../../widgets/useNames';
+import { useNames } from '../../hooks/useNames';
 import { FifthsCircle } from './FifthsCircle';
 
 export function FifthsScreen(): ReactElement {

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { fingeringsOf } from '../../content/chordBook';
-import { usePlayback } from '../../contexts/usePlayback';
+import { usePlayback } from '../../hooks/usePlayback';
 import {
   useHomeKey,
   usePlayingTuning,
   useTuningCaption,
-} from '../../contexts/useTuning';
+} from '../../hooks/useTuning';
 import { chordPerformance } from '../../model/playback/performance';
 import type { Chord } from '../../model/theory/chords';
 import { chordsOfKey } from '../../model/theory/keys';
@@ -18,7 +18,7 @@ import { ChordDialog } from '../../widgets/ChordDialog';
 import { KeyGrid } from '../../widgets/NoteGrid';
 import { Screen } from '../../widgets/Screen';
 import { Touchable } from '../../widgets/Touchable';
-import { useNames } from '../../widgets/useNames';
+import { useNames } from '../../hooks/useNames';
 
 const Tile = styled(Touchable)`
   flex-grow: 1;

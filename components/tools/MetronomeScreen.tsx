@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSetting } from '../../contexts/store';
-import { useCue, usePlayback } from '../../contexts/usePlayback';
+import { useSetting } from '../../hooks/store';
+import { useCue, usePlayback } from '../../hooks/usePlayback';
 import {
   createTapTempo,
   metronomePerformance,
@@ -20,7 +20,7 @@ import { NumberSlider } from '../../widgets/NumberSlider';
 import { PlayButton } from '../../widgets/PlayButton';
 import { Screen } from '../../widgets/Screen';
 import { Toggle } from '../../widgets/Toggle';
-import { useLatest } from '../../widgets/useLatest';
+import { useLatest } from '../../hooks/useLatest';
 
 function Beat({
   meter,

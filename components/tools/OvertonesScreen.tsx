@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLive } from '../../contexts/ServicesContext';
-import { useSetting } from '../../contexts/store';
-import { useServiceWhileInFront } from '../../contexts/useServiceWhileInFront';
-import { usePlayingTuning, useTuningCaption } from '../../contexts/useTuning';
+import { useLive } from '../../hooks/services';
+import { useSetting } from '../../hooks/store';
+import { useServiceWhileInFront } from '../../hooks/useServiceWhileInFront';
+import { usePlayingTuning, useTuningCaption } from '../../hooks/useTuning';
 import { oneDecimal, signed } from '../../formatters/numbers';
 import { harmonicsOf } from '../../model/theory/overtones';
 import { STRING_COUNT } from '../../model/theory/tuning';
@@ -12,7 +12,7 @@ import { SustainedTone } from '../../services/sound/SustainedTone';
 import { ListRow } from '../../widgets/ListRow';
 import { Screen } from '../../widgets/Screen';
 import { Stepper } from '../../widgets/Stepper';
-import { useNames } from '../../widgets/useNames';
+import { useNames } from '../../hooks/useNames';
 
 const TONE_SECONDS = 1.5;
 

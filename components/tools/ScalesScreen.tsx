@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCue, usePlayback } from '../../contexts/usePlayback';
+import { useCue, usePlayback } from '../../hooks/usePlayback';
 import {
   useHomeKey,
   usePlayingTuning,
   useTuningCaption,
-} from '../../contexts/useTuning';
+} from '../../hooks/useTuning';
 import { melodyPerformance } from '../../model/playback/performance';
 import { lowestNote, positionsOf } from '../../model/theory/neck';
 import { SCALE_TYPES, scaleNotes, spellScale } from '../../model/theory/scales';
@@ -18,7 +18,7 @@ import { Neck } from '../../widgets/Neck';
 import { NoteGrid } from '../../widgets/NoteGrid';
 import { PlayButton } from '../../widgets/PlayButton';
 import { Screen } from '../../widgets/Screen';
-import { useNames } from '../../widgets/useNames';
+import { useNames } from '../../hooks/useNames';
 
 const FRETS = 12;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import uuid from 'react-native-uuid';
 import { shallowEqual } from 'react-redux';
-import { useAppDispatch, useAppSelector } from '../../contexts/store';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { localDate } from '../../model/calendar';
 import {
   checkDate,
@@ -11,7 +11,7 @@ import {
   checkNote,
 } from '../../model/records/stringChange';
 import { NOTE_LIMIT, PLAY_MINUTES_RANGE } from '../../model/records/tools';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Fill, Group, Row } from '../../Primitives';
 import { stringChanges } from '../../slices/lists';
 import { FormScreen } from '../../widgets/FormScreen';

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../../contexts/store';
-import { useNow } from '../../contexts/useNow';
+import { useAppSelector } from '../../hooks/store';
+import { useNow } from '../../hooks/useNow';
 import { calendarDate } from '../../formatters/time';
 import { daysBetween, localDate } from '../../model/calendar';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Caption, Inset, Title } from '../../Primitives';
 import { Button } from '../../widgets/Button';
 import { EmptyState } from '../../widgets/EmptyState';
 import { ListRow } from '../../widgets/ListRow';
 import { Screen } from '../../widgets/Screen';
-import { useLanguage } from '../../widgets/useNames';
+import { useLanguage } from '../../hooks/useNames';
 
 export function StringHealthScreen({
   navigation,

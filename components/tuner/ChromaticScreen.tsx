@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { useSetting } from '../../contexts/store';
-import { useMicrophone } from '../../contexts/useMicrophone';
+import { useSetting } from '../../hooks/store';
+import { useMicrophone } from '../../hooks/useMicrophone';
 import type { AudioFrame } from '../../model/audio/frames';
 import { ChromaticTuner } from '../../model/tuner/ChromaticTuner';
 import type { Readout } from '../../model/tuner/Needle';
@@ -10,7 +10,7 @@ import { Caption, Inset, Strong } from '../../Primitives';
 import { Live } from '../../services/Live';
 import { MicrophoneHelp } from '../../widgets/MicrophoneHelp';
 import { Screen } from '../../widgets/Screen';
-import { useNames } from '../../widgets/useNames';
+import { useNames } from '../../hooks/useNames';
 import { Dial } from './dial/Dial';
 import { PitchTrace } from './dial/PitchTrace';
 

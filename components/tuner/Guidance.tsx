@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { useLive, useService } from '../../contexts/ServicesContext';
-import { useAppDispatch } from '../../contexts/store';
+import { useLive, useService } from '../../hooks/services';
+import { useAppDispatch } from '../../hooks/store';
 import { adviceWording, sameOctaveWarning } from '../../formatters/advice';
 import type { Tuning } from '../../model/theory/tuning';
 import { isAllTuned, type TunerSession } from '../../model/tuner/session';
@@ -13,7 +13,7 @@ import { resetTicks, selectString } from '../../slices/tuning';
 import { Announcement } from '../../widgets/Announcement';
 import { Button } from '../../widgets/Button';
 import { Icon } from '../../widgets/Icon';
-import { useNames } from '../../widgets/useNames';
+import { useNames } from '../../hooks/useNames';
 
 /** Tall enough for any advice, so the headstock never moves under the player's finger. */
 const Line = styled(Row)`

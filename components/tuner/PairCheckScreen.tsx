@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
-import { useMicrophone } from '../../contexts/useMicrophone';
+import { useMicrophone } from '../../hooks/useMicrophone';
 import { oneDecimal } from '../../formatters/numbers';
 import type { AudioFrame } from '../../model/audio/frames';
 import { PitchDetector } from '../../model/hearing/PitchDetector';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { useLive, useService } from '../../contexts/ServicesContext';
+import { useLive, useService } from '../../hooks/services';
 import { Caption } from '../../Primitives';
 import { StringTuner } from '../../services/StringTuner';
 import { Announcement } from '../../widgets/Announcement';

@@ -3,8 +3,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { useAppDispatch } from '../../contexts/store';
-import { useNow } from '../../contexts/useNow';
+import { useAppDispatch } from '../../hooks/store';
+import { useNow } from '../../hooks/useNow';
 import { tickAge } from '../../formatters/time';
 import type { Tuning } from '../../model/theory/tuning';
 import { oldestTick, type TunerSession } from '../../model/tuner/session';
@@ -12,7 +12,7 @@ import { Caption, Row, Strong } from '../../Primitives';
 import { resetTicks } from '../../slices/tuning';
 import { Icon } from '../../widgets/Icon';
 import { Touchable } from '../../widgets/Touchable';
-import { useLanguage } from '../../widgets/useNames';
+import { useLanguage } from '../../hooks/useNames';
 import { Tool, ToolLine } from './TunerTools';
 
 const Bar = styled.View`

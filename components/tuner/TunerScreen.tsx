@@ -2,24 +2,20 @@ import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useLivePart, useService } from '../../contexts/ServicesContext';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useSetting,
-} from '../../contexts/store';
-import { useMicrophone } from '../../contexts/useMicrophone';
-import { useServiceWhileInFront } from '../../contexts/useServiceWhileInFront';
+import { useLivePart, useService } from '../../hooks/services';
+import { useAppDispatch, useAppSelector, useSetting } from '../../hooks/store';
+import { useMicrophone } from '../../hooks/useMicrophone';
+import { useServiceWhileInFront } from '../../hooks/useServiceWhileInFront';
 import { hzOfMidi } from '../../model/theory/pitch';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Fill, Inset } from '../../Primitives';
 import { SustainedTone } from '../../services/sound/SustainedTone';
 import { StringTuner } from '../../services/StringTuner';
 import { selectSession, selectString, selectTuning } from '../../slices/tuning';
 import { MicrophoneHelp } from '../../widgets/MicrophoneHelp';
 import { Screen } from '../../widgets/Screen';
-import { useHandler } from '../../widgets/useLatest';
-import { useNames } from '../../widgets/useNames';
+import { useHandler } from '../../hooks/useLatest';
+import { useNames } from '../../hooks/useNames';
 import { Dial } from './dial/Dial';
 import { PitchTrace } from './dial/PitchTrace';
 import { Guidance } from './Guidance';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { useSetting } from '../../contexts/store';
+import { useSetting } from '../../hooks/store';
 import { CONTENT_WIDTH, Lettering, TOUCH_SIZE } from '../../Primitives';
 import { Icon, type IconName } from '../../widgets/Icon';
 import { Touchable } from '../../widgets/Touchable';

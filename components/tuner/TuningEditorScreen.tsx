@@ -2,17 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { bundledTuning } from '../../content/tuningList';
-import { useAppDispatch, useAppSelector } from '../../contexts/store';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { checkName } from '../../model/records/text';
 import { STRING_RANGE, unsafeStrings } from '../../model/theory/tuning';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Caption, Group, Strong } from '../../Primitives';
 import { deleteCustomTuning, saveCustomTuning } from '../../slices/tuning';
 import { FormScreen } from '../../widgets/FormScreen';
 import { NameField } from '../../widgets/NameField';
 import { Stepper } from '../../widgets/Stepper';
 import { FieldError } from '../../widgets/TextField';
-import { useLanguage, useNames } from '../../widgets/useNames';
+import { useLanguage, useNames } from '../../hooks/useNames';
 
 /** Edits one of the player's tunings, or a copy of a bundled one. */
 export function TuningEditorScreen({

@@ -1,21 +1,21 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TUNINGS, fromCustom } from '../../content/tuningList';
-import { useAppDispatch, useAppSelector } from '../../contexts/store';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import {
   INSTRUMENTS,
   isRiskyChange,
   unsafeStrings,
   type Tuning,
 } from '../../model/theory/tuning';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../routes';
 import { Body, Caption, Heading, Inset } from '../../Primitives';
 import { chooseTuning, selectTuning } from '../../slices/tuning';
 import { Button } from '../../widgets/Button';
 import { Dialog } from '../../widgets/Dialog';
 import { ListRow } from '../../widgets/ListRow';
 import { Screen } from '../../widgets/Screen';
-import { useLanguage, useNames } from '../../widgets/useNames';
+import { useLanguage, useNames } from '../../hooks/useNames';
 
 export function TuningsScreen({
   navigation,

@@ -1,4 +1,5 @@
-import { clamp, median, sequence } from '../range';
+import { clamp, sequence } from '../range';
+import { median } from '../statistics';
 import { TAP_DELAY_RANGE } from '../records/settings';
 import type { TimedQuestion } from './question';
 import { barSeconds, strokeSeconds } from './timedRound';

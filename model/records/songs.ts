@@ -1,9 +1,9 @@
 import * as v from 'valibot';
+import { CAPO_RANGE } from '../theory/neck';
 import { UNKNOWN_MOMENT, id, moment, wholeNumber } from './fields';
 import { recordList } from './RecordType';
 
 export const TRANSPOSE_RANGE = { min: -11, max: 11 };
-export const CAPO_RANGE = { min: 0, max: 7 };
 export const TEMPO_RANGE = { min: 50, max: 150 };
 export const AS_WRITTEN = { transpose: 0, capo: 0, tempoPct: 100 };
 

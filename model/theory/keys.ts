@@ -1,7 +1,7 @@
-import { sequence, sum } from '../range';
-import { CAPO_RANGE } from '../records/songs';
+import { sequence } from '../range';
+import { sum } from '../statistics';
 import type { Chord, ChordType } from './chords';
-import type { Fingering } from './neck';
+import { CAPO_RANGE, type Fingering } from './neck';
 import { pitchClass } from './pitch';
 import { spellTonic, transposeKey, type Key, type Spelling } from './spelling';
 

@@ -17,6 +17,8 @@ export interface Position {
 export const FINGERS = [1, 2, 3, 4] as const;
 export type Finger = (typeof FINGERS)[number];
 
+export const CAPO_RANGE = { min: 0, max: 7 };
+
 export const COURSES = sequence(COURSE_COUNT);
 export const OPEN_FRETS = COURSES.map(() => 0);
 

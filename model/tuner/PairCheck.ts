@@ -1,7 +1,7 @@
 import type { NoteTracker } from '../hearing/NoteTracker';
 import type { Hearing } from '../hearing/hearing';
 import { SLICES_PER_FRAME } from '../hearing/SignalHistory';
-import { median, sum } from '../range';
+import { median, sum } from '../statistics';
 
 export type PairResult =
   | { kind: 'waiting' | 'listening' | 'clean' | 'slow' | 'tooShort' }

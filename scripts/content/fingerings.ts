@@ -1,4 +1,5 @@
-import { sequence, sum } from '../../model/range';
+import { sequence } from '../../model/range';
+import { sum } from '../../model/statistics';
 import {
   chordPitches,
   voicingFaults,

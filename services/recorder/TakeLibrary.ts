@@ -2,7 +2,7 @@ import sanitizeFileName from 'sanitize-filename';
 import { createQueue } from '../../model/createQueue';
 import type { Recording } from '../../model/records/tools';
 import { recordings } from '../../slices/lists';
-import { recordsRestored } from '../../slices/store';
+import { recordsReplaced } from '../../slices/store';
 import { Live } from '../Live';
 import type { StoredFile } from '../ports';
 import type { Services } from '../Services';
@@ -109,7 +109,7 @@ export class TakeLibrary {
       } while (taken.has(nameOf(number)));
       return { ...take, name: nameOf(number) };
     });
-    store.dispatch(recordsRestored({ recordings: [...listed, ...named] }));
+    store.dispatch(recordsReplaced({ recordings: [...listed, ...named] }));
     return true;
   }
 }

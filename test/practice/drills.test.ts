@@ -20,7 +20,8 @@ import {
   tendencyOf,
 } from '../../model/drills/timedScore';
 import { gridOf, parseGrid } from '../../model/playback/rhythm';
-import { sequence, sum } from '../../model/range';
+import { sequence } from '../../model/range';
+import { sum } from '../../model/statistics';
 import { voicingFaults } from '../../model/theory/chords';
 import { noteAt, stringNotes } from '../../model/theory/neck';
 import { placeOf, strokeTimesMs } from './player';

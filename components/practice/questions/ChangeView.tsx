@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fingeringsOf } from '../../../content/chordBook';
-import { usePlayback } from '../../../contexts/usePlayback';
+import { usePlayback } from '../../../hooks/usePlayback';
 import type { ChangeQuestion } from '../../../model/drills/question';
 import { chordPerformance } from '../../../model/playback/performance';
 import { voicingFaults } from '../../../model/theory/chords';
@@ -10,8 +10,8 @@ import { stringNotes } from '../../../model/theory/neck';
 import { Body, Fill, Headline, Row } from '../../../Primitives';
 import { ChordDiagram } from '../../../widgets/ChordDiagram';
 import { ShapeNeck } from '../../../widgets/ShapeNeck';
-import { useHandler } from '../../../widgets/useLatest';
-import { useNames } from '../../../widgets/useNames';
+import { useHandler } from '../../../hooks/useLatest';
+import { useNames } from '../../../hooks/useNames';
 import type { QuestionProps } from '../answer';
 
 export function ChangeView({

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlayback } from '../../../contexts/usePlayback';
+import { usePlayback } from '../../../hooks/usePlayback';
 import type { Performance } from '../../../model/playback/performance';
 import { Button } from '../../../widgets/Button';
-import { useLatest } from '../../../widgets/useLatest';
+import { useLatest } from '../../../hooks/useLatest';
 
 /** Plays a question once as it appears, and again on request. */
 export function HearAgain({ sound }: { sound: Performance }): ReactElement {

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlayback } from '../../../contexts/usePlayback';
+import { usePlayback } from '../../../hooks/usePlayback';
 import {
   isRightNote,
   rightPositions,
@@ -17,10 +17,10 @@ import { Caption, Group, Headline } from '../../../Primitives';
 import type { Mark } from '../../../widgets/Fretboard';
 import { Neck } from '../../../widgets/Neck';
 import { Staff } from '../../../widgets/Staff';
-import { useHandler } from '../../../widgets/useLatest';
-import { useNames } from '../../../widgets/useNames';
+import { useHandler } from '../../../hooks/useLatest';
+import { useNames } from '../../../hooks/useNames';
 import type { QuestionProps } from '../answer';
-import type { DrillEar } from '../useDrillMicrophone';
+import type { DrillEar } from '../../../hooks/useDrillMicrophone';
 import { HearAgain } from './HearAgain';
 
 export function NotesView({

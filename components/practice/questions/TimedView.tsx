@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useService } from '../../../contexts/ServicesContext';
-import { useSetting } from '../../../contexts/store';
+import { useService } from '../../../hooks/services';
+import { useSetting } from '../../../hooks/store';
 import {
   useCue,
   usePlayback,
   usePreparedNotes,
-} from '../../../contexts/usePlayback';
+} from '../../../hooks/usePlayback';
 import { frameEndSeconds } from '../../../model/audio/frames';
 import type { TimedQuestion } from '../../../model/drills/question';
 import { StrokeLog } from '../../../model/drills/StrokeLog';
@@ -30,7 +30,7 @@ import { PlayButton } from '../../../widgets/PlayButton';
 import { StrumGrid } from '../../../widgets/StrumGrid';
 import type { QuestionProps } from '../answer';
 import { TapPad } from '../TapPad';
-import type { DrillEar } from '../useDrillMicrophone';
+import type { DrillEar } from '../../../hooks/useDrillMicrophone';
 import { BarMarks } from './BarMarks';
 
 function Conductor({

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled, { useTheme } from 'styled-components/native';
-import { useLivePart } from '../../../contexts/ServicesContext';
+import { useLivePart } from '../../../hooks/services';
 import { oneDecimal, signed } from '../../../formatters/numbers';
 import type { Readout } from '../../../model/tuner/Needle';
 import type { Tone } from '../../../Palettes';
 import { Lettering, Overlay } from '../../../Primitives';
 import type { Live } from '../../../services/Live';
-import { useSize } from '../../../widgets/useSize';
+import { useSize } from '../../../hooks/useSize';
 import { DialFace } from './DialFace';
 import { DialNeedle } from './DialNeedle';
 import { DIAL_HEIGHT, dialGeometry } from './geometry';

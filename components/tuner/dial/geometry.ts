@@ -1,5 +1,5 @@
 import { NEEDLE_CENTS } from '../../../model/tuner/advice';
-import type { Size } from '../../../widgets/useSize';
+import type { Size } from '../../../hooks/useSize';
 
 export const DIAL_HEIGHT = 148;
 

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { useLivePart } from '../../../contexts/ServicesContext';
+import { useLivePart } from '../../../hooks/services';
 import type { Advice } from '../../../model/tuner/advice';
 import type { Tone } from '../../../Palettes';
 import { Lettering } from '../../../Primitives';

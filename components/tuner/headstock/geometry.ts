@@ -1,7 +1,7 @@
 import { clamp, sequence } from '../../../model/range';
 import { STRING_COUNT } from '../../../model/theory/tuning';
 import { TOUCH_SIZE } from '../../../Primitives';
-import type { Size } from '../../../widgets/useSize';
+import type { Size } from '../../../hooks/useSize';
 
 const ROWS = STRING_COUNT / 2;
 export const HEADSTOCK_HEIGHT = ROWS * TOUCH_SIZE + 26;

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useAppSelector } from '../../contexts/store';
+import { useAppSelector } from './store';
 
 /** The ids of the lessons marked complete. */
 export function useCompleted(): Set<string> {

@@ -1,12 +1,9 @@
 import { useMemo } from 'react';
-import { useSetting } from '../../contexts/store';
-import {
-  useMicrophone,
-  type MicrophoneTrouble,
-} from '../../contexts/useMicrophone';
-import type { AudioFrame } from '../../model/audio/frames';
-import { NoteListener } from '../../model/hearing/NoteListener';
-import { Live } from '../../services/Live';
+import { useSetting } from './store';
+import { useMicrophone, type MicrophoneTrouble } from './useMicrophone';
+import type { AudioFrame } from '../model/audio/frames';
+import { NoteListener } from '../model/hearing/NoteListener';
+import { Live } from '../services/Live';
 
 export interface DrillEar {
   frames: Live<AudioFrame | null>;

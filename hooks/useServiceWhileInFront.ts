@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { ServiceClass } from '../services/Services';
-import { useService } from './ServicesContext';
+import { useService } from './services';
 
 /** A service that is stopped when the screen is left. */
 export function useServiceWhileInFront<Service extends { stop(): void }>(

@@ -7,7 +7,7 @@ import {
 } from '../model/audio/listeningStatus';
 import { Listening } from '../services/Listening';
 import type { CapturePurpose } from '../services/ports';
-import { useLivePart, useService, useServices } from './ServicesContext';
+import { useLivePart, useService, useServices } from './services';
 
 export interface MicrophoneTrouble {
   problem: MicrophoneProblem;

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useId } from 'react';
 import type { Cue, Performance } from '../model/playback/performance';
 import { NoteBank } from '../services/sound/NoteBank';
 import { Scheduler } from '../services/sound/Scheduler';
-import { useLivePart, useService } from './ServicesContext';
+import { useLivePart, useService } from './services';
 
 /** Lets the screen finish arriving first. */
 const PREPARE_AFTER_MS = 250;

@@ -5,21 +5,21 @@ import {
   type PanGesture,
 } from 'react-native-gesture-handler';
 import { shallowEqual } from 'react-redux';
-import { useSetting } from '../../contexts/store';
-import { usePreparedNotes } from '../../contexts/usePlayback';
-import { useServiceWhileInFront } from '../../contexts/useServiceWhileInFront';
-import { usePlayingTuning } from '../../contexts/useTuning';
-import { sequence } from '../../model/range';
-import { LAST_FRET, type NeckLayout } from '../../model/simulation/layout';
-import { NeckTouches } from '../../model/simulation/NeckTouches';
-import {
-  MUTED_SECONDS,
-  RING_SECONDS,
-} from '../../model/synthesis/PluckedString';
-import { crossing } from '../../model/synthesis/strokes';
-import { OPEN_FRETS, stringNotes } from '../../model/theory/neck';
-import { LiveStrings } from '../../services/sound/LiveStrings';
-import type { Vibration } from './VibratingString';
+import { useSetting } from './store';
+import { usePreparedNotes } from './usePlayback';
+import { useServiceWhileInFront } from './useServiceWhileInFront';
+import { usePlayingTuning } from './useTuning';
+import { sequence } from '../model/range';
+import { LAST_FRET, type NeckLayout } from '../model/simulation/layout';
+import { NeckTouches } from '../model/simulation/NeckTouches';
+import { MUTED_SECONDS, RING_SECONDS } from '../model/synthesis/PluckedString';
+import { crossing } from '../model/synthesis/strokes';
+import { OPEN_FRETS, stringNotes } from '../model/theory/neck';
+import { LiveStrings } from '../services/sound/LiveStrings';
+
+export interface Vibration {
+  ring(seconds: number): void;
+}
 
 interface PlayableNeck {
   gesture: PanGesture;

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useServices } from './ServicesContext';
+import { useServices } from './services';
 
 const MINUTE_MS = 60_000;
 
