@@ -6,7 +6,6 @@ export type Routes = {
   Tunings: undefined;
   TuningEditor: { tuningId: string };
   Chromatic: undefined;
-  PairCheck: undefined;
   Courses: undefined;
   Course: { courseId: string };
   Lesson: { lessonId: string };

@@ -22,7 +22,7 @@ export function sameOctaveWarning({
   const string = unheardString(session, tuning.midi);
   return string === null
     ? undefined
-    : t('tuner.advice.sameOctave', {
+    : t('advice.sameOctave', {
         heard: names.string(tuning, partnerOf(string)),
         string: string + 1,
       });
@@ -36,16 +36,15 @@ function invitation(setting: Setting): Wording {
   } = setting;
   const gauge = gaugeOf(tuning.midi, selected);
   const warning = sameOctaveWarning(setting);
-  const pluck = t(
-    gauge ? `tuner.advice.pluck.${gauge}` : 'tuner.advice.pluck.any',
-    { string: selected + 1 },
-  );
+  const pluck = t(gauge ? `advice.pluck.${gauge}` : 'advice.pluck.any', {
+    string: selected + 1,
+  });
   return tuned[partnerOf(selected)] && !tuned[selected]
     ? [
-        gauge ? pluck : t('tuner.advice.pluck.other'),
-        warning ?? t('tuner.advice.dampTuned'),
+        gauge ? pluck : t('advice.pluck.other'),
+        warning ?? t('advice.dampTuned'),
       ]
-    : [pluck, warning ?? t('tuner.advice.alone')];
+    : [pluck, warning ?? t('advice.alone')];
 }
 
 export function adviceWording(advice: Advice, setting: Setting): Wording {
@@ -53,33 +52,27 @@ export function adviceWording(advice: Advice, setting: Setting): Wording {
   const note = 'heardMidi' in advice ? names.pitch(advice.heardMidi) : '';
   const whichString =
     'gauge' in advice && advice.gauge
-      ? t(`tuner.advice.hearing.${advice.gauge}`)
+      ? t(`advice.hearing.${advice.gauge}`)
       : undefined;
   switch (advice.kind) {
     case 'pluck':
       return invitation(setting);
     case 'hold':
-      return [t('tuner.advice.hold'), whichString];
+      return [t('advice.hold'), whichString];
     case 'partnerInTune':
-      return [
-        t(`tuner.advice.hearing.${advice.gauge}`),
-        t('tuner.advice.partnerInTune'),
-      ];
+      return [t(`advice.hearing.${advice.gauge}`), t('advice.partnerInTune')];
     case 'near':
       return advice.gauge && !advice.turn
         ? [
-            t(`tuner.advice.hearing.${advice.gauge}`),
-            t(`tuner.advice.partner.${advice.direction}`),
+            t(`advice.hearing.${advice.gauge}`),
+            t(`advice.partner.${advice.direction}`),
           ]
-        : [t(`tuner.advice.near.${advice.direction}`), whichString];
+        : [t(`advice.near.${advice.direction}`), whichString];
     case 'betweenOctaves':
-      return [
-        t('tuner.advice.hearing.note', { note }),
-        t('tuner.advice.betweenOctaves'),
-      ];
+      return [t('advice.hearing.note', { note }), t('advice.betweenOctaves')];
     case 'otherCourse':
       return [
-        t('tuner.advice.otherCourse', {
+        t('advice.otherCourse', {
           string: advice.string + 1,
           note: names.string(tuning, advice.string),
         }),
@@ -88,28 +81,28 @@ export function adviceWording(advice: Advice, setting: Setting): Wording {
       return [
         t(
           tuning.instrument === 'charango'
-            ? 'tuner.advice.slack'
-            : 'tuner.advice.slackOther',
+            ? 'advice.slack'
+            : 'advice.slackOther',
         ),
       ];
     case 'overTight':
       return [
-        t('tuner.advice.far.loosen', { note, count: advice.semitones }),
-        t('tuner.advice.overTight'),
+        t('advice.far.loosen', { note, count: advice.semitones }),
+        t('advice.overTight'),
       ];
     case 'far':
       return [
-        t(`tuner.advice.far.${advice.turn}`, { note, count: advice.semitones }),
+        t(`advice.far.${advice.turn}`, { note, count: advice.semitones }),
         t(
           advice.followToPeg
-            ? 'tuner.advice.followToPeg'
-            : `tuner.advice.slowly.${advice.turn}`,
+            ? 'advice.followToPeg'
+            : `advice.slowly.${advice.turn}`,
         ),
       ];
     default:
       return [
-        t(`tuner.advice.${advice.kind}.headline`),
-        t(`tuner.advice.${advice.kind}.detail`),
+        t(`advice.${advice.kind}.headline`),
+        t(`advice.${advice.kind}.detail`),
       ];
   }
 }

@@ -26,7 +26,6 @@ import { StringChangeScreen } from '../components/tools/StringChangeScreen';
 import { StringHealthScreen } from '../components/tools/StringHealthScreen';
 import { ToolsScreen } from '../components/tools/ToolsScreen';
 import { ChromaticScreen } from '../components/tuner/ChromaticScreen';
-import { PairCheckScreen } from '../components/tuner/PairCheckScreen';
 import { TunerScreen } from '../components/tuner/TunerScreen';
 import { TuningEditorScreen } from '../components/tuner/TuningEditorScreen';
 import { TuningsScreen } from '../components/tuner/TuningsScreen';
@@ -40,7 +39,6 @@ export const SCREENS: {
   Tunings: () => TuningsScreen,
   TuningEditor: () => TuningEditorScreen,
   Chromatic: () => ChromaticScreen,
-  PairCheck: () => PairCheckScreen,
   Courses: () => CoursesScreen,
   Course: () => CourseScreen,
   Lesson: () => LessonScreen,

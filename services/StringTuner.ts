@@ -11,6 +11,7 @@ import { Guide, PLUCK } from '../model/tuner/Guide';
 import { Needle, type Readout } from '../model/tuner/Needle';
 import { isAllTuned, withTick } from '../model/tuner/session';
 import { StringJudge, isSameAim, type Aim } from '../model/tuner/StringJudge';
+import type { StrumCheck } from '../model/tuner/strum';
 import { sessionChanged } from '../slices/tunerSession';
 import { selectSession, selectString, selectTuning } from '../slices/tuning';
 import { Live } from './Live';
@@ -27,6 +28,8 @@ const FOLLOW_SEMITONES = 1;
 export class StringTuner {
   readonly readout = new Live<Readout | null>(null);
   readonly advice = new Live<Advice>(PLUCK);
+  /** Null while the needle has the dial. */
+  readonly strum = new Live<StrumCheck | null>(null);
   readonly lastTick = new Live<{ string: number; finished: boolean } | null>(
     null,
   );
@@ -100,7 +103,15 @@ export class StringTuner {
     }
     this.readout.set(
       this.needle.move(
-        { targetMidi, cents: pitch.cents, hold, a4Hz: aim.a4Hz },
+        {
+          targetMidi,
+          cents: pitch.cents,
+          hold,
+          otherCents: null,
+          withheld: hearing.doubt,
+          pluck: hearing.pluck,
+        },
+        aim.a4Hz,
         hearing.atMs,
       ),
     );

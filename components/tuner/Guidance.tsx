@@ -7,33 +7,15 @@ import { useAppDispatch } from '../../hooks/store';
 import { adviceWording, sameOctaveWarning } from '../../formatters/advice';
 import type { Tuning } from '../../model/theory/tuning';
 import { isAllTuned, type TunerSession } from '../../model/tuner/session';
-import { Caption, Fill, Row, Strong } from '../../Primitives';
+import { Caption, Strong } from '../../Primitives';
 import { StringTuner } from '../../services/StringTuner';
-import { resetTicks, selectString } from '../../slices/tuning';
+import { selectString } from '../../slices/tuning';
 import { Announcement } from '../../widgets/Announcement';
-import { Button } from '../../widgets/Button';
-import { Icon } from '../../widgets/Icon';
 import { useNames } from '../../hooks/useNames';
-
-/** Tall enough for any advice, so the headstock never moves under the player's finger. */
-const Line = styled(Row)`
-  min-height: 68px;
-  margin: 0 8px;
-`;
-
-const Banner = styled(Line)`
-  padding: 4px 8px;
-  border: 1px solid ${({ theme }) => theme.good};
-  border-radius: 4px;
-`;
+import { Answer, Banner, Line } from './Banner';
 
 const Spoken = styled(Announcement)`
   flex: 1;
-`;
-
-const Answer = styled(Button).attrs({ compact: true })`
-  min-width: 64px;
-  max-width: 96px;
 `;
 
 interface Props {
@@ -60,23 +42,11 @@ export function Guidance({
     ['pluck', 'loud', 'silent'].includes(advice.kind)
   ) {
     const warning = sameOctaveWarning(setting);
-    return (
-      <Banner>
-        <Icon name="check-all" tone="good" />
-        <Fill>
-          <Strong>{t('tuner.allInTune')}</Strong>
-          {warning && <Caption $tone="waiting">{warning}</Caption>}
-        </Fill>
-        <Answer
-          label={t('tuner.secondPass')}
-          onPress={() => dispatch(resetTicks())}
-        />
-      </Banner>
-    );
+    return <Banner detail={warning} warning />;
   }
 
   const [headline, detail] = tonePlaying
-    ? [t('tuner.tonePlaying'), t('tuner.matchByEar')]
+    ? [t('advice.tonePlaying'), t('advice.matchByEar')]
     : adviceWording(advice, setting);
   return (
     <Line>
@@ -91,7 +61,7 @@ export function Guidance({
       {advice.kind === 'otherCourse' && (
         <>
           <Answer
-            label={t('tuner.selectIt')}
+            label={t('advice.selectIt')}
             onPress={() => dispatch(selectString(advice.string))}
           />
           <Answer
@@ -103,7 +73,7 @@ export function Guidance({
       {advice.kind === 'slack' && (
         <>
           <Answer
-            label={t('tuner.newString')}
+            label={t('advice.newString')}
             onPress={() => tuner.answer('slack')}
           />
           <Answer

@@ -18,7 +18,7 @@ export function TickAnnouncer(): ReactElement {
   const { t } = useTranslation();
   const tick = useLive(useService(StringTuner).lastTick);
   const text = tick
-    ? t(tick.finished ? 'tuner.lastTickSpoken' : 'tuner.tickSpoken', {
+    ? t(tick.finished ? 'advice.lastTickSpoken' : 'advice.tickSpoken', {
         string: tick.string + 1,
       })
     : '';

@@ -22,7 +22,7 @@ const ToolFrame = styled(Touchable)<{ $on: boolean }>`
 `;
 
 interface ToolProps {
-  name: 'reset' | 'tone' | 'follow' | 'trace' | 'pair' | 'chromatic';
+  name: 'reset' | 'tone' | 'follow' | 'trace' | 'chromatic';
   icon: IconName;
   on?: boolean;
   onPress(): void;
@@ -74,11 +74,6 @@ export const TunerTools = memo(({ tonePlaying, onToggleTone }: Props) => {
         icon="chart-line-variant"
         on={trace}
         onPress={() => setTrace(!trace)}
-      />
-      <Tool
-        name="pair"
-        icon="approximately-equal"
-        onPress={() => navigation.navigate('PairCheck')}
       />
       <Tool
         name="chromatic"

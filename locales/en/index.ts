@@ -1,3 +1,4 @@
+import advice from './advice.json';
 import chords from './chords.json';
 import common from './common.json';
 import learn from './learn.json';
@@ -12,6 +13,7 @@ import tools from './tools.json';
 import tuner from './tuner.json';
 
 export const en = {
+  advice,
   chords,
   common,
   learn,

@@ -1,4 +1,5 @@
 import type { en } from '../en';
+import advice from './advice.json';
 import chords from './chords.json';
 import common from './common.json';
 import learn from './learn.json';
@@ -13,6 +14,7 @@ import tools from './tools.json';
 import tuner from './tuner.json';
 
 export const es: typeof en = {
+  advice,
   chords,
   common,
   learn,

@@ -7,7 +7,7 @@ export const EXERCISE_TOOLS = [
   'Capo',
   'Recorder',
   'Chords',
-  'PairCheck',
+  'Chromatic',
 ] as const;
 
 export type Destination =

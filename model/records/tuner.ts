@@ -14,6 +14,8 @@ function eachString<Value>(
   return v.pipe(v.array(item), v.length(STRING_COUNT));
 }
 
+const FRESH = freshSession(DEFAULT_TUNING_ID);
+
 export const tunerSession: RecordType<TunerSession> = {
   ...singleRecord(
     v.object({
@@ -22,8 +24,10 @@ export const tunerSession: RecordType<TunerSession> = {
       selected: wholeNumber({ min: 0, max: STRING_COUNT - 1 }),
       heardMidi: eachString(v.nullable(wholeNumber(STRING_RANGE))),
       tunedAt: eachString(v.nullable(moment)),
+      marked: v.optional(eachString(v.boolean()), FRESH.marked),
+      cents: v.optional(eachString(v.nullable(v.number())), FRESH.cents),
     }),
-    freshSession(DEFAULT_TUNING_ID),
+    FRESH,
   ),
   merge(stored, changed) {
     if (stored.tuningId !== changed.tuningId) {

@@ -27,7 +27,15 @@ export class ChromaticTuner {
     }
     const hold = this.timer.judge(note.cents, hearing);
     return this.needle.move(
-      { targetMidi: note.midi, cents: note.cents, hold, a4Hz },
+      {
+        targetMidi: note.midi,
+        cents: note.cents,
+        hold,
+        otherCents: null,
+        withheld: hearing.doubt,
+        pluck: hearing.pluck,
+      },
+      a4Hz,
       atMs,
     );
   }

@@ -1,24 +1,29 @@
+import type { Doubt } from '../hearing/hearing';
 import { hzOfMidi } from '../theory/pitch';
 
 const DAMPING = 0.3;
 /** The needle rests where the note left it for this long, then goes idle. */
 const REST_MS = 1500;
 
-export interface Readout {
-  /** `resting` is the last reading of a note that has died. */
-  state: 'live' | 'holding' | 'inTune' | 'resting';
-  targetMidi: number;
-  cents: number;
-  hz: number;
-  /** From 0 to 1. */
-  hold: number;
-}
+/** Why the second is not being counted: a doubt about the sound, or a pluck that cannot be the selected string's. */
+export type Withheld = Doubt | 'otherString';
 
 interface Reading {
   targetMidi: number;
   cents: number;
+  /** The second needle: another string, measured from the target or from its octave. */
+  otherCents: number | null;
+  /** From 0 to 1. */
   hold: number;
-  a4Hz: number;
+  withheld: Withheld | null;
+  /** Readings of different plucks are not one line. */
+  pluck: number;
+}
+
+export interface Readout extends Reading {
+  /** `resting` is the last reading of a note that has died. */
+  state: 'live' | 'holding' | 'inTune' | 'resting';
+  hz: number;
 }
 
 /** Damps readings for display. The settle rule never sees these values. */
@@ -26,7 +31,8 @@ export class Needle {
   private readout: Readout | null = null;
   private movedAtMs = 0;
 
-  move({ targetMidi, cents, hold, a4Hz }: Reading, atMs: number): Readout {
+  move(reading: Reading, a4Hz: number, atMs: number): Readout {
+    const { targetMidi, cents, hold } = reading;
     const last = this.readout;
     const sameNote =
       last?.targetMidi === targetMidi && Math.abs(cents - last.cents) < 100;
@@ -36,11 +42,10 @@ export class Needle {
     const holding = hold > 0 ? 'holding' : 'live';
     this.movedAtMs = atMs;
     this.readout = {
+      ...reading,
       state: hold === 1 ? 'inTune' : holding,
-      targetMidi,
       cents: damped,
       hz: hzOfMidi(targetMidi + damped / 100, a4Hz),
-      hold,
     };
     return this.readout;
   }

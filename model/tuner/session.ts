@@ -8,6 +8,10 @@ export interface TunerSession {
   heardMidi: (number | null)[];
   /** When each tick was earned, as ISO date and time. */
   tunedAt: (string | null)[];
+  /** Ticked strings that have since been found out, or that may be the one that was. */
+  marked: boolean[];
+  /** Each string's last measured distance from its note, in whole cents. */
+  cents: (number | null)[];
 }
 
 export function freshSession(tuningId: string): TunerSession {
@@ -17,6 +21,8 @@ export function freshSession(tuningId: string): TunerSession {
     selected: 0,
     heardMidi: Array(STRING_COUNT).fill(null),
     tunedAt: Array(STRING_COUNT).fill(null),
+    marked: Array(STRING_COUNT).fill(false),
+    cents: Array(STRING_COUNT).fill(null),
   };
 }
 
@@ -32,7 +38,7 @@ export function withTick(
   const tuned = set(session.tuned, true);
   const next = [...tuned, ...tuned].indexOf(false, selected);
   return {
-    tuningId: session.tuningId,
+    ...session,
     tuned,
     selected: next < 0 ? selected : next % STRING_COUNT,
     heardMidi: set(session.heardMidi, heardMidi),
@@ -42,6 +48,24 @@ export function withTick(
 
 export function isAllTuned(session: TunerSession): boolean {
   return !session.tuned.includes(false);
+}
+
+export function tickCount(session: TunerSession): number {
+  return session.tuned.filter(Boolean).length;
+}
+
+export function markedStrings({ marked }: TunerSession): number[] {
+  return marked.flatMap((mark, string) => (mark ? [string] : []));
+}
+
+/** What the idle line is about: the next string, the marked ones, or the banner. */
+export function standing(
+  session: TunerSession,
+): 'tuning' | 'check' | 'allInTune' {
+  if (!isAllTuned(session)) {
+    return 'tuning';
+  }
+  return session.marked.includes(true) ? 'check' : 'allInTune';
 }
 
 export function oldestTick(session: TunerSession): string | null {

@@ -61,7 +61,6 @@ export async function tour(
   await press(t('music.string', { string: 4 }));
   await look('tune');
   await visitScreen('Chromatic');
-  await visitScreen('PairCheck');
   await visit('Temple', 'Tunings', async () => {
     await dialog('Walaycho (+7)', 'risky-tuning', 'radio');
     await visit(t('common.editNamed', { name: 'Temple' }), 'TuningEditor');

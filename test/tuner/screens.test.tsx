@@ -149,7 +149,7 @@ test('no bundled tuning is unsafe, nor a swapped octave pair, but the thick stri
   expect(unsafeStrings(TEMPLE_NATURAL.with(4, 76), 'charango')).toEqual([4]);
 });
 
-test('the chromatic tuner, pair check and trace read the sound and leave the ticks alone', async () => {
+test('the chromatic tuner and trace read the sound and leave the ticks alone', async () => {
   const { hear, storage } = await startApp();
   await press('Pitch trace', 'switch');
   await hear(new Scene(1).tone(0.3, 76, { cents: 10 }));
@@ -161,10 +161,5 @@ test('the chromatic tuner, pair check and trace read the sound and leave the tic
   shows('−12');
   await hear(new Scene(1.6).pluck(0.3, 76));
   shows('In tune');
-  await press('Back');
-
-  await press('Pair check');
-  await hear(new Scene(2.2).pluck(0.3, 69).pluck(0.3, 69, { cents: 11.76 }));
-  shows('3.0 beats a second');
   expect(storage.record('tunerSession')).toBeNull();
 });
