@@ -1,0 +1,49 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+
+const ROWS_MAY_SHIFT = { disabled: true };
+
+interface Props<Item> extends FlashListProps<Item> {
+  /** What the rows answer, such as a search. The list returns to its top when this changes. */
+  subject?: unknown;
+}
+
+/**
+ * FlashList lays out new data while it renders, so a render that React abandons leaves it
+ * with rows that its data lacks. Here it only ever gets props that React has committed.
+ */
+export function List<Item>(props: Props<Item>): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null);
+  const [committed, commit] = useState(props);
+  useLayoutEffect(() => commit(props), [props]);
+
+  const answered = useRef(props.subject);
+  useLayoutEffect(() => {
+    if (answered.current !== committed.subject) {
+      answered.current = committed.subject;
+      list.current?.scrollToTop({ animated: false });
+    }
+  }, [committed.subject]);
+
+  return useMemo(
+    () => (
+      <FlashList
+        ref={list}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={ROWS_MAY_SHIFT}
+        {...committed}
+      />
+    ),
+    [committed],
+  );
+}
