@@ -1,5 +1,8 @@
+import { sequence } from '../model/range';
+import { COURSE_COUNT } from '../model/theory/tuning';
 import type { BrowserMicrophone, Source } from './ports/BrowserMicrophone';
 import type { BrowserSystem } from './ports/BrowserSystem';
+import { storedTuning } from './storedTuning';
 import { VirtualCharango } from './VirtualCharango';
 
 function element<Type extends HTMLElement = HTMLInputElement>(
@@ -20,14 +23,14 @@ export function connectControls(
   microphone: BrowserMicrophone,
   system: BrowserSystem,
 ): void {
-  const charango = new VirtualCharango(microphone);
+  const charango = new VirtualCharango(microphone, storedTuning);
 
   function choose(source: Source): void {
     element(`#source [value=${source}]`).checked = true;
     if (microphone.source !== source) {
       // As on a phone, where access changes while the app is away.
       system.emit('background');
-      microphone.source = source;
+      microphone.switchTo(source);
       setTimeout(() => system.emit('foreground'));
     }
   }
@@ -56,23 +59,54 @@ export function connectControls(
     }
   };
 
-  charango.cents.forEach((cents, string) => {
-    const reading = create('span', { textContent: `${cents} ¢` });
-    const peg = create('input', {
+  const stroke = (textContent: string, play: () => void): HTMLButtonElement =>
+    create('button', { textContent, onclick: () => playVirtually(play) });
+
+  const pegs = charango.cents.map((cents, string) => {
+    const slider = create('input', {
       type: 'range',
       min: '-150',
       max: '150',
-      value: String(cents),
       ariaLabel: `Peg ${string + 1}`,
     });
-    peg.oninput = () => {
-      charango.turn(string, peg.valueAsNumber);
-      reading.textContent = `${peg.value} ¢`;
-    };
-    const pluck = create('button', {
-      textContent: `Pluck ${string + 1}`,
-      onclick: () => playVirtually(() => charango.pluck(string)),
+    const field = create('input', {
+      type: 'number',
+      ariaLabel: `Cents ${string + 1}`,
     });
-    element('#strings').appendChild(create('div')).append(pluck, peg, reading);
+    function turn(to: number, from?: HTMLInputElement): void {
+      charango.turn(string, to);
+      for (const input of [slider, field].filter(each => each !== from)) {
+        input.valueAsNumber = to;
+      }
+    }
+    for (const input of [slider, field]) {
+      input.oninput = () => turn(input.valueAsNumber || 0, input);
+    }
+    turn(cents);
+    element('#strings')
+      .appendChild(create('div'))
+      .append(
+        stroke(`Pluck ${string + 1}`, () => charango.pluck(string)),
+        slider,
+        field,
+      );
+    return turn;
   });
+
+  element('#pairs').append(
+    ...sequence(COURSE_COUNT).map(course =>
+      stroke(`Pair ${course + 1}`, () =>
+        charango.pluck(2 * course + 1, 2 * course),
+      ),
+    ),
+  );
+  element('#all').append(
+    stroke('Strum down', () => charango.strum('down')),
+    stroke('Strum up', () => charango.strum('up')),
+    stroke('Damp', () => charango.damp()),
+    create('button', {
+      textContent: 'Make all true',
+      onclick: () => pegs.forEach(turn => turn(0)),
+    }),
+  );
 }

@@ -57,7 +57,7 @@
       }
       #strings div {
         display: grid;
-        grid-template-columns: 72px 1fr 56px;
+        grid-template-columns: 72px 1fr 64px;
         gap: 8px;
         align-items: center;
         padding: 2px 0;
@@ -65,9 +65,11 @@
       #strings input {
         min-width: 0;
       }
-      #strings span {
-        text-align: right;
-        font-variant-numeric: tabular-nums;
+      #pairs,
+      #all {
+        display: flex;
+        flex-wrap: wrap;
+        gap: 4px;
       }
       @media (min-width: 960px) and (orientation: landscape) {
         body {
@@ -115,7 +117,13 @@
         >
       </fieldset>
       <fieldset id="strings">
-        <legend>Virtual charango: pluck, and slide to turn the peg</legend>
+        <legend>Virtual charango: cents from the app’s tuning</legend>
+      </fieldset>
+      <fieldset id="pairs">
+        <legend>Both strings of a course</legend>
+      </fieldset>
+      <fieldset id="all">
+        <legend>All ten</legend>
       </fieldset>
       <fieldset>
         <label

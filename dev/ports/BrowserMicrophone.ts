@@ -21,13 +21,33 @@ const UNPROCESSED = {
 };
 const HISS = 0.0005;
 
+interface Audio {
+  context: AudioContext;
+  /** One for every start: a browser never collects a worklet that it has stopped calling. */
+  capture: Promise<AudioWorkletNode>;
+}
+
+function close(stream?: MediaStream): void {
+  stream?.getTracks().forEach(track => track.stop());
+}
+
 /** The computer's microphone, or the virtual room that the test controls play into. */
 export class BrowserMicrophone implements MicrophonePort {
-  source: Source = 'real';
-  private audio?: { context: AudioContext; ready: Promise<void> };
+  private chosen: Source = 'real';
+  private audio?: Audio;
   private room?: GainNode;
-  private stream?: MediaStream;
   private disconnect?: () => void;
+  private giveUp?: () => void;
+
+  get source(): Source {
+    return this.chosen;
+  }
+
+  /** Abandons a start or a permission prompt that is still under way. */
+  switchTo(source: Source): void {
+    this.chosen = source;
+    this.giveUp?.();
+  }
 
   async checkAccess(): Promise<MicrophoneAccess> {
     const { state } = await navigator.permissions.query({ name: 'microphone' });
@@ -37,19 +57,19 @@ export class BrowserMicrophone implements MicrophonePort {
   }
 
   async requestAccess(): Promise<MicrophoneAccess> {
+    const devices = await navigator.mediaDevices.enumerateDevices();
     if (this.source !== 'real') {
       return this.source === 'virtual' ? 'granted' : 'denied';
     }
-    const devices = await navigator.mediaDevices.enumerateDevices();
     // A device has a label only once access has been given.
     if (devices.some(({ kind, label }) => kind === 'audioinput' && label)) {
       return 'granted';
     }
     try {
-      (await navigator.mediaDevices.getUserMedia(UNPROCESSED))
-        .getTracks()
-        .forEach(track => track.stop());
-      return 'granted';
+      const answer = await this.unlessSwitched(
+        navigator.mediaDevices.getUserMedia(UNPROCESSED).then(close),
+      );
+      return answer === 'switched' ? this.requestAccess() : 'granted';
     } catch (error) {
       return (error as Error).name === 'NotFoundError' ? 'absent' : 'denied';
     }
@@ -60,32 +80,33 @@ export class BrowserMicrophone implements MicrophonePort {
       this.source === 'real'
         ? navigator.mediaDevices.getUserMedia(UNPROCESSED)
         : undefined;
-    const { context, ready } = this.open();
-    [this.stream] = await Promise.all([opening, ready]);
+    const { context, capture: loading } = this.open();
+    const opened = await this.unlessSwitched(Promise.all([opening, loading]));
+    if (opened === 'switched') {
+      opening?.then(close, () => {});
+      return;
+    }
+    const [stream, capture] = opened;
     // A page that is capturing may start audio without a click.
     context.resume();
-    const input = this.stream
-      ? context.createMediaStreamSource(this.stream)
+    const input = stream
+      ? context.createMediaStreamSource(stream)
       : this.virtualRoom();
-    const capture = new AudioWorkletNode(context, 'capture', {
-      numberOfOutputs: 0,
-      channelCount: 1,
-      channelCountMode: 'explicit',
-    });
     const deliver = createFrameAssembler(context.sampleRate, onFrame);
+    capture.port.postMessage('start');
     capture.port.onmessage = ({ data }: MessageEvent<Float32Array>) =>
       deliver(toPcm(data));
     input.connect(capture);
     this.disconnect = () => {
       capture.port.onmessage = null;
       input.disconnect(capture);
+      close(stream);
     };
   }
 
   async stop(): Promise<void> {
     this.disconnect?.();
-    this.stream?.getTracks().forEach(track => track.stop());
-    this.disconnect = this.stream = undefined;
+    this.disconnect = undefined;
   }
 
   /** What is connected here is heard by the virtual microphone, over a little hiss, and by you. */
@@ -109,13 +130,27 @@ export class BrowserMicrophone implements MicrophonePort {
     return this.room;
   }
 
-  private open(): { context: AudioContext; ready: Promise<void> } {
+  private unlessSwitched<Result>(
+    work: Promise<Result>,
+  ): Promise<Result | 'switched'> {
+    return new Promise((resolve, reject) => {
+      this.giveUp = () => resolve('switched');
+      work.then(resolve, reject);
+    });
+  }
+
+  private open(): Audio {
     if (!this.audio) {
       const context = new AudioContext();
-      this.audio = {
-        context,
-        ready: context.audioWorklet.addModule('/capture.js'),
-      };
+      const capture = context.audioWorklet.addModule('/capture.js').then(
+        () =>
+          new AudioWorkletNode(context, 'capture', {
+            numberOfOutputs: 0,
+            channelCount: 1,
+            channelCountMode: 'explicit',
+          }),
+      );
+      this.audio = { context, capture };
     }
     return this.audio;
   }

@@ -6,17 +6,22 @@ registerProcessor(
   class extends AudioWorkletProcessor {
     chunk = new Float32Array(CHUNK);
     filled = 0;
-    heard = false;
+
+    constructor() {
+      super();
+      // Each start drops what the one before left over.
+      this.port.onmessage = () => {
+        this.filled = 0;
+      };
+    }
 
     process([[samples]]) {
-      if (!samples) {
-        return !this.heard;
-      }
-      this.heard = true;
-      this.chunk.set(samples, this.filled);
-      this.filled = (this.filled + samples.length) % CHUNK;
-      if (this.filled === 0) {
-        this.port.postMessage(this.chunk);
+      if (samples) {
+        this.chunk.set(samples, this.filled);
+        this.filled = (this.filled + samples.length) % CHUNK;
+        if (this.filled === 0) {
+          this.port.postMessage(this.chunk);
+        }
       }
       return true;
     }
