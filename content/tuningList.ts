@@ -1,21 +1,17 @@
 import type { Localised } from '../model/language';
 import type { CustomTuning } from '../model/records/tuner';
-import { offsetOf, type Instrument, type Tuning } from '../model/theory/tuning';
+import type { Instrument, Tuning } from '../model/theory/tuning';
 import data from './tunings.json';
 
 export const TUNINGS: Tuning[] = data.map(
-  ({ id, name, caption, instrument, strings }) => {
-    const midi = strings.map(string => string.midi);
-    return {
-      id,
-      baseId: id,
-      name,
-      caption,
-      instrument: instrument as Instrument,
-      midi,
-      offset: offsetOf(midi),
-    };
-  },
+  ({ id, name, caption, instrument, strings }) => ({
+    id,
+    baseId: id,
+    name,
+    caption,
+    instrument: instrument as Instrument,
+    midi: strings.map(string => string.midi),
+  }),
 );
 
 /** An unknown id gives temple natural. */
@@ -32,6 +28,5 @@ export function fromCustom({ id, name, baseId, midi }: CustomTuning): Tuning {
     name: sameInBoth,
     instrument: base.instrument,
     midi,
-    offset: base.offset,
   };
 }

@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
 import {
+  COURSES,
   FINGERS,
+  MUTED,
   type Finger,
   type Fingering,
   type Position,
@@ -31,10 +33,18 @@ export function describeFinger(
     : t('music.fingerAt', { name, course: course + 1, fret: frets[course] });
 }
 
+export function describeMutes({ frets }: Fingering, t: TFunction): string[] {
+  return COURSES.filter(course => frets[course] === MUTED).map(course =>
+    t('music.mutedCourse', { course: course + 1 }),
+  );
+}
+
 export function describeFingering(fingering: Fingering, t: TFunction): string {
   const used = FINGERS.filter(finger => fingering.fingers.includes(finger));
   return (
-    used.map(finger => describeFinger(fingering, finger, t)).join(' ') ||
-    t('music.allOpen')
+    [
+      ...used.map(finger => describeFinger(fingering, finger, t)),
+      ...describeMutes(fingering, t),
+    ].join(' ') || t('music.allOpen')
   );
 }

@@ -14,29 +14,31 @@ import {
 } from '../model/theory/spelling';
 import type { Chord } from '../model/theory/chords';
 import { pitchClass } from '../model/theory/pitch';
-import { TEMPLE_NATURAL, type Tuning } from '../model/theory/tuning';
+import {
+  nearestTransposition,
+  TEMPLE_NATURAL,
+  type Strings,
+} from '../model/theory/tuning';
 
 export interface NoteNames {
   note(spelling: Spelling): string;
   /** With its octave. */
   pitch(midi: number, spelling?: Spelling): string;
-  string(tuning: Pick<Tuning, 'midi' | 'offset'>, string: number): string;
+  string(tuning: Strings, string: number): string;
   /** Courses 5 to 1, as players recite them. */
-  courses(tuning: Tuning): string;
+  courses(tuning: Strings): string;
   /** Courses 1 to 5, without octaves. */
-  openCourses(tuning: Tuning): string[];
+  openCourses(tuning: Strings): string[];
   chord(chord: Chord, key?: Key): string;
   key(key: Key, tonic?: Spelling): string;
   scale(root: number, type: ScaleType): string;
 }
 
 /** Half a step down is F♯ B D♯ G♯ D♯, as in its key. A string that the player moved has no key. */
-function spellString(
-  { midi, offset }: Pick<Tuning, 'midi' | 'offset'>,
-  string: number,
-): Spelling {
-  return midi[string] === TEMPLE_NATURAL[string] + offset
-    ? spellInKey(midi[string], { tonic: pitchClass(offset), minor: false })
+function spellString({ midi }: Strings, string: number): Spelling {
+  const shift = nearestTransposition({ midi });
+  return midi[string] === TEMPLE_NATURAL[string] + shift
+    ? spellInKey(midi[string], { tonic: pitchClass(shift), minor: false })
     : spellPlainly(midi[string]);
 }
 

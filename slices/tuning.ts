@@ -1,14 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { bundledTuning, fromCustom } from '../content/tuningList';
 import type { CustomTuning } from '../model/records/tuner';
-import type { Tuning } from '../model/theory/tuning';
 import { freshSession } from '../model/tuner/session';
 import { customTunings } from './lists';
 import { settingsChanged } from './settings';
 import type { AppState, AppThunk } from './store';
 import { sessionChanged } from './tunerSession';
 
-/** The tuning that the tuner aims at, which may be the player's own. */
+/** The tuning in use, which may be the player's own. */
 export const selectTuning = createSelector(
   [
     (state: AppState) => state.settings.tuningId,
@@ -17,11 +16,6 @@ export const selectTuning = createSelector(
   ],
   (id, custom) => (custom ? fromCustom(custom) : bundledTuning(id)),
 );
-
-/** The tuning that chords, songs and drills use: always a bundled one, so the shapes hold. */
-export function selectPlayingTuning(state: AppState): Tuning {
-  return bundledTuning(selectTuning(state).baseId);
-}
 
 /** The two records are stored apart, so ticks count only if they are this tuning's. */
 export const selectSession = createSelector(

@@ -16,7 +16,7 @@ export function fretWindow({ frets }: Fingering): {
     firstFret:
       Math.max(...frets) <= FRETS_SHOWN
         ? 1
-        : Math.min(...frets.filter(Boolean)),
+        : Math.min(...frets.filter(fret => fret > 0)),
     fretCount: FRETS_SHOWN,
   };
 }

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Fingering } from '../model/theory/neck';
-import { Caption, Centred } from '../Primitives';
+import { Body, Caption, Centred } from '../Primitives';
 import { ChordDiagram } from './ChordDiagram';
 import { Dialog } from './Dialog';
 
 interface Props {
   name: string;
-  fingering: Fingering;
+  /** A player's own tuning may have none. */
+  fingering: Fingering | undefined;
   caption: string;
   onPlay(): void;
   onClose(): void;
@@ -15,12 +17,18 @@ interface Props {
 export function ChordDialog({
   caption,
   onClose,
+  fingering,
   ...diagram
 }: Props): ReactElement {
+  const { t } = useTranslation();
   return (
     <Dialog title={diagram.name} onClose={onClose}>
       <Centred>
-        <ChordDiagram {...diagram} width={200} />
+        {fingering ? (
+          <ChordDiagram {...diagram} fingering={fingering} width={200} />
+        ) : (
+          <Body $centred>{t('music.noGrip', { chord: diagram.name })}</Body>
+        )}
         <Caption $centred>{caption}</Caption>
       </Centred>
     </Dialog>

@@ -7,6 +7,7 @@ import { describePosition } from '../formatters/fingering';
 import { sequence } from '../model/range';
 import {
   COURSES,
+  MUTED,
   positionsWithin,
   type Fingering,
   type Position,
@@ -101,11 +102,18 @@ export function Fretboard({
   const bottom = (fretCount + 1) * rowHeight;
   const height = bottom + (courseNames ? 26 : 2);
   const yOf = (fret: number): number =>
-    (fret === 0 ? 0.45 : fret - firstFret + 1.5) * rowHeight;
+    (fret <= 0 ? 0.45 : fret - firstFret + 1.5) * rowHeight;
   const across = (y: number): string => `M${xOf(-0.2)} ${y}H${xOf(4.2)}`;
   const pairs = COURSES.flatMap(course => [course - 0.07, course + 0.07]).map(
     course => `M${xOf(course)} ${rowHeight}V${bottom}`,
   );
+  const dots = marks.filter(({ fret }) => fret !== MUTED);
+  const crosses = marks
+    .filter(({ fret }) => fret === MUTED)
+    .map(
+      ({ course }) =>
+        `M${xOf(course) - radius / 2} ${yOf(0) - radius / 2}l${radius} ${radius}m0 ${-radius}l${-radius} ${radius}`,
+    );
   const numbered = courseNames
     ? sequence(fretCount, firstFret)
     : [firstFret].filter(fret => fret > 1);
@@ -144,7 +152,7 @@ export function Fretboard({
             strokeLinecap="round"
           />
         )}
-        {marks.map(({ course, fret, label, hollow, tone = 'accent' }, i) => (
+        {dots.map(({ course, fret, label, hollow, tone = 'accent' }, i) => (
           <Circle
             key={i}
             cx={xOf(course)}
@@ -155,8 +163,11 @@ export function Fretboard({
             fill={theme[hollow ? 'page' : tone]}
           />
         ))}
+        {crosses.length > 0 && (
+          <Path d={crosses.join('')} stroke={theme.text} strokeWidth={2} />
+        )}
       </Svg>
-      {marks.map(({ course, fret, label, hollow }, i) =>
+      {dots.map(({ course, fret, label, hollow }, i) =>
         label ? (
           <DrawingLabel
             key={i}

@@ -2,17 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { fingeringsOf } from '../../content/chordBook';
 import { usePlayback, usePreparedNotes } from '../../hooks/usePlayback';
 import { usePlayingTuning } from '../../hooks/useTuning';
 import { chordPerformance } from '../../model/playback/performance';
 import type { Chord } from '../../model/theory/chords';
-import { stringNotes } from '../../model/theory/neck';
-import { Group, Row, Title } from '../../Primitives';
+import { Body, Group, Row, Title } from '../../Primitives';
 import { Button } from '../../widgets/Button';
 import { ChordDiagram } from '../../widgets/ChordDiagram';
 import { useNames } from '../../hooks/useNames';
 import { useSize } from '../../hooks/useSize';
+import { gripsOf } from '../../model/theory/grips';
 
 const Block = styled.View`
   padding: 8px 16px;
@@ -32,25 +31,24 @@ export function ChordShapes({ chord }: { chord: Chord }): ReactElement {
   const tuning = usePlayingTuning();
   const { play } = usePlayback();
   const [size, onLayout] = useSize();
-  const fingerings = fingeringsOf(chord, tuning.offset);
-  const voicings = fingerings.map(({ frets }) =>
-    stringNotes(tuning.midi, frets),
-  );
-  usePreparedNotes(voicings.flat());
+  const grips = gripsOf(chord, tuning);
+  usePreparedNotes(grips.flatMap(grip => grip.notes));
 
   return (
     <Block>
       <Title>{name}</Title>
-
+      {grips.length === 0 && (
+        <Body $centred>{t('music.noGrip', { chord: name })}</Body>
+      )}
       <Shapes onLayout={onLayout}>
         {size &&
-          fingerings.map((fingering, shape) => (
+          grips.map((grip, shape) => (
             <Group key={shape}>
               <ChordDiagram
                 name={name}
-                fingering={fingering}
+                fingering={grip}
                 width={Math.min(190, (size.width - 16) / 3)}
-                onPlay={() => play(chordPerformance(voicings[shape]))}
+                onPlay={() => play(chordPerformance(grip.notes))}
               />
               <Button
                 compact

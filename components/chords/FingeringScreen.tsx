@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fingeringsOf } from '../../content/chordBook';
 import { usePlayback } from '../../hooks/usePlayback';
 import { usePlayingTuning } from '../../hooks/useTuning';
 import { describeFinger } from '../../formatters/fingering';
 import { chordPerformance } from '../../model/playback/performance';
-import { COURSES, FINGERS, stringNotes } from '../../model/theory/neck';
+import { COURSES, FINGERS } from '../../model/theory/neck';
 import type { ScreenProps } from '../routes';
 import { Body, Row, Title } from '../../Primitives';
 import { Announcement } from '../../widgets/Announcement';
@@ -14,6 +13,7 @@ import { fretWindow } from '../../widgets/ChordDiagram';
 import { Fretboard, type Mark } from '../../widgets/Fretboard';
 import { Screen } from '../../widgets/Screen';
 import { useNames } from '../../hooks/useNames';
+import { gripsOf } from '../../model/theory/grips';
 
 export function FingeringScreen({
   route: { params },
@@ -23,10 +23,15 @@ export function FingeringScreen({
   const tuning = usePlayingTuning();
   const { play } = usePlayback();
   const [step, setStep] = useState(0);
-  const shapes = fingeringsOf(params, tuning.offset);
+  const shapes = gripsOf(params, tuning);
   // Another tuning may have fewer shapes for this chord.
   const fingering = shapes[params.shape] ?? shapes[0];
-  const { frets, fingers, barre } = fingering;
+  if (!fingering) {
+    return (
+      <Body $centred>{t('music.noGrip', { chord: names.chord(params) })}</Body>
+    );
+  }
+  const { frets, fingers, barre, notes } = fingering;
   const finger = FINGERS[step];
   const placed = COURSES.filter(
     course => fingers[course] > 0 && fingers[course] <= finger,
@@ -65,9 +70,7 @@ export function FingeringScreen({
                 grow
                 icon="play"
                 label={t('common.play')}
-                onPress={() =>
-                  play(chordPerformance(stringNotes(tuning.midi, frets)))
-                }
+                onPress={() => play(chordPerformance(notes))}
               />
             )}
           </Row>

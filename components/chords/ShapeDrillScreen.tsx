@@ -1,12 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fingeringsOf } from '../../content/chordBook';
 import { usePlayback } from '../../hooks/usePlayback';
 import { usePlayingTuning } from '../../hooks/useTuning';
 import { chordPerformance } from '../../model/playback/performance';
 import { pick } from '../../model/random';
 import {
-  everydayChords,
   spellInChord,
   voicingFaults,
   type Chord,
@@ -19,6 +17,8 @@ import { MessageBox } from '../../widgets/MessageBox';
 import { Screen } from '../../widgets/Screen';
 import { ShapeNeck } from '../../widgets/ShapeNeck';
 import { useNames } from '../../hooks/useNames';
+import { gripsOf } from '../../model/theory/grips';
+import { everydayChords } from '../../model/theory/grips/everyday';
 
 export function ShapeDrillScreen({
   route,
@@ -34,7 +34,7 @@ export function ShapeDrillScreen({
   });
   const notes = stringNotes(tuning.midi, frets);
   const faults = voicingFaults(chord, notes);
-  const [answer] = fingeringsOf(chord, tuning.offset);
+  const answer = gripsOf(chord, tuning).at(0);
 
   function check(): void {
     setAttempt({ frets, checked: true });
@@ -44,11 +44,9 @@ export function ShapeDrillScreen({
   function next(): void {
     setChord(
       pick(
-        everydayChords(tuning.offset).filter(
-          other => other.root !== chord.root,
-        ),
+        everydayChords(tuning).filter(other => other.root !== chord.root),
         Math.random,
-      ),
+      ) ?? chord,
     );
     setAttempt({ frets: OPEN_FRETS, checked: false });
   }
@@ -97,7 +95,10 @@ export function ShapeDrillScreen({
       <Button
         tone="outline"
         label={t('chords.showShape')}
-        onPress={() => setAttempt({ frets: answer.frets, checked: false })}
+        disabled={!answer}
+        onPress={() =>
+          answer && setAttempt({ frets: answer.frets, checked: false })
+        }
       />
     </Screen>
   );

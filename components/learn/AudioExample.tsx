@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { byId } from '../../content/byId';
-import { fingeringsOf } from '../../content/chordBook';
 import { RHYTHMS } from '../../content/rhythmList';
 import { useCue, usePlayback, usePreparedNotes } from '../../hooks/usePlayback';
-import { usePlayingTuning } from '../../hooks/useTuning';
+import { useLessonTuning } from '../../hooks/useTuning';
 import {
   parseChordList,
   type StrumExample,
@@ -28,6 +27,7 @@ import { Group, Strong, Wrap } from '../../Primitives';
 import { PlayButton } from '../../widgets/PlayButton';
 import { StrumGrid } from '../../widgets/StrumGrid';
 import { useNames } from '../../hooks/useNames';
+import { naturalShapes } from '../../model/theory/grips';
 import { Tablature } from './Tablature';
 
 const BarName = styled(Strong)<{ $current: boolean }>`
@@ -55,7 +55,7 @@ function strumPerformance(
           {
             bar,
             beats,
-            voicings: [stringNotes(midi, fingeringsOf(chord, 0)[0].frets)],
+            voicings: [stringNotes(midi, naturalShapes(chord)[0].frets)],
           },
           () => example.bpm,
         ),
@@ -102,7 +102,7 @@ export function AudioExample({
   example: StrumExample | TabExample;
 }): ReactElement {
   const { t } = useTranslation();
-  const { midi } = usePlayingTuning();
+  const { midi } = useLessonTuning();
   const { playing, play, stop } = usePlayback();
   const sound =
     'tab' in example

@@ -5,7 +5,7 @@ import { byId } from '../../content/byId';
 import { DRILLS } from '../../content/drillList';
 import { SONGS } from '../../content/songs';
 import { useSetting } from '../../hooks/store';
-import { usePlayingTuning } from '../../hooks/useTuning';
+import { useLessonTuning } from '../../hooks/useTuning';
 import type { Localised } from '../../model/language';
 import type { Destination } from '../../model/lessons/lesson';
 import { parseChord, transposeChord } from '../../model/theory/chords';
@@ -24,7 +24,7 @@ export function Exercise({
   const language = useLanguage();
   const navigation = useNavigation();
   const [metronome, setMetronome] = useSetting('metronome');
-  const { offset } = usePlayingTuning();
+  const { transposition } = useLessonTuning();
 
   function label(): string {
     if (opens.screen === 'Drill') {
@@ -35,7 +35,7 @@ export function Exercise({
       : t(`screens.${opens.screen}`);
   }
 
-  /** Other screens name what sounds, so the tuning's offset keeps the lesson's shapes. */
+  /** Other screens name what sounds, so the tuning's transposition keeps the lesson's shapes. */
   function open(): void {
     switch (opens.screen) {
       case 'Drill':
@@ -43,13 +43,13 @@ export function Exercise({
       case 'Song':
         return navigation.navigate('Song', {
           ...opens.params,
-          transpose: offset % 12,
+          transpose: transposition % 12,
         });
       case 'ShapeDrill':
       case 'Drone':
         return navigation.navigate(
           opens.screen,
-          transposeChord(parseChord(opens.shape), offset),
+          transposeChord(parseChord(opens.shape), transposition),
         );
       case 'Metronome':
         setMetronome({ ...metronome, bpm: opens.bpm, meter: opens.meter });

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { fingeringsOf } from '../../content/chordBook';
 import { useSetting } from '../../hooks/store';
 import { usePlayback } from '../../hooks/usePlayback';
-import { usePlayingTuning } from '../../hooks/useTuning';
+import { useLessonTuning } from '../../hooks/useTuning';
 import { parseChordList } from '../../model/lessons/lesson';
 import { chordPerformance } from '../../model/playback/performance';
 import { spellInChord, transposeChord } from '../../model/theory/chords';
@@ -12,6 +11,7 @@ import { noteAt, stringNotes } from '../../model/theory/neck';
 import { Caption, Headline, Wrap } from '../../Primitives';
 import { ChordDiagram } from '../../widgets/ChordDiagram';
 import { useNames } from '../../hooks/useNames';
+import { naturalShapes } from '../../model/theory/grips';
 
 /** Note names need bigger dots than finger numbers do. */
 const WIDTH = { fingers: 138, notes: 174 };
@@ -20,15 +20,15 @@ const WIDTH = { fingers: 138, notes: 174 };
 export function LessonChords({ list }: { list: string }): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
-  const { midi, offset } = usePlayingTuning();
+  const { midi, transposition } = useLessonTuning();
   const [chromatic] = useSetting('chromatic');
   const { play } = usePlayback();
   const width = chromatic ? WIDTH.notes : WIDTH.fingers;
   return (
     <Wrap>
       {parseChordList(list).map(({ chord, number = 1 }, i) => {
-        const fingering = fingeringsOf(chord, 0)[number - 1];
-        const sounding = transposeChord(chord, offset);
+        const fingering = naturalShapes(chord)[number - 1];
+        const sounding = transposeChord(chord, transposition);
         const noteNames = fingering.frets.map((fret, course) =>
           names.note(spellInChord(noteAt(midi, { course, fret }), sounding)),
         );

@@ -2,12 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LESSONS } from '../../content/lessons';
 import { useAppDispatch } from '../../hooks/store';
-import { usePlayingTuning, useTuningCaption } from '../../hooks/useTuning';
+import { useLessonTuning, useTuningCaption } from '../../hooks/useTuning';
 import type { Block } from '../../model/lessons/lesson';
 import type { ScreenProps } from '../routes';
 import { Body, Caption, Fill, Row, Title } from '../../Primitives';
 import { lessonProgress } from '../../slices/lists';
 import { Button } from '../../widgets/Button';
+import { MessageBox } from '../../widgets/MessageBox';
 import { Screen } from '../../widgets/Screen';
 import { useLanguage } from '../../hooks/useNames';
 import { AudioExample } from './AudioExample';
@@ -65,7 +66,7 @@ export function LessonScreen({
 }: ScreenProps<'Lesson'>): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { offset } = usePlayingTuning();
+  const { transposition, suits } = useLessonTuning();
   const tuningCaption = useTuningCaption();
   const index = LESSONS.findIndex(({ id }) => id === lessonId);
   const { title, blocks } = LESSONS[index];
@@ -100,7 +101,14 @@ export function LessonScreen({
       }
     >
       <Title>{title[language]}</Title>
-      {offset !== 0 && (
+      {!suits && (
+        <MessageBox
+          tone="waiting"
+          title={tuningCaption}
+          detail={t('learn.unsuitedTuning')}
+        />
+      )}
+      {suits && transposition !== 0 && (
         <Caption $centred>
           {tuningCaption}. {t('learn.otherTuning')}
         </Caption>

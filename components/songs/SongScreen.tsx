@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { byId } from '../../content/byId';
-import { fingeringsOf } from '../../content/chordBook';
 import { RHYTHMS } from '../../content/rhythmList';
 import { SONGS } from '../../content/songs';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
@@ -65,7 +64,7 @@ export function SongScreen({
     dispatch(songPrefs.saved({ ...prefs, songId, ...changed }));
 
   const { soundingKey, shapeKey, grips } = useMemo(
-    () => arrange(song, { transpose, capo }, tuning, fingeringsOf),
+    () => arrange(song, { transpose, capo }, tuning),
     [song, transpose, capo, tuning],
   );
   const chordNames = useMemo(

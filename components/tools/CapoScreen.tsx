@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { fingeringsOf } from '../../content/chordBook';
 import {
   useHomeKey,
   usePlayingTuning,
@@ -16,6 +15,7 @@ import { Choice } from '../../widgets/Choice';
 import { KeyGrid } from '../../widgets/NoteGrid';
 import { Screen } from '../../widgets/Screen';
 import { useNames } from '../../hooks/useNames';
+import { gripsOf } from '../../model/theory/grips';
 
 const STARTING_POINTS = ['shapes', 'key'] as const;
 
@@ -44,10 +44,10 @@ function WhatSounds({ shapes }: { shapes: Key }): ReactElement {
 function EasiestCapos({ wanted }: { wanted: Key }): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
-  const { offset } = usePlayingTuning();
+  const tuning = usePlayingTuning();
   return (
     <Panel>
-      {easiestCapos(wanted, chord => fingeringsOf(chord, offset)[0]).map(
+      {easiestCapos(wanted, chord => gripsOf(chord, tuning).at(0)).map(
         ({ capo, key, chords }) => (
           <View key={capo} accessible>
             <Strong>{t('music.capoAt', { count: capo })}</Strong>

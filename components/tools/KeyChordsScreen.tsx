@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { fingeringsOf } from '../../content/chordBook';
 import { usePlayback } from '../../hooks/usePlayback';
 import {
   useHomeKey,
@@ -11,7 +10,6 @@ import {
 import { chordPerformance } from '../../model/playback/performance';
 import type { Chord } from '../../model/theory/chords';
 import { chordsOfKey } from '../../model/theory/keys';
-import { stringNotes } from '../../model/theory/neck';
 import { spellScale } from '../../model/theory/scales';
 import { Caption, Group, Strong, Title, Wrap } from '../../Primitives';
 import { ChordDialog } from '../../widgets/ChordDialog';
@@ -19,6 +17,7 @@ import { KeyGrid } from '../../widgets/NoteGrid';
 import { Screen } from '../../widgets/Screen';
 import { Touchable } from '../../widgets/Touchable';
 import { useNames } from '../../hooks/useNames';
+import { chordNotes, gripsOf } from '../../model/theory/grips';
 
 const Tile = styled(Touchable)`
   flex-grow: 1;
@@ -39,11 +38,7 @@ export function KeyChordsScreen(): ReactElement {
 
   function open(chord: Chord): void {
     setOpened(chord);
-    play(
-      chordPerformance(
-        stringNotes(tuning.midi, fingeringsOf(chord, tuning.offset)[0].frets),
-      ),
-    );
+    play(chordPerformance(chordNotes(chord, tuning)));
   }
 
   return (
@@ -68,7 +63,7 @@ export function KeyChordsScreen(): ReactElement {
       {opened && (
         <ChordDialog
           name={names.chord(opened, key)}
-          fingering={fingeringsOf(opened, tuning.offset)[0]}
+          fingering={gripsOf(opened, tuning).at(0)}
           caption={caption}
           onPlay={() => open(opened)}
           onClose={() => setOpened(null)}

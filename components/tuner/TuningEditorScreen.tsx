@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/store';
 import { checkName } from '../../model/records/text';
 import { STRING_RANGE, unsafeStrings } from '../../model/theory/tuning';
 import type { ScreenProps } from '../routes';
-import { Caption, Group, Strong } from '../../Primitives';
+import { Group, Strong } from '../../Primitives';
 import { deleteCustomTuning, saveCustomTuning } from '../../slices/tuning';
 import { FormScreen } from '../../widgets/FormScreen';
 import { NameField } from '../../widgets/NameField';
@@ -63,7 +63,6 @@ export function TuningEditorScreen({
       }
     >
       <NameField value={name} onChangeText={setName} />
-      <Caption>{t('tuner.tunings.servesTuner', { name: baseName })}</Caption>
       <Group>
         {midi.map((note, string) => (
           <Group key={string}>
@@ -78,7 +77,7 @@ export function TuningEditorScreen({
               <Strong $centred>
                 {t('tuner.peg', {
                   string: string + 1,
-                  note: names.string({ midi, offset: base.offset }, string),
+                  note: names.string({ midi }, string),
                 })}
               </Strong>
             </Stepper>

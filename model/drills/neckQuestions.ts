@@ -1,12 +1,12 @@
 import { pick } from '../random';
 import { sequence } from '../range';
 import { QUESTION_COUNT } from '../records/progress';
-import { everydayChords } from '../theory/chords';
+import { everydayChords } from '../theory/grips/everyday';
 import { lowestNote } from '../theory/neck';
 import { pitchClass } from '../theory/pitch';
 import { scaleNotes, type ScaleType } from '../theory/scales';
 import { accidentalsOf, spellPlainly } from '../theory/spelling';
-import { STRING_RANGE } from '../theory/tuning';
+import { nearestTransposition, STRING_RANGE } from '../theory/tuning';
 import { byLevel, distinctRun } from './distinctRun';
 import type { ChangeQuestion, DrillSetup, NotesQuestion } from './question';
 
@@ -70,7 +70,7 @@ export function scaleQuestions({
     scale: pick(scales, random),
   })).map(({ root, scale }) => {
     const notes = scaleNotes(
-      lowestNote(root + tuning.offset, tuning.midi),
+      lowestNote(root + nearestTransposition(tuning), tuning.midi),
       scale,
     );
     const descending = level === 3 && random() < 0.5;
@@ -90,7 +90,7 @@ export function changeQuestions({
   tuning,
   random,
 }: DrillSetup): ChangeQuestion[] {
-  const chords = everydayChords(tuning.offset).slice(
+  const chords = everydayChords(tuning).slice(
     0,
     byLevel(level, 6, 12, Infinity),
   );

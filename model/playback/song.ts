@@ -1,8 +1,9 @@
 import type { Localised } from '../language';
 import type { SongPrefs } from '../records/songs';
 import { parseChord, transposeChord, type Chord } from '../theory/chords';
+import { chordNotes, gripsOf } from '../theory/grips';
 import { BEATS, type Meter } from '../theory/meter';
-import { stringNotes, type Fingering } from '../theory/neck';
+import type { Fingering } from '../theory/neck';
 import { transposeKey, type Key } from '../theory/spelling';
 import type { Tuning } from '../theory/tuning';
 import { COUNT_IN, type Performance, type Step } from './performance';
@@ -45,7 +46,8 @@ export interface Song {
 export interface Grip {
   /** Named as if the capo were the nut. */
   shape: Chord;
-  fingering: Fingering;
+  /** A player's own tuning may have none. */
+  fingering: Fingering | undefined;
   notes: number[];
 }
 
@@ -56,13 +58,10 @@ export interface Arrangement {
   grips: Record<string, Grip>;
 }
 
-export type ChordBook = (chord: Chord, offset: number) => Fingering[];
-
 export function arrange(
   song: Song,
   { transpose, capo }: Pick<SongPrefs, 'transpose' | 'capo'>,
   tuning: Tuning,
-  book: ChordBook,
 ): Arrangement {
   const soundingKey = transposeKey(
     { tonic: song.key, minor: song.minor },
@@ -70,14 +69,13 @@ export function arrange(
   );
   const grips = [...new Set(song.bars.flatMap(bar => bar.chords))].map(
     symbol => {
-      const shape = transposeChord(parseChord(symbol), transpose - capo);
-      const [fingering] = book(shape, tuning.offset);
+      const chord = transposeChord(parseChord(symbol), transpose);
       return [
         symbol,
         {
-          shape,
-          fingering,
-          notes: stringNotes(tuning.midi, fingering.frets, capo),
+          shape: transposeChord(chord, -capo),
+          fingering: gripsOf(chord, tuning, capo).at(0),
+          notes: chordNotes(chord, tuning, capo),
         },
       ];
     },

@@ -35,6 +35,12 @@ export function chordPitches({ root, type }: Chord): number[] {
   return RECIPES[type].map(step => pitchClass(root + pitchOf(step)));
 }
 
+/** Only a ninth may leave a note out: its fifth. */
+export function neededPitches(chord: Chord): number[] {
+  const optional = chord.type === '9' ? pitchClass(chord.root + 7) : null;
+  return chordPitches(chord).filter(pitch => pitch !== optional);
+}
+
 /** A pitch's name as a note of this chord, or its plain name if it is not one. */
 export function spellInChord(pitch: number, { root, type }: Chord): Spelling {
   const notes = RECIPES[type].map(step =>
@@ -58,16 +64,15 @@ export interface VoicingFaults {
   foreign: number[];
 }
 
-/** Null for a correct voicing. Only a ninth may leave a note out: its fifth. */
+/** Null for a correct voicing. */
 export function voicingFaults(
   chord: Chord,
   notes: readonly number[],
 ): VoicingFaults | null {
   const wanted = chordPitches(chord);
   const sounding = [...new Set(notes.map(pitchClass))];
-  const optional = chord.type === '9' ? pitchClass(chord.root + 7) : null;
-  const missing = wanted.filter(
-    pitch => !sounding.includes(pitch) && pitch !== optional,
+  const missing = neededPitches(chord).filter(
+    pitch => !sounding.includes(pitch),
   );
   const foreign = sounding.filter(pitch => !wanted.includes(pitch));
   return missing.length + foreign.length > 0 ? { missing, foreign } : null;
@@ -83,15 +88,4 @@ export function parseChord(symbol: string): Chord {
   }
   const shift = Number(accidental === '#') - Number(accidental === 'b');
   return { root: pitchClass('C D EF G A B'.indexOf(letter) + shift), type };
-}
-
-/** Named by their shapes in temple natural, easiest first. */
-const EVERYDAY_SHAPES =
-  'Am C A7 C7 A Em7 F E7 G Em Dm G7 D E D7 B7 Bm Bb Gm Cm';
-
-/** What the everyday shapes sound on an instrument `offset` semitones from temple natural. */
-export function everydayChords(offset: number): Chord[] {
-  return EVERYDAY_SHAPES.split(' ').map(symbol =>
-    transposeChord(parseChord(symbol), offset),
-  );
 }

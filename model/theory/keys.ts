@@ -1,6 +1,7 @@
 import { sequence } from '../range';
 import { sum } from '../statistics';
 import type { Chord, ChordType } from './chords';
+import { effortOf } from './grips/hand';
 import { CAPO_RANGE, type Fingering } from './neck';
 import { pitchClass } from './pitch';
 import { spellTonic, transposeKey, type Key, type Spelling } from './spelling';
@@ -43,18 +44,10 @@ export function signatureOf(key: Key): Spelling[] {
   return sequence(Math.abs(sharps)).map(i => (sharps > 0 ? 6 + i : -2 - i));
 }
 
-function effort({ frets, fingers, barre }: Fingering): number {
-  return (
-    new Set(fingers.filter(Boolean)).size +
-    (barre ? 3 : 0) +
-    Math.max(...frets) / 4
-  );
-}
-
 /** The capo positions that reach a key with the easiest shapes, best first. */
 export function easiestCapos(
   wanted: Key,
-  shapeOf: (chord: Chord) => Fingering,
+  shapeOf: (chord: Chord) => Fingering | undefined,
 ): { capo: number; key: Key; chords: Chord[] }[] {
   return sequence(CAPO_RANGE.max + 1)
     .map(capo => {
@@ -66,7 +59,7 @@ export function easiestCapos(
         capo,
         key,
         chords,
-        cost: sum(chords.map(chord => effort(shapeOf(chord)))) + capo / 2,
+        cost: sum(chords.map(chord => effortOf(shapeOf(chord)))) + capo / 2,
       };
     })
     .sort((a, b) => a.cost - b.cost)

@@ -2,6 +2,9 @@ import { sequence } from '../range';
 import { pitchClass } from './pitch';
 import { COURSE_COUNT, courseOf } from './tuning';
 
+/** The fret of a course that is damped. */
+export const MUTED = -1;
+
 /** Both lists run from course 1 to course 5. A barre's courses count from 1. */
 export interface Fingering {
   frets: number[];
@@ -32,13 +35,21 @@ export function toggleFret(
   return next;
 }
 
-/** What each of the ten strings sounds with these frets held. */
+/**
+ * What each of the ten strings sounds with these frets held. A muted course doubles
+ * one that rings, so a strum adds no foreign note and still ends the last chord's.
+ */
 export function stringNotes(
   midi: readonly number[],
   frets: readonly number[],
   capo: number = 0,
 ): number[] {
-  return midi.map((open, string) => open + capo + frets[courseOf(string)]);
+  const ringing = frets.findIndex(fret => fret !== MUTED);
+  return midi.map((_, string) => {
+    const course =
+      frets[courseOf(string)] === MUTED ? ringing : courseOf(string);
+    return midi[2 * course + (string % 2)] + capo + frets[course];
+  });
 }
 
 /** An octave course is heard as its lower note. */

@@ -1,4 +1,5 @@
 import type { Localised } from '../language';
+import { pitchClass } from './pitch';
 
 export const STRING_COUNT = 10;
 export const COURSE_COUNT = 5;
@@ -9,17 +10,18 @@ export const DEFAULT_TUNING_ID = 'natural';
 /** The notes that a player's own tuning may use: E2 to E6. */
 export const STRING_RANGE = { min: 40, max: 88 };
 
-export interface Tuning {
+export interface Strings {
+  /** Strings 1 to 10. */
+  midi: readonly number[];
+}
+
+export interface Tuning extends Strings {
   id: string;
   /** The bundled tuning that this one is, or was copied from. */
   baseId: string;
   name: Localised;
   caption?: Localised;
   instrument: Instrument;
-  /** Strings 1 to 10. */
-  midi: readonly number[];
-  /** Semitones from temple natural to the bundled tuning. */
-  offset: number;
 }
 
 /** Strings 1 to 10 of temple natural. Every bundled tuning is a transposition of it. */
@@ -47,9 +49,24 @@ export function gaugeOf(midi: readonly number[], string: number): Gauge | null {
   return above > 0 ? 'thin' : 'thick';
 }
 
-/** Semitones from temple natural, for a bundled tuning. */
-export function offsetOf(midi: readonly number[]): number {
-  return midi[0] - TEMPLE_NATURAL[0];
+/** The semitones from temple natural that most of the strings share. */
+export function nearestTransposition({ midi }: Strings): number {
+  const shifts = midi.map((note, string) => note - TEMPLE_NATURAL[string]);
+  const count = (shift: number): number =>
+    shifts.filter(other => other === shift).length;
+  return shifts.reduce((best, next) =>
+    next !== best && count(next) > count(best) ? next : best,
+  );
+}
+
+/** Semitones from temple natural, or null if the intervals differ so that its shapes do not hold. Octaves do not matter. */
+export function transpositionOf(tuning: Strings): number | null {
+  const shift = nearestTransposition(tuning);
+  return tuning.midi.every(
+    (note, string) => pitchClass(note - TEMPLE_NATURAL[string] - shift) === 0,
+  )
+    ? shift
+    : null;
 }
 
 /** The same strings pulled to a smaller instrument's pitch can snap. */
@@ -61,7 +78,7 @@ export function isRiskyChange(from: Tuning, to: Tuning): boolean {
 }
 
 /** Each instrument's highest bundled tuning, in semitones from temple natural. */
-const HIGHEST_OFFSET: Record<Instrument, number> = {
+const HIGHEST_TRANSPOSITION: Record<Instrument, number> = {
   charango: 0,
   ronroco: -5,
   walaycho: 7,
@@ -79,7 +96,7 @@ export function unsafeStrings(
     const above = note - midi[partnerOf(string)];
     const usual =
       above === 0 ? pair[0] : above > 0 ? Math.max(...pair) : Math.min(...pair);
-    return note >= usual + HIGHEST_OFFSET[instrument] + UNSAFE_SEMITONES
+    return note >= usual + HIGHEST_TRANSPOSITION[instrument] + UNSAFE_SEMITONES
       ? [string]
       : [];
   });

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import chords from '../../content/chords.json';
 import courses from '../../content/courses.json';
 import { DRILLS } from '../../content/drillList';
 import { LESSONS } from '../../content/lessons';
 import { SONGS } from '../../content/songs';
 import { TUNINGS } from '../../content/tuningList';
 import { QUESTIONS } from '../../model/drills';
+import chords from '../../model/theory/grips/chords.json';
 import { checkLesson } from './checkLesson';
 import { checkSongs } from './checkSongs';
 import { CHORDS_FILE, chordTable } from './chordTable';

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { byId } from '../../content/byId';
-import { fingeringsOf } from '../../content/chordBook';
 import { DRILLS } from '../../content/drillList';
 import { RHYTHMS } from '../../content/rhythmList';
 import { SONGS } from '../../content/songs';
@@ -17,6 +16,7 @@ import { parseTab } from '../../model/lessons/tablature';
 import { clamp } from '../../model/range';
 import { TEMPO_RANGE } from '../../model/records/songs';
 import { parseChord } from '../../model/theory/chords';
+import { naturalShapes } from '../../model/theory/grips';
 import { METERS } from '../../model/theory/meter';
 
 const PLACEMENT = {
@@ -63,7 +63,7 @@ export function checkLesson({ id, blocks }: Lesson): void {
     kind === 'chord' ? parseChordList(value) : [],
   );
   const diagrams = shown.map(
-    ({ chord, number = 1 }) => fingeringsOf(chord, 0)[number - 1],
+    ({ chord, number = 1 }) => naturalShapes(chord)[number - 1],
   );
   assert(diagrams.every(Boolean), `${id}: no such fingering`);
 
@@ -91,7 +91,7 @@ export function checkLesson({ id, blocks }: Lesson): void {
         `${id}: unreadable strum`,
       );
       for (const { chord } of parseChordList(value.bars)) {
-        const [shape] = fingeringsOf(chord, 0);
+        const [shape] = naturalShapes(chord);
         assert(
           diagrams.includes(shape) || !shape.frets.some(Boolean),
           `${id}: a chord is played but not shown`,

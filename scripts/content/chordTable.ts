@@ -1,9 +1,10 @@
 import { CHORD_TYPES } from '../../model/theory/chords';
-import { stringNotes, type Fingering } from '../../model/theory/neck';
+import { withBarre } from '../../model/theory/grips/hand';
+import { searchGrips } from '../../model/theory/grips/search';
+import type { Fingering } from '../../model/theory/neck';
 import { TEMPLE_NATURAL } from '../../model/theory/tuning';
-import { playableShapes, withBarre } from './fingerings';
 
-export const CHORDS_FILE = 'content/chords.json';
+export const CHORDS_FILE = 'model/theory/grips/chords.json';
 
 const ROOTS = 'C C# D Eb E F F# G G# A Bb B'.split(' ');
 
@@ -45,29 +46,16 @@ function fromChart(chart: string): Fingering {
   return withBarre(frets, fingers);
 }
 
-function differsUsefully(a: Fingering, b: Fingering): boolean {
-  const voicing = ({ frets }: Fingering): string =>
-    stringNotes(TEMPLE_NATURAL, frets).sort().join();
-  return (
-    voicing(a) !== voicing(b) &&
-    a.frets.filter((fret, course) => fret !== b.frets[course]).length >= 3
-  );
-}
-
-/** The text of content/chords.json, one chord a line. */
+/** The text of chords.json, one chord a line. */
 export function chordTable(): string {
   const lines = ROOTS.flatMap((rootName, root) =>
     CHORD_TYPES.map(type => {
       const id = rootName + (type === 'major' ? '' : type);
-      const fingerings = KNOWN_SHAPES[id]?.split(' ').map(fromChart) ?? [];
-      for (const shape of playableShapes({ root, type })) {
-        if (
-          fingerings.length < 3 &&
-          fingerings.every(chosen => differsUsefully(chosen, shape))
-        ) {
-          fingerings.push(shape);
-        }
-      }
+      const fingerings = searchGrips(
+        { root, type },
+        TEMPLE_NATURAL,
+        KNOWN_SHAPES[id]?.split(' ').map(fromChart),
+      );
       return JSON.stringify({ id, root, type, fingerings });
     }),
   );

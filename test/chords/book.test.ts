@@ -1,7 +1,7 @@
-import { fingeringsOf } from '../../content/chordBook';
-import table from '../../content/chords.json';
 import { TUNINGS } from '../../content/tuningList';
 import { parseChord, voicingFaults } from '../../model/theory/chords';
+import { gripsOf, naturalShapes } from '../../model/theory/grips';
+import table from '../../model/theory/grips/chords.json';
 import { stringNotes } from '../../model/theory/neck';
 
 const OPEN = [4, 9, 4, 0, 7];
@@ -81,7 +81,7 @@ test('the 26 standard shapes come first', () => {
     'C 00030 D 22202 E 14020 F 20101 G 02323 A 21000 Bb 32111 B 43222 Am 20000 Bm 42222 Cm 03333 Dm 22101 Em 04023 ' +
     'Fm 10131 F#m 21202 Gm 02313 C7 00010 D7 22232 E7 12020 F7 23131 G7 02121 A7 01000 B7 23222 Am7 00000 Em7 02020 Cmaj7 00020';
   const first = symbol =>
-    fingeringsOf(parseChord(symbol), 0)[0].frets.toReversed().join('');
+    naturalShapes(parseChord(symbol))[0].frets.toReversed().join('');
   expect(
     standard.replace(
       /(\S+) \d{5}/g,
@@ -92,9 +92,9 @@ test('the 26 standard shapes come first', () => {
 
 test.each(TUNINGS)(
   'in $id each shape sounds the chord that it is shown for',
-  ({ midi, offset }) => {
+  ({ midi }) => {
     const wrong = table.filter(chord =>
-      fingeringsOf(chord, offset).some(({ frets }) =>
+      gripsOf(chord, { midi }).some(({ frets }) =>
         voicingFaults(chord, stringNotes(midi, frets)),
       ),
     );

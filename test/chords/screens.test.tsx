@@ -2,25 +2,29 @@ import { screen, within } from '@testing-library/react-native';
 import { openFromMore, press, settle, shows, startApp } from '../support/app';
 import { fakePorts } from '../support/fakePorts';
 
-test('a tuning of the player’s own uses its original’s shapes, says so, and a tap plays one', async () => {
-  const customTunings = [
-    {
-      id: 'mine',
-      name: 'Mío',
-      baseId: 'ronroco-argentine',
-      midi: Array(10).fill(60),
-    },
-  ];
+function withOwnTuning(midi) {
+  return fakePorts({
+    customTunings: [{ id: 'mine', name: 'Mío', baseId: 'natural', midi }],
+    settings: { tuningId: 'mine' },
+  });
+}
+
+test('a tuning of the player’s own has its own grips, and a tap plays one', async () => {
   const { sound } = await startApp(
-    fakePorts({ customTunings, settings: { tuningId: 'mine' } }),
+    withOwnTuning([76, 76, 69, 69, 64, 76, 73, 73, 67, 67]),
   );
   await openFromMore('Chords');
-  await press('E', 'radio');
-  await press('Minor', 'radio');
-  shows('Tuning: Ronroco, Argentine, which “Mío” was copied from');
-  await press('Play Em. Middle finger: course 5, fret 2.');
+  await press('A', 'radio');
+  shows('Tuning: Mío');
+  await press('Play A. Index finger: course 5, fret 2.');
   await settle(100);
   expect(sound.played()).toHaveLength(10);
+});
+
+test('a chord that the strings cannot sound says so', async () => {
+  await startApp(withOwnTuning([60, 61, 60, 61, 60, 61, 60, 61, 60, 61]));
+  await openFromMore('Chords');
+  shows('This tuning has no grip for C.');
 });
 
 test('left-handed mode mirrors barre and dots together', async () => {

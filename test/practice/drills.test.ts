@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import seedrandom from 'seedrandom';
 import { byId } from '../../content/byId';
-import { fingeringsOf } from '../../content/chordBook';
 import { RHYTHMS } from '../../content/rhythmList';
 import { TUNINGS } from '../../content/tuningList';
 import { QUESTIONS } from '../../model/drills';
@@ -23,6 +22,7 @@ import { gridOf, parseGrid } from '../../model/playback/rhythm';
 import { sequence } from '../../model/range';
 import { sum } from '../../model/statistics';
 import { voicingFaults } from '../../model/theory/chords';
+import { gripsOf } from '../../model/theory/grips';
 import { noteAt, stringNotes } from '../../model/theory/neck';
 import { placeOf, strokeTimesMs } from './player';
 
@@ -44,7 +44,7 @@ function ask(kind, level, seed) {
 }
 
 /** Works an answer out from what is heard or shown, then gives it, or gives one that is a step off. */
-function points(question, { midi, offset }, slip) {
+function points(question, { midi }, slip) {
   if (question.kind === 'choice') {
     const { notes } = question.sound;
     const fitting = question.options.filter(({ chord, interval }) =>
@@ -68,10 +68,7 @@ function points(question, { midi, offset }, slip) {
     );
   }
   if (question.kind === 'change') {
-    const [{ frets }] = fingeringsOf(
-      slip ? question.from : question.to,
-      offset,
-    );
+    const [{ frets }] = gripsOf(slip ? question.from : question.to, { midi });
     return Number(
       Math.max(...frets) <= 5 &&
         !voicingFaults(question.to, stringNotes(midi, frets)),

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { fingeringsOf } from '../../content/chordBook';
 import { DRILLS } from '../../content/drillList';
 import { QUESTIONS } from '../../model/drills';
 import { leadSeconds } from '../../model/drills/timedRound';
 import { sequence } from '../../model/range';
+import { naturalShapes } from '../../model/theory/grips';
 import { TEMPLE_NATURAL } from '../../model/theory/tuning';
 import { press, settle, shows, startApp } from '../support/app';
 import { fakePorts } from '../support/fakePorts';
@@ -66,7 +66,7 @@ const PLAYERS = {
     ),
   change({ from, to }) {
     const [before, after] = [from, to].map(
-      chord => fingeringsOf(chord, 0)[0].frets,
+      chord => naturalShapes(chord)[0].frets,
     );
     after.forEach(
       (fret, course) => fret !== before[course] && tapFret({ course, fret }),

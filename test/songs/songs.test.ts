@@ -1,5 +1,4 @@
 import { byId } from '../../content/byId';
-import { fingeringsOf } from '../../content/chordBook';
 import { RHYTHMS } from '../../content/rhythmList';
 import { SONGS } from '../../content/songs';
 import { searchSongs } from '../../content/songSearch';
@@ -47,9 +46,7 @@ test('for every song, transpose, capo and tuning, the shape shown sounds the cho
   const wrong = SONGS.flatMap(song =>
     TUNINGS.flatMap(tuning =>
       prefs.filter(({ transpose, capo }) =>
-        Object.entries(
-          arrange(song, { transpose, capo }, tuning, fingeringsOf).grips,
-        ).some(
+        Object.entries(arrange(song, { transpose, capo }, tuning).grips).some(
           ([symbol, { fingering, notes }]) =>
             notes.some(
               (note, string) =>
@@ -78,7 +75,6 @@ test.each([
     song,
     { transpose, capo },
     TUNINGS[0],
-    fingeringsOf,
   );
   expect(
     `${Object.values(grips)
@@ -98,8 +94,7 @@ test('the play-along counts in, honours odd bars and split bars, and follows the
   };
   const now = {
     bpm: 60,
-    grips: arrange(song, { transpose: 0, capo: 0 }, TUNINGS[0], fingeringsOf)
-      .grips,
+    grips: arrange(song, { transpose: 0, capo: 0 }, TUNINGS[0]).grips,
   };
   const heard = [];
   let time = 0;

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { fingeringsOf } from '../../content/chordBook';
+import { bundledTuning } from '../../content/tuningList';
 import { noteNames } from '../../formatters/notes';
 import { createTranslator } from '../../locales';
 import { createTapTempo } from '../../model/playback/metronome';
@@ -9,6 +9,7 @@ import {
   checkNote,
 } from '../../model/records/stringChange';
 import { checkName } from '../../model/records/text';
+import { gripsOf } from '../../model/theory/grips';
 import {
   chordsOfKey,
   easiestCapos,
@@ -73,19 +74,16 @@ test('every key shares its signature with its relative', () => {
 });
 
 test.each([
-  [{ tonic: 10, minor: true }, 0, '1 A minor'],
-  [{ tonic: 3, minor: false }, 0, '3 C major'],
-  [{ tonic: 5, minor: true }, -5, '1 E minor'],
-])(
-  'the easiest way to %j at offset %d is capo %s',
-  (wanted, offset, answer) => {
-    const [{ capo, key }] = easiestCapos(
-      wanted,
-      chord => fingeringsOf(chord, offset)[0],
-    );
-    expect(`${capo} ${names.key(key)}`).toBe(answer);
-  },
-);
+  [{ tonic: 10, minor: true }, 'natural', '1 A minor'],
+  [{ tonic: 3, minor: false }, 'natural', '3 C major'],
+  [{ tonic: 5, minor: true }, 'diablo', '1 E minor'],
+])('the easiest way to %j in %s is capo %s', (wanted, tuningId, answer) => {
+  const [{ capo, key }] = easiestCapos(
+    wanted,
+    chord => gripsOf(chord, bundledTuning(tuningId))[0],
+  );
+  expect(`${capo} ${names.key(key)}`).toBe(answer);
+});
 
 test('the harmonics of A4 at 442 Hz', () => {
   expect(

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { fingeringsOf } from '../../../content/chordBook';
 import { usePlayback } from '../../../hooks/usePlayback';
 import type { ChangeQuestion } from '../../../model/drills/question';
 import { chordPerformance } from '../../../model/playback/performance';
@@ -12,6 +11,7 @@ import { ChordDiagram } from '../../../widgets/ChordDiagram';
 import { ShapeNeck } from '../../../widgets/ShapeNeck';
 import { useHandler } from '../../../hooks/useLatest';
 import { useNames } from '../../../hooks/useNames';
+import { gripsOf } from '../../../model/theory/grips';
 import type { QuestionProps } from '../answer';
 
 export function ChangeView({
@@ -23,10 +23,8 @@ export function ChangeView({
   const { t } = useTranslation();
   const names = useNames();
   const { play } = usePlayback();
-  const [target] = fingeringsOf(to, tuning.offset);
-  const [frets, setFrets] = useState(
-    fingeringsOf(from, tuning.offset)[0].frets,
-  );
+  const [target] = gripsOf(to, tuning);
+  const [frets, setFrets] = useState(gripsOf(from, tuning)[0].frets);
   const [secondsLeft, setSecondsLeft] = useState(seconds);
   const chord = names.chord(to);
   const sound = (held: number[]): void =>
