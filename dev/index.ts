@@ -15,6 +15,8 @@ const ports: Ports = {
   storage: {
     read: async key => localStorage.getItem(key),
     write: async (key, value) => localStorage.setItem(key, value),
+    keys: async () => Object.keys(localStorage),
+    remove: async key => localStorage.removeItem(key),
   },
   microphone,
   sound: createBrowserSound(),

@@ -11,6 +11,8 @@ export function createDevicePorts(): Ports {
     storage: {
       read: async key => (await AsyncStorage.getItem(key)) ?? null,
       write: (key, value) => AsyncStorage.setItem(key, value),
+      keys: () => AsyncStorage.getAllKeys(),
+      remove: key => AsyncStorage.removeItem(key),
     },
     microphone: createMicrophone(session),
     sound: session,

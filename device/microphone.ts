@@ -16,12 +16,13 @@ const SAMPLE_RATE = 44100;
 /** On Android, stop() never settles if the microphone did not open. */
 const STOP_TIMEOUT_MS = 1000;
 
-function accessOf(status: PermissionStatus): MicrophoneAccess {
-  if (status === 'unavailable') {
-    return 'absent';
-  }
-  return status === 'granted' ? 'granted' : 'denied';
-}
+const ACCESS: Record<PermissionStatus, MicrophoneAccess> = {
+  granted: 'granted',
+  limited: 'granted',
+  denied: 'refused',
+  blocked: 'denied',
+  unavailable: 'absent',
+};
 
 function stopCapture(): Promise<void> {
   return new Promise(resolve => {
@@ -39,6 +40,7 @@ export function createMicrophone(session: AudioSession): MicrophonePort {
     Platform.OS === 'ios'
       ? PERMISSIONS.IOS.MICROPHONE
       : PERMISSIONS.ANDROID.RECORD_AUDIO;
+  let lastAnswer: MicrophoneAccess | undefined;
   let deliver: ((chunk: Int16Array) => void) | null = null;
 
   async function halt(): Promise<void> {
@@ -49,8 +51,18 @@ export function createMicrophone(session: AudioSession): MicrophonePort {
   }
 
   return {
-    checkAccess: async () => accessOf(await check(permission)),
-    requestAccess: async () => accessOf(await request(permission)),
+    async checkAccess() {
+      const access = ACCESS[await check(permission)];
+      // Android tells only a request that it will not ask again.
+      return access === 'refused' && lastAnswer === 'denied'
+        ? 'denied'
+        : access;
+    },
+
+    async requestAccess() {
+      lastAnswer = ACCESS[await request(permission)];
+      return lastAnswer;
+    },
 
     start: (purpose, onFrame) =>
       session.enqueue(async () => {

@@ -35,7 +35,7 @@ export class Listening {
     const listener = { purpose, onFrame };
     this.wanted = listener;
     this.status.set('starting');
-    this.retry();
+    this.startAfresh();
     return () => {
       if (this.wanted === listener) {
         this.wanted = null;
@@ -44,10 +44,16 @@ export class Listening {
     };
   }
 
+  /** For the player's own tap, so the system may ask for access again. */
   readonly retry = (): void => {
+    this.asked = false;
+    this.startAfresh();
+  };
+
+  private startAfresh(): void {
     this.interrupted = this.restarted = false;
     this.settle();
-  };
+  }
 
   private onSystemEvent(event: SystemEvent): void {
     this.interrupted = event === 'interrupted';

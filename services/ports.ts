@@ -5,9 +5,12 @@ export type Unsubscribe = () => void;
 export interface StoragePort {
   read(key: string): Promise<string | null>;
   write(key: string, value: string): Promise<void>;
+  keys(): Promise<string[]>;
+  remove(key: string): Promise<void>;
 }
 
-export type MicrophoneAccess = 'granted' | 'denied' | 'absent';
+/** Once refused, the system would still ask again; once denied, only its settings help. */
+export type MicrophoneAccess = 'granted' | 'refused' | 'denied' | 'absent';
 /** Measuring asks the system to leave the sound unprocessed, at some cost in speaker volume. */
 export type CapturePurpose = 'measure' | 'record';
 

@@ -71,7 +71,7 @@ beforeEach(() => {
 
 test.each([
   ['granted', 'granted'],
-  ['denied', 'denied'],
+  ['denied', 'refused'],
   ['blocked', 'denied'],
   ['unavailable', 'absent'],
 ])('permission %s is access %s', async (status, access) => {
@@ -80,6 +80,15 @@ test.each([
   expect(await ports.microphone.checkAccess()).toBe(access);
   expect(request).not.toHaveBeenCalled();
   expect(await ports.microphone.requestAccess()).toBe(access);
+});
+
+test('a check, which on Android never says blocked, does not undo a block', async () => {
+  request.mockResolvedValue('blocked');
+  check.mockResolvedValue('denied');
+  await ports.microphone.requestAccess();
+  expect(await ports.microphone.checkAccess()).toBe('denied');
+  check.mockResolvedValue('granted');
+  expect(await ports.microphone.checkAccess()).toBe('granted');
 });
 
 test.each([1, 441, 1024, 1792, 5000])(

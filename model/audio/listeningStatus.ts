@@ -1,4 +1,10 @@
-const PROBLEMS = ['denied', 'absent', 'failed', 'interrupted'] as const;
+const PROBLEMS = [
+  'refused',
+  'denied',
+  'absent',
+  'failed',
+  'interrupted',
+] as const;
 
 export type MicrophoneProblem = (typeof PROBLEMS)[number];
 export type ListeningStatus =

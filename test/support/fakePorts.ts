@@ -13,6 +13,10 @@ class FakeStorage {
   write = jest.fn(async (key, value) => {
     this.values.set(key, value);
   });
+  keys = async () => [...this.values.keys()];
+  remove = async key => {
+    this.values.delete(key);
+  };
 
   record(name) {
     return JSON.parse(this.values.get(`clavija.${name}.v1`) ?? 'null');
