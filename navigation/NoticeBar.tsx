@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useAppDispatch, useAppSelector } from '../hooks/store';
-import { noticeDismissed } from '../slices/notice';
+import { CONTENT_WIDTH } from '../Primitives';
+import { NOTICES, noticeWithdrawn } from '../slices/notice';
 import { MessageBox } from '../widgets/MessageBox';
 
-const SHOWN_MS = 5000;
+const SHOWN_MS = 8000;
 
 const Floating = styled.View`
   position: absolute;
-  left: 16px;
-  right: 16px;
-  pointer-events: none;
+  align-self: center;
+  width: 100%;
+  max-width: ${CONTENT_WIDTH}px;
+  padding: 0 16px;
 `;
 
 export function NoticeBar(): ReactElement | null {
@@ -22,7 +24,7 @@ export function NoticeBar(): ReactElement | null {
   const { top } = useSafeAreaInsets();
   useEffect(() => {
     const timer = notice
-      ? setTimeout(() => dispatch(noticeDismissed()), SHOWN_MS)
+      ? setTimeout(() => dispatch(noticeWithdrawn(notice.id)), SHOWN_MS)
       : undefined;
     return () => clearTimeout(timer);
   }, [notice, dispatch]);
@@ -30,7 +32,11 @@ export function NoticeBar(): ReactElement | null {
   return (
     notice && (
       <Floating style={{ top: top + 60 }}>
-        <MessageBox tone="bad" title={t(`common.notices.${notice}`)} />
+        <MessageBox
+          tone={NOTICES[notice.id]}
+          title={t(`common.notices.${notice.id}`, { ...notice.values })}
+          onClose={() => dispatch(noticeWithdrawn(notice.id))}
+        />
       </Floating>
     )
   );

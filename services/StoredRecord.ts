@@ -1,24 +1,31 @@
 import { RECORD_TYPES, type RecordName, type Records } from '../model/records';
-import { noticeShown } from '../slices/notice';
+import { readVersion, versionOf } from '../model/records/versions';
+import { noticeShown, noticeWithdrawn } from '../slices/notice';
 import { recordsReplaced, type AppStore } from '../slices/store';
 import type { StoragePort } from './ports';
 
 const RETRY_MS = 5000;
+const DAMAGED_COPIES = 3;
+
+const keyOf = (name: RecordName, version: number): string =>
+  `clavija.${name}.v${version}`;
 
 /** One record type's key: reads it, and keeps it up to date without ever losing what it held. */
 export class StoredRecord<Name extends RecordName> {
+  /** The key could not be read, so the store holds only the changes since launch. */
+  unread = false;
   private readonly key: string;
-  private unread = false;
   private damagedText: string | null = null;
   private unsaved = false;
   private saving = false;
+  private failing = false;
   private retry?: ReturnType<typeof setTimeout>;
 
   constructor(
     readonly name: Name,
     private readonly storage: StoragePort,
   ) {
-    this.key = `clavija.${name}.v1`;
+    this.key = keyOf(name, versionOf(name));
   }
 
   async load(): Promise<Records[Name]> {
@@ -53,9 +60,13 @@ export class StoredRecord<Name extends RecordName> {
           JSON.stringify(store.getState()[this.name]),
         );
       }
+      if (this.failing) {
+        this.failing = false;
+        store.dispatch(noticeWithdrawn('saveFailed'));
+      }
       return true;
     } catch {
-      this.unsaved = true;
+      this.unsaved = this.failing = true;
       this.retry = setTimeout(() => this.flush(store), RETRY_MS);
       return false;
     } finally {
@@ -83,22 +94,43 @@ export class StoredRecord<Name extends RecordName> {
         this.damagedText,
       );
       this.damagedText = null;
+      // Tidying up must not hold back the player's change.
+      await this.dropOldCopies().catch(() => undefined);
     }
   }
 
-  private async read(): Promise<Records[Name]> {
-    const type = RECORD_TYPES[this.name];
-    const text = await this.storage.read(this.key);
+  private async dropOldCopies(): Promise<void> {
+    const copies = (await this.storage.keys()).filter(key =>
+      key.startsWith(`${this.key}.damaged.`),
+    );
+    await Promise.all(
+      copies
+        .sort()
+        .slice(0, -DAMAGED_COPIES)
+        .map(key => this.storage.remove(key)),
+    );
+  }
+
+  /** Falls back on an earlier version's key, which is left as it is. */
+  private async read(
+    version: number = versionOf(this.name),
+  ): Promise<Records[Name]> {
+    const { empty } = RECORD_TYPES[this.name];
+    const text = await this.storage.read(keyOf(this.name, version));
     if (text === null) {
-      return type.empty;
+      return version > 1 ? this.read(version - 1) : empty;
     }
     try {
-      const { value, intact } = type.read(JSON.parse(text));
+      const { value, intact } = readVersion(
+        this.name,
+        version,
+        JSON.parse(text),
+      );
       this.damagedText = intact ? null : text;
       return value;
     } catch {
       this.damagedText = text;
-      return type.empty;
+      return empty;
     }
   }
 }

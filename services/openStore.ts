@@ -1,25 +1,34 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 import { RECORD_NAMES, type Records } from '../model/records';
-import { createStore, type AppState, type AppStore } from '../slices/store';
+import { migrate } from '../slices/migrations';
+import {
+  createStore,
+  recordsReplaced,
+  type AppState,
+  type AppStore,
+} from '../slices/store';
 import type { StoragePort } from './ports';
 import { StoredRecord } from './StoredRecord';
 
 /** The store exists only once every key has been read, so nothing can be written before. */
 export async function openStore(storage: StoragePort): Promise<AppStore> {
   const records = RECORD_NAMES.map(name => new StoredRecord(name, storage));
-  const loaded = await Promise.all(
-    records.map(async record => [record.name, await record.load()]),
-  );
+  const loaded = Object.fromEntries(
+    await Promise.all(
+      records.map(async record => [record.name, await record.load()]),
+    ),
+  ) as Records;
   const listener = createListenerMiddleware<AppState>();
-  const store = createStore(
-    Object.fromEntries(loaded) as Records,
-    listener.middleware,
-  );
+  const store = createStore(loaded, listener.middleware);
   for (const record of records) {
     listener.startListening({
       predicate: (_, now, before) => now[record.name] !== before[record.name],
       effect: () => record.save(store),
     });
+  }
+  // A migration would take an unread record for an empty one, so it waits for the next launch.
+  if (!records.some(record => record.unread)) {
+    store.dispatch(recordsReplaced(migrate(loaded)));
   }
   return store;
 }

@@ -1,35 +1,59 @@
+import { createAction, type Dispatch, type Reducer } from '@reduxjs/toolkit';
 import {
-  createAction,
-  type ActionCreatorWithPayload,
-  type Reducer,
-} from '@reduxjs/toolkit';
-import type { RecordName } from '../model/records';
+  LIST_TYPES,
+  type ItemOf,
+  type ListName,
+  type Records,
+} from '../model/records';
+import { LIST_LIMITS, staysWithinLimit } from '../model/records/limits';
+import { noticeShown, noticeWithdrawn } from './notice';
+
+/** False if the list is full, which the player has then been told. */
+type Attempt = (dispatch: Dispatch, getState: () => Records) => boolean;
 
 interface ListSlice<Item> {
   reducer: Reducer<Item[]>;
+  /** To ask before the player makes an item. */
+  hasRoom(): Attempt;
   /** Adds an item, or replaces the one with the same key. */
-  saved: ActionCreatorWithPayload<Item>;
-  removed: ActionCreatorWithPayload<string>;
+  saved(item: Item): Attempt;
+  removed(key: string): (dispatch: Dispatch, getState: () => Records) => void;
 }
 
-export function listSlice<Item>(
-  name: RecordName,
-  key: keyof Item,
-): ListSlice<Item> {
-  const saved = createAction(
-    `${name}/saved`,
-  ) as unknown as ActionCreatorWithPayload<Item>;
-  const removed = createAction<string>(`${name}/removed`);
-  const reducer: Reducer<Item[]> = (items = [], action) => {
-    if (saved.match(action)) {
-      const { payload } = action;
-      return items.some(item => item[key] === payload[key])
-        ? items.map(item => (item[key] === payload[key] ? payload : item))
-        : [...items, payload];
-    }
-    return removed.match(action)
-      ? items.filter(item => item[key] !== action.payload)
-      : items;
+export function listSlice<Name extends ListName>(
+  name: Name,
+): ListSlice<ItemOf<Name>> {
+  type Item = ItemOf<Name>;
+  const { keyOf } = LIST_TYPES[name];
+  const limit = LIST_LIMITS[name];
+  const changed = createAction<Item[]>(`${name}/changed`);
+
+  function refuse(dispatch: Dispatch): false {
+    dispatch(noticeShown('listFull', { limit }));
+    return false;
+  }
+
+  return {
+    reducer: (items = [], action) =>
+      changed.match(action) ? action.payload : items,
+    hasRoom: () => (dispatch, getState) =>
+      getState()[name].length < limit || refuse(dispatch),
+    saved: item => (dispatch, getState) => {
+      const before: Item[] = getState()[name];
+      const key = keyOf(item);
+      const after = before.some(each => keyOf(each) === key)
+        ? before.map(each => (keyOf(each) === key ? item : each))
+        : [...before, item];
+      if (!staysWithinLimit(name, before, after)) {
+        return refuse(dispatch);
+      }
+      dispatch(changed(after));
+      return true;
+    },
+    removed: key => (dispatch, getState) => {
+      const before: Item[] = getState()[name];
+      dispatch(changed(before.filter(each => keyOf(each) !== key)));
+      dispatch(noticeWithdrawn('listFull'));
+    },
   };
-  return { reducer, saved, removed };
 }

@@ -37,13 +37,18 @@ const slices = combineReducers({
 });
 
 export type AppState = ReturnType<typeof slices>;
-export type AppThunk = ThunkAction<void, AppState, undefined, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  AppState,
+  undefined,
+  UnknownAction
+>;
 export type AppDispatch = ThunkDispatch<AppState, undefined, UnknownAction>;
 export type AppStore = Store<AppState> & { dispatch: AppDispatch };
 
-/** Records that turned up after launch. */
+/** Sets whole records at once. */
 export const recordsReplaced =
-  createAction<Partial<Records>>('records/restored');
+  createAction<Partial<Records>>('records/replaced');
 
 const reducer: Reducer<AppState> = (state, action) => {
   const next = slices(state, action);

@@ -1,7 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Caption, Group, Row, Strong } from '../Primitives';
 import { Announcement } from './Announcement';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 
 const ICONS = {
@@ -20,11 +22,16 @@ const Box = styled(Group)<{ $tone: BoxTone }>`
   background-color: ${({ theme }) => theme.page};
 `;
 
+const Words = styled(Announcement)`
+  flex: 1;
+`;
+
 interface Props {
   tone: BoxTone;
   title: string;
   detail?: string;
   icon?: IconName;
+  onClose?(): void;
 }
 
 export function MessageBox({
@@ -32,17 +39,30 @@ export function MessageBox({
   title,
   detail,
   icon,
+  onClose,
   children,
 }: PropsWithChildren<Props>): ReactElement {
+  const { t } = useTranslation();
   return (
     <Box $tone={tone}>
-      <Announcement text={[title, detail].filter(Boolean).join('. ')}>
-        <Row>
-          <Icon name={icon ?? ICONS[tone]} tone={tone} />
-          <Strong>{title}</Strong>
-        </Row>
-        {detail && <Caption>{detail}</Caption>}
-      </Announcement>
+      <Row>
+        <Words text={[title, detail].filter(Boolean).join('. ')}>
+          <Row>
+            <Icon name={icon ?? ICONS[tone]} tone={tone} />
+            <Strong>{title}</Strong>
+          </Row>
+          {detail && <Caption>{detail}</Caption>}
+        </Words>
+        {onClose && (
+          <Button
+            bare
+            iconOnly
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        )}
+      </Row>
       {children}
     </Box>
   );

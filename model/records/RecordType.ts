@@ -6,6 +6,13 @@ export interface RecordType<Value> {
   read(stored: unknown): { value: Value; intact: boolean };
   /** Joins what was stored with changes made, from `empty`, while it could not be read. */
   merge(stored: Value, changed: Value): Value;
+  /** Each turns one version's shape into the next: the first makes v2 from v1. */
+  upgrades?: ((older: unknown) => unknown)[];
+}
+
+export interface ListType<Item> extends RecordType<Item[]> {
+  /** What tells one item from another. */
+  keyOf(item: Item): string;
 }
 
 type Schema = v.ObjectSchema<v.ObjectEntries, undefined>;
@@ -27,7 +34,10 @@ export function singleRecord<Shape extends Schema>(
     empty,
     read: stored => ({
       value: v.parse(schema, salvage(schema, stored, empty)),
-      intact: v.is(schema, stored),
+      // A field that is only missing is newer than the record.
+      intact:
+        Object.keys(empty).some(key => Object.hasOwn(Object(stored), key)) &&
+        v.is(schema, { ...empty, ...Object(stored) }),
     }),
     merge: (stored, changed) => ({
       ...stored,
@@ -49,22 +59,24 @@ export function recordList<
   schema: Shape,
   key: keyof NoInfer<Item>,
   repairs: Partial<NoInfer<Item>> = {},
-): RecordType<Item[]> {
+): ListType<Item> {
+  const keyOf = (item: Item): string => String(item[key]);
   const lastOfEach = (items: Item[]): Item[] => [
-    ...new Map(items.map(item => [item[key], item])).values(),
+    ...new Map(items.map(item => [keyOf(item), item])).values(),
   ];
   return {
     empty: [],
+    keyOf,
     read(stored) {
       let intact = Array.isArray(stored);
       const items = (Array.isArray(stored) ? stored : []).flatMap(
         (item: unknown) => {
-          if (v.is(schema, item)) {
-            return [item as Item];
-          }
-          intact = false;
-          const repaired = salvage(schema, item, repairs);
-          return v.is(schema, repaired) ? [repaired as Item] : [];
+          const whole = v.safeParse(schema, item);
+          intact &&= whole.success;
+          const { success, output } = whole.success
+            ? whole
+            : v.safeParse(schema, salvage(schema, item, repairs));
+          return success ? [output as Item] : [];
         },
       );
       const value = lastOfEach(items);

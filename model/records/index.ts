@@ -1,5 +1,5 @@
 import { drillResults, lessonProgress } from './progress';
-import type { RecordType } from './RecordType';
+import type { ListType, RecordType } from './RecordType';
 import { settings } from './settings';
 import { favourites, songPrefs } from './songs';
 import { recordings, stringChanges } from './tools';
@@ -23,3 +23,13 @@ export type Records = { [Name in RecordName]: (typeof TYPES)[Name]['empty'] };
 export const RECORD_TYPES: { [Name in RecordName]: RecordType<Records[Name]> } =
   TYPES;
 export const RECORD_NAMES = Object.keys(TYPES) as RecordName[];
+
+export type ListName = {
+  [Name in RecordName]: Records[Name] extends unknown[] ? Name : never;
+}[RecordName];
+export type ItemOf<Name extends ListName> = Records[Name][number];
+
+export const LIST_TYPES: { [Name in ListName]: ListType<ItemOf<Name>> } = {
+  ...TYPES,
+  recordings: { ...recordings, keyOf: take => take.id },
+};
