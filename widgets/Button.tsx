@@ -1,36 +1,38 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
+import { StyleSheet, Text } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import type { Tone } from '../Palettes';
-import { Strong, TOUCH_SIZE } from '../Primitives';
+import { TOUCH_SIZE } from '../Primitives';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const Frame = styled(Touchable)<{
-  $tone: Tone;
-  $filled: boolean;
-  $grow: boolean;
-  $bare: boolean;
-  $compact: boolean;
-}>`
-  flex-direction: row;
-  flex-grow: ${({ $grow }) => Number($grow)};
-  align-items: center;
-  justify-content: center;
-  gap: 8px;
-  min-width: ${TOUCH_SIZE}px;
-  max-width: 100%;
-  min-height: ${TOUCH_SIZE}px;
-  padding: 4px ${({ $compact }) => ($compact ? 2 : 8)}px;
-  border-radius: 4px;
-  border-width: 2px;
-  border-color: ${({ theme, $tone, $bare }) => ($bare ? 'transparent' : theme[$tone])};
-  background-color: ${({ theme, $tone, $filled }) => ($filled ? theme[$tone] : 'transparent')};
-`;
-
-const Label = styled(Strong)<{ $compact: boolean }>`
-  font-size: ${({ $compact }) => ($compact ? 16 : 20)}px;
-  text-align: center;
-`;
+const styles = StyleSheet.create({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    minWidth: TOUCH_SIZE,
+    maxWidth: '100%',
+    minHeight: TOUCH_SIZE,
+    paddingVertical: 4,
+    paddingHorizontal: 8,
+    borderRadius: 4,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  mainFrame: { minHeight: 52 },
+  compactFrame: { paddingHorizontal: 2 },
+  grow: { flexGrow: 1 },
+  label: {
+    flexShrink: 1,
+    fontSize: 20,
+    fontWeight: '500',
+    textAlign: 'center',
+  },
+  mainLabel: { fontWeight: '700' },
+  compactLabel: { fontSize: 16 },
+});
 
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -38,6 +40,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   /** The label is then only spoken. */
   iconOnly?: boolean;
   tone?: Tone;
+  /** The screen's one main action. */
+  main?: boolean;
   filled?: boolean;
   /** Takes a share of its row's spare width. */
   grow?: boolean;
@@ -52,30 +56,45 @@ export function Button({
   icon,
   iconOnly,
   tone = 'accent',
-  filled = false,
+  main = false,
+  filled = main,
   grow = false,
   bare = false,
   compact = false,
+  style,
   ...props
 }: ButtonProps): ReactElement {
+  const theme = useTheme();
   const ink = filled ? 'page' : 'text';
   return (
-    <Frame
+    <Touchable
       aria-label={label}
       {...props}
-      $tone={tone}
-      $filled={filled}
-      $grow={grow}
-      $bare={bare}
-      $compact={compact}
+      style={[
+        styles.frame,
+        main && styles.mainFrame,
+        compact && styles.compactFrame,
+        grow && styles.grow,
+        !bare && { borderColor: theme[tone] },
+        filled && { backgroundColor: theme[tone] },
+        style,
+      ]}
     >
       {icon && <Icon name={icon} tone={ink} />}
       {!iconOnly && (
-        <Label $tone={ink} $compact={compact} maxFontSizeMultiplier={1.3}>
+        <Text
+          maxFontSizeMultiplier={1.3}
+          style={[
+            styles.label,
+            main && styles.mainLabel,
+            compact && styles.compactLabel,
+            { color: theme[ink] },
+          ]}
+        >
           {label}
-        </Label>
+        </Text>
       )}
-    </Frame>
+    </Touchable>
   );
 }
 

@@ -68,6 +68,7 @@ export function Dialog({
               {confirm && (
                 <Button
                   grow
+                  filled
                   tone={confirm.destructive ? 'bad' : 'accent'}
                   label={confirm.label}
                   onPress={confirm.onPress}

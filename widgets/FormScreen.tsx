@@ -62,6 +62,7 @@ export function FormScreen({
           scrollRef={scroll}
           foot={
             <Button
+              main
               icon="check"
               label={t('common.save')}
               onPress={() =>

@@ -25,6 +25,7 @@ export function Stepper({
   return (
     <Row>
       <Button
+        rapid
         iconOnly
         icon="minus"
         label={t('common.decrease', { label })}
@@ -33,6 +34,7 @@ export function Stepper({
       />
       <Fill>{children}</Fill>
       <Button
+        rapid
         iconOnly
         icon="plus"
         label={t('common.increase', { label })}

@@ -2,13 +2,17 @@ import type { ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { DoubleTapGuard } from '../model/DoubleTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Every tap counts, as on a stepper or a neck. Otherwise a double tap acts once. */
+  rapid?: boolean;
 }
 
 const looks = StyleSheet.create({
@@ -16,12 +20,41 @@ const looks = StyleSheet.create({
   disabled: { opacity: 0.4 },
 });
 
+const guard = new DoubleTapGuard();
+
+function counts(
+  event: GestureResponderEvent | undefined,
+  rapid: boolean,
+): boolean {
+  // A press from a keyboard or a screen reader has no place, and is never a slip of the finger.
+  if (!event?.nativeEvent.pageX) {
+    return true;
+  }
+  // The event's own time is monotonic, and still right if it had to wait for a busy thread.
+  const { timeStamp, nativeEvent, currentTarget } = event;
+  return guard.admits(
+    {
+      at: timeStamp,
+      x: nativeEvent.pageX,
+      y: nativeEvent.pageY,
+      control: currentTarget,
+    },
+    rapid,
+  );
+}
+
 /** A button with no look of its own, except for being pressed or disabled. */
-export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  rapid = false,
+  onPress,
+  ...props
+}: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
       {...props}
+      onPress={onPress && (event => counts(event, rapid) && onPress(event))}
       style={({ pressed }) => [
         style,
         pressed && looks.pressed,

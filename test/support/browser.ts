@@ -32,6 +32,21 @@ export function wavOf(scene: Scene): Buffer {
   return Buffer.from(wav.toBuffer());
 }
 
+/** Playwright outruns any finger, so each of its taps is dated a second later. A double click keeps its pace. */
+function tapUnhurriedly(): void {
+  let pauses = 0;
+  addEventListener(
+    'click',
+    event => {
+      pauses += event.detail > 1 ? 0 : 1000;
+      Object.defineProperty(event, 'timeStamp', {
+        value: event.timeStamp + pauses,
+      });
+    },
+    { capture: true },
+  );
+}
+
 /** A browser of its own, since the microphone's file is a launch flag. The page is not yet loaded. */
 export async function launchPhone(
   baseURL: string,
@@ -67,6 +82,7 @@ export async function launchPhone(
   await context.grantPermissions(
     microphone === 'granted' ? ['microphone'] : [],
   );
+  await context.addInitScript(tapUnhurriedly);
   const page = await context.newPage();
   const problems: string[] = [];
   page.on('pageerror', error => problems.push(String(error.stack)));
