@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -15,18 +15,31 @@ const Bar = styled.View`
 `;
 
 const Side = styled.View`
-  justify-content: center;
-  width: ${TOUCH_SIZE}px;
+  flex-direction: row;
+  align-items: center;
+  min-width: ${TOUCH_SIZE}px;
   height: 52px;
 `;
 
-const Name = styled(Headline)`
+/** In characters. A longer title is set smaller, so that two lines fit the bar. */
+const SHORT_TITLE = 16;
+
+const Name = styled(Headline)<{ $long: boolean }>`
   flex: 1;
+  font-size: ${({ $long }) => ($long ? 20 : 24)}px;
   text-align: center;
 `;
 
 const Header = memo(
-  ({ title, canGoBack }: { title?: string; canGoBack: boolean }) => {
+  ({
+    title = '',
+    canGoBack,
+    actions,
+  }: {
+    title?: string;
+    canGoBack: boolean;
+    actions: ReactNode;
+  }) => {
     const navigation = useNavigation();
     const { t } = useTranslation();
     return (
@@ -42,10 +55,16 @@ const Header = memo(
             />
           )}
         </Side>
-        <Name role="heading" aria-level={1} maxFontSizeMultiplier={1.3}>
+        <Name
+          $long={title.length > SHORT_TITLE || Boolean(actions)}
+          numberOfLines={2}
+          role="heading"
+          aria-level={1}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Name>
-        <Side />
+        <Side>{actions}</Side>
       </Bar>
     );
   },
@@ -55,5 +74,12 @@ export function renderHeader({
   options,
   back,
 }: NativeStackHeaderProps): ReactElement {
-  return <Header title={options.title} canGoBack={Boolean(back)} />;
+  const canGoBack = Boolean(back);
+  return (
+    <Header
+      title={options.title}
+      canGoBack={canGoBack}
+      actions={options.headerRight?.({ canGoBack })}
+    />
+  );
 }

@@ -10,6 +10,9 @@ import {
   useState,
   type ReactElement,
 } from 'react';
+import { useMoreBelow } from '../hooks/useMoreBelow';
+import { Fill } from '../Primitives';
+import { MoreBelow } from './Scrolling';
 
 const ROWS_MAY_SHIFT = { disabled: true };
 
@@ -35,15 +38,25 @@ export function List<Item>(props: Props<Item>): ReactElement {
     }
   }, [committed.subject]);
 
-  return useMemo(
+  const [more, watchers] = useMoreBelow(props);
+  const rows = useMemo(
     () => (
       <FlashList
         ref={list}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={ROWS_MAY_SHIFT}
         {...committed}
+        {...watchers}
       />
     ),
-    [committed],
+    [committed, watchers],
+  );
+  return props.horizontal ? (
+    rows
+  ) : (
+    <Fill>
+      {rows}
+      {more && <MoreBelow />}
+    </Fill>
   );
 }

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { Column, Group } from '../Primitives';
+import { Scrolling } from './Scrolling';
 
 export const Foot = styled(Group)`
   padding: 8px 16px;
@@ -30,13 +31,12 @@ export function Screen({
 }: PropsWithChildren<Props>): ReactElement {
   return (
     <Column>
-      <ScrollView
+      <Scrolling
         ref={scrollRef}
         contentContainerStyle={flush ? styles.flush : styles.padded}
-        keyboardShouldPersistTaps="handled"
       >
         {children}
-      </ScrollView>
+      </Scrolling>
       {foot && <Foot>{foot}</Foot>}
     </Column>
   );

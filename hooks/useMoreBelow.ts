@@ -1,0 +1,39 @@
+import { useMemo, useState } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import { useLatest } from './useLatest';
+
+/** A page's own padding is not worth pointing at. */
+const SLACK = 20;
+
+type Watchers = Pick<
+  ScrollViewProps,
+  'onLayout' | 'onContentSizeChange' | 'onScroll'
+>;
+
+/** Whether a scroll view has more under its lower edge, and the props that watch it. Its `own` still run. */
+export function useMoreBelow(own: Watchers): [boolean, Watchers] {
+  const [more, setMore] = useState(false);
+  const latest = useLatest(own);
+  const watchers = useMemo((): Watchers => {
+    const page = { visible: Infinity, content: 0, offset: 0 };
+    const note = (change: Partial<typeof page>): void => {
+      const { visible, content, offset } = Object.assign(page, change);
+      setMore(content - offset - visible > SLACK);
+    };
+    return {
+      onLayout(event) {
+        note({ visible: event.nativeEvent.layout.height });
+        latest().onLayout?.(event);
+      },
+      onContentSizeChange(width, height) {
+        note({ content: height });
+        latest().onContentSizeChange?.(width, height);
+      },
+      onScroll(event) {
+        note({ offset: event.nativeEvent.contentOffset.y });
+        latest().onScroll?.(event);
+      },
+    };
+  }, [latest]);
+  return [more, watchers];
+}

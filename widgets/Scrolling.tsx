@@ -1,0 +1,45 @@
+import type { ReactElement, Ref } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
+import styled from 'styled-components/native';
+import { useMoreBelow } from '../hooks/useMoreBelow';
+import { Fill, Overlay } from '../Primitives';
+import { Icon } from './Icon';
+
+const Tab = styled(Overlay)`
+  bottom: 0;
+  align-self: center;
+  width: 48px;
+  height: 18px;
+  border: 1px solid ${({ theme }) => theme.outline};
+  border-bottom-width: 0;
+  border-top-left-radius: 4px;
+  border-top-right-radius: 4px;
+  background-color: ${({ theme }) => theme.panel};
+`;
+
+/** Marks the lower edge of something that scrolls further. */
+export function MoreBelow(): ReactElement {
+  return (
+    <Tab>
+      <Icon name="chevron-down" size={16} />
+    </Tab>
+  );
+}
+
+/** Fills its space with a scroll view that shows when there is more. */
+export function Scrolling(
+  props: ScrollViewProps & { ref?: Ref<ScrollView> },
+): ReactElement {
+  const [more, watchers] = useMoreBelow(props);
+  return (
+    <Fill>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        {...props}
+        {...watchers}
+      />
+      {more && <MoreBelow />}
+    </Fill>
+  );
+}
