@@ -27,6 +27,10 @@ interface Audio {
   capture: Promise<AudioWorkletNode>;
 }
 
+async function permission(): Promise<PermissionState> {
+  return (await navigator.permissions.query({ name: 'microphone' })).state;
+}
+
 function close(stream?: MediaStream): void {
   stream?.getTracks().forEach(track => track.stop());
 }
@@ -50,10 +54,13 @@ export class BrowserMicrophone implements MicrophonePort {
   }
 
   async checkAccess(): Promise<MicrophoneAccess> {
-    const { state } = await navigator.permissions.query({ name: 'microphone' });
-    return this.source === 'real' && state !== 'granted'
+    return (await permission()) !== 'granted' && this.source === 'real'
       ? 'denied'
       : this.requestAccess();
+  }
+
+  async wouldAsk(): Promise<boolean> {
+    return (await permission()) === 'prompt' && this.source === 'real';
   }
 
   async requestAccess(): Promise<MicrophoneAccess> {
