@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useId } from 'react';
-import type { Cue, Performance } from '../model/playback/performance';
+import type { Performance } from '../model/playback/performance';
 import { NoteBank } from '../services/sound/NoteBank';
 import { Scheduler } from '../services/sound/Scheduler';
 import { useLivePart, useService } from './services';
@@ -36,7 +36,7 @@ export function usePlayback(): Playback {
 }
 
 /** The bar or beat now sounding, or null when `playing` is false or nothing has sounded yet. */
-export function useCue(playing: boolean, part: keyof Cue): number | null {
+export function useCue(playing: boolean, part: 'bar' | 'beat'): number | null {
   return useLivePart(useService(Scheduler).cue, cue =>
     playing && cue ? cue[part] : null,
   );

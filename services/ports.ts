@@ -27,7 +27,6 @@ export interface MicrophonePort {
 export interface SoundParam {
   setValueAtTime(value: number, time: number): unknown;
   linearRampToValueAtTime(value: number, time: number): unknown;
-  cancelScheduledValues(time: number): unknown;
 }
 
 export interface SoundNode {
@@ -56,7 +55,12 @@ export interface SoundContext {
     sampleRate: number,
   ): SoundBuffer;
   createBufferSource(): SoundSource & { buffer: SoundBuffer | null };
-  createOscillator(): SoundSource & { frequency: SoundParam };
+  /** The wave is scaled to peak at 1. */
+  createPeriodicWave(cosines: Float32Array, sines: Float32Array): object;
+  createOscillator(): SoundSource & {
+    frequency: SoundParam;
+    setPeriodicWave(wave: object): void;
+  };
   createGain(): SoundNode & { gain: SoundParam };
 }
 

@@ -44,7 +44,7 @@ export class PluckedString {
 
   /** `samples` must be silent to begin with. */
   constructor(
-    private readonly samples: Float32Array,
+    readonly samples: Float32Array,
     private readonly note: { hz: number; sampleRate: number; muted: boolean },
     private readonly random: Random,
   ) {
@@ -77,15 +77,23 @@ export class PluckedString {
     excite(samples, this.next, omega, muted ? 0.4 : 0.8);
   }
 
-  /** Renders up to `count` more samples, and says whether the note is finished. */
-  advance(count: number): boolean {
+  get isFinished(): boolean {
+    return this.next === this.samples.length;
+  }
+
+  /** Makes sure that the first `count` samples are there. */
+  renderTo(count: number): void {
     const {
       samples,
       delay,
       allpass,
       taps: [now, before, earlier],
     } = this;
-    const end = Math.min(samples.length, this.next + count);
+    // A muted note is short, and its beginning is written last.
+    const end = Math.min(samples.length, this.note.muted ? Infinity : count);
+    if (end <= this.next) {
+      return;
+    }
     let out = samples[this.next - 1];
     let last = samples[this.next - delay - 1];
     let older = samples[this.next - delay - 2];
@@ -97,10 +105,9 @@ export class PluckedString {
       last = delayed;
     }
     this.next = end;
-    if (end === samples.length) {
+    if (this.isFinished) {
       this.finish();
     }
-    return end === samples.length;
   }
 
   private finish(): void {

@@ -12,7 +12,12 @@ export interface Pluck {
   /** Ten strings at strength 1 fill the headroom. */
   strength: number;
   muted: boolean;
+  /** Hammered on or pulled off: the string changes note with no attack. */
+  slurred?: boolean;
 }
+
+/** A note fades for this long, ending as the one that replaces it begins. */
+export const RELEASE_SECONDS = 0.008;
 
 const SWEEP_SECONDS: Record<Stroke, number> = {
   down: 0.027,
@@ -68,4 +73,23 @@ export function crossing(
     strength: 1,
     muted,
   }));
+}
+
+/** Sounds each unison course as one string of twice the strength, which halves the work of mixing it. */
+export function joinUnisons(plucks: readonly Pluck[]): Pluck[] {
+  const joined: Pluck[] = [];
+  for (const pluck of plucks) {
+    const first = pluck.string - (pluck.string % 2);
+    const partner = joined.find(
+      ({ string, midi }) =>
+        midi === pluck.midi && (string === first || string === first + 1),
+    );
+    if (partner) {
+      partner.string = first;
+      partner.strength += pluck.strength;
+    } else {
+      joined.push({ ...pluck });
+    }
+  }
+  return joined;
 }

@@ -7,9 +7,9 @@ import { Listening } from '../Listening';
 import { Live } from '../Live';
 import type { Unsubscribe } from '../ports';
 import type { Services } from '../Services';
-import { Speaker } from '../sound/Speaker';
 import { FOLDER } from './takeFiles';
 import { TakeLibrary, type TakeNamer } from './TakeLibrary';
+import { TakePlayer } from './TakePlayer';
 import { SPARE_BYTES, TakeWriter, type WriteFault } from './TakeWriter';
 
 export const LIMIT_MINUTES = 60;
@@ -59,7 +59,7 @@ export class Recorder {
     this.take = take;
     this.progress.set({ seconds: 0, level: 0 });
     this.microphoneProblem.set(null);
-    services.get(Speaker).silence();
+    services.get(TakePlayer).stop();
 
     const fault = await this.checkDisk();
     services.get(TakeLibrary).message.set(fault);

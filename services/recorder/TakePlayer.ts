@@ -20,7 +20,7 @@ export class TakePlayer {
     this.current = attempt;
     this.playingId.set(take.id);
     const [, exists] = await Promise.all([
-      services.get(Speaker).claim(this),
+      services.get(Speaker).claim(this, 0),
       library.confirmFile(take),
     ]);
     if (this.current !== attempt) {

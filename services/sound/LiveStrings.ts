@@ -1,12 +1,13 @@
-import type { Pluck } from '../../model/synthesis/strokes';
+import { RELEASE_SECONDS, type Pluck } from '../../model/synthesis/strokes';
 import type { Services } from '../Services';
 import { NoteBank } from './NoteBank';
 import { Speaker } from './Speaker';
-import { RELEASE_SECONDS, Voices } from './Voices';
+import { STRINGS_LEVEL, Voices } from './Voices';
 
 /** The strings under the player's fingers, sounded as soon as can be. */
 export class LiveStrings {
   private mutings = 0;
+  private voices: Voices | null = null;
 
   constructor(private readonly services: Services) {}
 
@@ -14,24 +15,28 @@ export class LiveStrings {
     const { services, mutings } = this;
     const speaker = services.get(Speaker);
     const bank = services.get(NoteBank);
-    if (!speaker.isReadyFor(this) && !(await speaker.claim(this))) {
+    if (
+      !speaker.isReadyFor(this) &&
+      !(await speaker.claim(this, STRINGS_LEVEL))
+    ) {
       return;
     }
     if (!plucks.every(({ midi, muted }) => bank.isReady(midi, muted))) {
       await bank.prepare(plucks.map(({ midi }) => midi));
     }
     if (mutings === this.mutings) {
-      const time = speaker.context.currentTime + RELEASE_SECONDS;
-      plucks.forEach(pluck => services.get(Voices).pluck(pluck, time));
+      const { context } = speaker;
+      if (this.voices?.sources.context !== context) {
+        this.voices = new Voices(services);
+      }
+      this.voices.pluck(plucks, context.currentTime + RELEASE_SECONDS);
     }
   }
 
   stop(): void {
-    const speaker = this.services.get(Speaker);
     this.mutings++;
-    if (speaker.holds(this)) {
-      this.services.get(Voices).silence();
-      speaker.release(this);
-    }
+    this.voices?.sources.silence();
+    this.voices = null;
+    this.services.get(Speaker).release(this);
   }
 }

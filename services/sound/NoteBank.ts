@@ -14,7 +14,8 @@ const WORK_MS = 5;
 
 interface Note {
   buffer: SoundBuffer;
-  unfinished: PluckedString | null;
+  /** Fills the buffer. */
+  string: PluckedString;
 }
 
 /** Rendered notes, the least recently used dropped first. */
@@ -29,26 +30,28 @@ export class NoteBank {
   }
 
   isReady(midi: number, muted: boolean): boolean {
-    return this.notes.get(this.keyOf(midi, muted))?.unfinished === null;
+    return this.notes.get(this.keyOf(midi, muted))?.string.isFinished ?? false;
   }
 
   /** Renders on the spot whatever `prepare` has not. */
   take(midi: number, muted: boolean): SoundBuffer {
-    const note = this.noteFor(midi, muted);
-    note.unfinished?.advance(Infinity);
-    note.unfinished = null;
-    return note.buffer;
+    const { buffer, string } = this.noteFor(midi, muted);
+    string.renderTo(Infinity);
+    return buffer;
+  }
+
+  /** For a caller that renders the note only as far as it needs. */
+  stringFor(midi: number, muted: boolean): PluckedString {
+    return this.noteFor(midi, muted).string;
   }
 
   async prepare(notes: readonly number[]): Promise<void> {
     let since = Date.now();
     for (const midi of new Set(notes)) {
       for (const muted of [false, true]) {
-        const note = this.noteFor(midi, muted);
-        while (note.unfinished) {
-          if (note.unfinished.advance(SLICE_SAMPLES)) {
-            note.unfinished = null;
-          }
+        const string = this.stringFor(midi, muted);
+        for (let slices = 1; !string.isFinished; slices++) {
+          string.renderTo(slices * SLICE_SAMPLES);
           if (Date.now() - since >= WORK_MS) {
             await new Promise<void>(resolve => setTimeout(resolve, 0));
             since = Date.now();
@@ -59,7 +62,9 @@ export class NoteBank {
   }
 
   private keyOf(midi: number, muted: boolean): string {
-    return `${this.hzOf(midi)} ${muted}`;
+    // A context that replaces a dead one may run at another rate.
+    const { sampleRate } = this.services.ports.sound.context();
+    return `${this.hzOf(midi)} ${muted} ${sampleRate}`;
   }
 
   private noteFor(midi: number, muted: boolean): Note {
@@ -88,7 +93,7 @@ export class NoteBank {
     }
     return {
       buffer,
-      unfinished: new PluckedString(
+      string: new PluckedString(
         buffer.getChannelData(0),
         { hz: this.hzOf(midi), sampleRate, muted },
         Math.random,

@@ -1,6 +1,8 @@
+import { sum } from '../../model/statistics';
 import { noticeShown } from '../../slices/notice';
-import type { SoundContext } from '../ports';
+import type { SoundContext, SoundNode } from '../ports';
 import type { Services } from '../Services';
+import { Fader } from './Fader';
 
 /** Lets fades finish, and spares the next tap a restart. */
 const LINGER_MS = 2000;
@@ -9,19 +11,21 @@ interface Player {
   stop(): void;
 }
 
-/** Lets one thing play at a time, and stops it for a call or the background. */
+/** Shares full scale among whatever is playing, and stops it all for a call or the background. */
 export class Speaker {
-  private player: Player | null = null;
+  /** Each player, with the highest level that it may reach. */
+  private readonly peaks = new Map<Player, number>();
+  private master: Fader | null = null;
   private started = false;
   private linger?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly services: Services) {
     services.ports.system.subscribe(event => {
-      if (event === 'interrupted' && this.player) {
+      if (event === 'interrupted' && this.peaks.size > 0) {
         services.store.dispatch(noticeShown('soundInterrupted'));
       }
       if (event === 'interrupted' || event === 'background') {
-        this.silence();
+        this.stop([...this.peaks.keys()]);
         this.close();
       }
     });
@@ -31,45 +35,72 @@ export class Speaker {
     return this.services.ports.sound.context();
   }
 
-  holds(player: Player): boolean {
-    return this.player === player;
+  /** What players connect to, once their claim is granted. */
+  get output(): SoundNode {
+    return this.fader().input;
   }
 
   isReadyFor(player: Player): boolean {
     return (
-      this.player === player && this.started && this.context.state === 'running'
+      this.peaks.has(player) && this.started && this.context.state === 'running'
     );
   }
 
   /** False if sound cannot start, or if the player was stopped while it was starting. */
-  async claim(player: Player): Promise<boolean> {
-    if (this.player !== player) {
-      this.silence();
-    }
-    this.player = player;
+  async claim(
+    player: Player,
+    peak: number,
+    { quietly = false }: { quietly?: boolean } = {},
+  ): Promise<boolean> {
+    const sounding = this.started ? [...this.peaks.keys()] : [];
+    this.peaks.set(player, peak);
     clearTimeout(this.linger);
-    if (this.isReadyFor(player)) {
-      return true;
+    if (!this.isReadyFor(player)) {
+      try {
+        await this.services.ports.sound.start();
+        this.started = this.peaks.size > 0;
+        if (this.master && this.master.context !== this.context) {
+          // They were playing on a context that has had to be replaced.
+          this.stop(sounding.filter(other => other !== player));
+        }
+      } catch {
+        this.started = false;
+        if (!quietly) {
+          this.services.store.dispatch(noticeShown('soundFailed'));
+        }
+        this.stop([...this.peaks.keys()]);
+      }
     }
-    try {
-      await this.services.ports.sound.start();
-      this.started = this.player !== null;
-    } catch {
-      this.services.store.dispatch(noticeShown('soundFailed'));
-      this.silence();
-    }
-    return this.player === player;
+    this.balance();
+    return this.peaks.has(player);
   }
 
   release(player: Player): void {
-    if (this.player === player) {
-      this.player = null;
-      this.linger = setTimeout(() => this.close(), LINGER_MS);
+    if (this.peaks.delete(player)) {
+      this.balance();
+      if (this.peaks.size === 0) {
+        this.linger = setTimeout(() => this.close(), LINGER_MS);
+      }
     }
   }
 
-  silence(): void {
-    this.player?.stop();
+  private fader(): Fader {
+    const { context } = this;
+    if (this.master?.context !== context) {
+      this.master = new Fader(context, context.destination, 1);
+    }
+    return this.master;
+  }
+
+  private balance(): void {
+    const peak = sum([...this.peaks.values()]);
+    if (this.started && peak > 0) {
+      this.fader().fadeTo(Math.min(1, 1 / peak));
+    }
+  }
+
+  private stop(players: Player[]): void {
+    players.forEach(player => player.stop());
   }
 
   private close(): void {

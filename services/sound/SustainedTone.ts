@@ -1,53 +1,29 @@
-import { sequence } from '../../model/range';
-import { sum } from '../../model/statistics';
+import { tonePartials } from '../../model/synthesis/tones';
 import { Live } from '../Live';
-import type { SoundContext } from '../ports';
 import { ScreenAwake } from '../ScreenAwake';
 import type { Services } from '../Services';
+import { Fader } from './Fader';
 import { Speaker } from './Speaker';
 
-const FADE_SECONDS = 0.04;
-const LEVEL = 0.8;
-/** A phone speaker gives little below 400 Hz, so a low note is carried by its overtones. */
-const OVERTONES_UP_TO_HZ = 1100;
-const SHRILL_HZ = 4000;
+const LEVEL = 0.6;
 
 /** Starts a tone and returns the function that fades it out. */
-function sound(context: SoundContext, hz: number): () => void {
+function sound({ context, output }: Speaker, hz: number): () => void {
   const start = context.currentTime;
-  const envelope = context.createGain();
-  envelope.gain.setValueAtTime(0, start);
-  envelope.gain.linearRampToValueAtTime(LEVEL, start + FADE_SECONDS);
-  envelope.connect(context.destination);
-
-  const orders = sequence(Math.max(3, Math.floor(OVERTONES_UP_TO_HZ / hz)), 1);
-  const total = sum(orders.map(order => 1 / order));
-  const oscillators = orders
-    .filter(order => order === 1 || order * hz < SHRILL_HZ)
-    .map(order => {
-      const oscillator = context.createOscillator();
-      const share = context.createGain();
-      oscillator.frequency.setValueAtTime(order * hz, start);
-      share.gain.setValueAtTime(1 / order / total, start);
-      oscillator.connect(share);
-      share.connect(envelope);
-      oscillator.start(start);
-      return oscillator;
-    });
-
-  return () => {
-    const now = context.currentTime;
-    envelope.gain.cancelScheduledValues(now);
-    envelope.gain.setValueAtTime(
-      LEVEL * Math.min(1, (now - start) / FADE_SECONDS),
-      now,
-    );
-    envelope.gain.linearRampToValueAtTime(0, now + FADE_SECONDS);
-    oscillators.forEach(oscillator => oscillator.stop(now + FADE_SECONDS));
-  };
+  const partials = tonePartials(hz);
+  const envelope = new Fader(context, output, 0);
+  const oscillator = context.createOscillator();
+  oscillator.setPeriodicWave(
+    context.createPeriodicWave(new Float32Array(partials.length), partials),
+  );
+  oscillator.frequency.setValueAtTime(hz, start);
+  oscillator.connect(envelope.input);
+  oscillator.start(start);
+  envelope.fadeTo(LEVEL);
+  return () => oscillator.stop(envelope.fadeTo(0));
 }
 
-/** The drone, and the tuner's reference tone. */
+/** A steady note: the tuner's reference tone, an overtone or the drone. */
 export class SustainedTone {
   readonly hz = new Live<number | null>(null);
   private fadeOut: (() => void) | null = null;
@@ -62,9 +38,9 @@ export class SustainedTone {
       this.timeLimit = setTimeout(this.stop, 1000 * seconds);
     }
     const speaker = this.services.get(Speaker);
-    if ((await speaker.claim(this)) && this.hz.get() === hz) {
+    if ((await speaker.claim(this, LEVEL)) && this.hz.get() === hz) {
       this.fadeOut?.();
-      this.fadeOut = sound(speaker.context, hz);
+      this.fadeOut = sound(speaker, hz);
       this.services.get(ScreenAwake).set(this, true);
     }
   }

@@ -1,133 +1,130 @@
-import { CLICK_SECONDS, renderClick } from '../../model/synthesis/click';
-import type { Pluck } from '../../model/synthesis/strokes';
+import type { Step } from '../../model/playback/performance';
+import { RING_SECONDS } from '../../model/synthesis/PluckedString';
+import { joinUnisons, type Pluck } from '../../model/synthesis/strokes';
 import { STRING_COUNT } from '../../model/theory/tuning';
-import type {
-  SoundBuffer,
-  SoundContext,
-  SoundParam,
-  SoundSource,
-} from '../ports';
 import type { Services } from '../Services';
+import { Mixdown } from './Mixdown';
 import { NoteBank } from './NoteBank';
+import { Sources } from './Sources';
+import { Speaker } from './Speaker';
 
-/** A voice fades for this long, ending as the one that replaces it begins. */
-export const RELEASE_SECONDS = 0.008;
-/** The strings together, and a click beside them, stay under full scale. */
-const STRINGS_LEVEL = 0.8;
-const CLICK_LEVEL = { alone: 0.9, withStrings: 0.2 };
+/** What the strings and the melody may reach together. */
+export const STRINGS_LEVEL = 0.8;
+/** The melody has a voice of its own, and the strum gives up this share to it. */
+const MELODY = { string: STRING_COUNT, share: 0.45 };
+/** The strum stays down through the tune's rests. */
+const ACCOMPANY_SECONDS = 4;
 
 interface Voice {
-  pluck?: Pluck;
-  source: SoundSource;
-  gain: SoundParam;
+  pluck: Pluck;
   level: number;
   start: number;
   end: number;
+  fade(end: number): void;
 }
 
-/** Ten string voices and the click. Use only while the speaker is running. */
+/** One voice for each string and one for the melody. Make it once the speaker is running. */
 export class Voices {
+  readonly sources: Sources;
+  readonly mixdown: Mixdown;
+  private readonly bank: NoteBank;
+  /** Newest first, so that the oldest give way when room runs out. */
   private voices: Voice[] = [];
-  private readonly clicks = new Map<boolean, SoundBuffer>();
-  private readonly context: SoundContext;
+  private accompanyUntil = -Infinity;
 
-  constructor(private readonly services: Services) {
-    this.context = services.ports.sound.context();
+  constructor(services: Services) {
+    this.sources = new Sources(services.get(Speaker));
+    this.mixdown = new Mixdown(this.sources);
+    this.bank = services.get(NoteBank);
   }
 
-  pluck(pluck: Pluck, strokeTime: number): void {
-    const time = this.inPhase(pluck.midi, strokeTime + pluck.delay);
-    const level = (pluck.strength * STRINGS_LEVEL) / STRING_COUNT;
-    let room = STRINGS_LEVEL - level + 1e-9;
-    for (const voice of this.voices) {
-      if (voice.pluck && voice.end > time) {
-        if (voice.pluck.string === pluck.string || voice.level > room) {
-          this.fade(voice, time);
-        } else {
-          room -= voice.level;
-        }
-      }
-    }
-    this.sound(
-      this.services.get(NoteBank).take(pluck.midi, pluck.muted),
-      level,
-      time,
-      pluck,
-    );
+  /** When the last note will have died away. */
+  get end(): number {
+    return Math.max(0, ...this.voices.map(({ end }) => end));
   }
 
-  click(
-    accent: boolean,
-    company: keyof typeof CLICK_LEVEL,
-    time: number,
-  ): void {
-    const { sampleRate } = this.context;
-    let buffer = this.clicks.get(accent);
-    if (!buffer) {
-      buffer = this.context.createBuffer(
-        1,
-        Math.round(CLICK_SECONDS * sampleRate),
-        sampleRate,
-      );
-      renderClick(buffer.getChannelData(0), sampleRate, accent);
-      this.clicks.set(accent, buffer);
+  /** Each note gets a source, so it can sound at once and rings on through a stall. */
+  pluck(plucks: readonly Pluck[], time: number): void {
+    plucks.forEach(pluck => this.sound(pluck, time, false));
+  }
+
+  /** The notes sound when the mixdown is flushed. */
+  mix({ plucks = [], melody }: Step, time: number): void {
+    if (melody) {
+      this.accompanyUntil = time + ACCOMPANY_SECONDS;
     }
-    this.sound(buffer, CLICK_LEVEL[company], time);
+    const share = time < this.accompanyUntil ? 1 - MELODY.share : 1;
+    for (const pluck of joinUnisons(plucks)) {
+      this.sound({ ...pluck, strength: share * pluck.strength }, time, true);
+    }
+    if (melody) {
+      const { midi, seconds = RING_SECONDS } = melody;
+      const strength = MELODY.share * STRING_COUNT;
+      const { string } = MELODY;
+      const pluck = { string, midi, strength, delay: 0, muted: false };
+      this.fade(this.sound(pluck, time, true), time + seconds);
+    }
   }
 
   damp(time: number): void {
-    this.voices
-      .filter(voice => voice.end > time)
-      .forEach(voice => this.fade(voice, time));
+    this.voices.forEach(voice => this.fade(voice, time));
   }
 
-  /** Fades what is sounding and cancels what is still to come. */
-  silence(): void {
-    this.damp(this.context.currentTime + 2 * RELEASE_SECONDS);
+  private sound(pluck: Pluck, strokeTime: number, mixed: boolean): Voice {
+    const { bank, sources } = this;
+    const { midi, muted, slurred = false } = pluck;
+    const start = this.inPhase(midi, strokeTime + pluck.delay);
+    const level = (pluck.strength * STRINGS_LEVEL) / STRING_COUNT;
+    this.makeRoom(pluck.string, level, start);
+    const string = bank.stringFor(midi, muted);
+    const { currentTime, sampleRate } = sources.context;
+    const voice = {
+      pluck,
+      level,
+      start,
+      end: start + string.samples.length / sampleRate,
+      fade: mixed
+        ? this.mixdown.add(string, level, start, slurred)
+        : sources.play(bank.take(midi, muted), level, start),
+    };
+    this.voices = [
+      voice,
+      ...this.voices.filter(({ end }) => end > currentTime),
+    ];
+    return voice;
+  }
+
+  /** Ends the string's last note, and any that no longer fit. The melody is the last to give way. */
+  private makeRoom(string: number, level: number, time: number): void {
+    const ringing = this.voices.filter(({ end }) => end > time);
+    const isMelody = ({ pluck }: Voice): boolean =>
+      pluck.string === MELODY.string;
+    let room = STRINGS_LEVEL - level + 1e-9;
+    for (const voice of [
+      ...ringing.filter(isMelody),
+      ...ringing.filter(each => !isMelody(each)),
+    ]) {
+      if (voice.pluck.string === string || voice.level > room) {
+        this.fade(voice, time);
+      } else {
+        room -= voice.level;
+      }
+    }
   }
 
   /** Two identical voices half a period apart would cancel, which real strings never quite do. */
   private inPhase(midi: number, time: number): number {
     const twin = this.voices.find(
-      ({ pluck, start }) =>
-        pluck?.midi === midi && Math.abs(time - start) < 0.04,
+      ({ pluck, end }) => pluck.midi === midi && end > time,
     );
-    const hz = this.services.get(NoteBank).hzOf(midi);
+    const hz = this.bank.hzOf(midi);
     return twin ? twin.start + Math.round((time - twin.start) * hz) / hz : time;
   }
 
-  private sound(
-    buffer: SoundBuffer,
-    level: number,
-    start: number,
-    pluck?: Pluck,
-  ): void {
-    const { context } = this;
-    const now = context.currentTime;
-    const source = context.createBufferSource();
-    const amplifier = context.createGain();
-    source.buffer = buffer;
-    amplifier.gain.setValueAtTime(level, now);
-    source.connect(amplifier);
-    amplifier.connect(context.destination);
-    source.start(start);
-    const voice = {
-      pluck,
-      source,
-      gain: amplifier.gain,
-      level,
-      start,
-      end: start + buffer.duration,
-    };
-    // Newest first, so that the oldest give way when room runs out.
-    this.voices = [voice, ...this.voices.filter(({ end }) => end > now)];
-  }
-
   private fade(voice: Voice, end: number): void {
-    const from = Math.max(0, end - RELEASE_SECONDS);
-    voice.gain.setValueAtTime(voice.level, from);
-    voice.gain.linearRampToValueAtTime(0, end);
-    voice.source.stop(end);
-    voice.end = end;
+    if (end < voice.end) {
+      voice.end = end;
+      voice.fade(end);
+    }
   }
 }

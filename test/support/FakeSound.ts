@@ -15,16 +15,6 @@ class Param {
     this.setValueAtTime(value, time, true);
   }
 
-  cancelScheduledValues(time) {
-    // What a ramp has already played stays played.
-    const reached = { time, value: this.at(time), ramp: true };
-    const underWay = this.events.find(event => event.time >= time)?.ramp;
-    this.events = [
-      ...this.events.filter(event => event.time < time),
-      ...(underWay ? [reached] : []),
-    ];
-  }
-
   at(time) {
     let last = { time: 0, value: 1 };
     for (const event of this.events) {
@@ -59,6 +49,13 @@ class Source extends Node {
   startTime = null;
   stopTime = Infinity;
 
+  /** The size of each partial, by its order. */
+  partials = [0, 1];
+
+  setPeriodicWave(partials) {
+    this.partials = partials;
+  }
+
   start(time) {
     if (this.startTime !== null) {
       throw new Error('A source starts once');
@@ -80,6 +77,13 @@ class Source extends Node {
     );
   }
 }
+
+const waveAt = (partials, turns) =>
+  partials.reduce(
+    (total, size, order) =>
+      total + size * Math.sin(2 * Math.PI * order * turns),
+    0,
+  );
 
 export class FakeSound {
   sampleRate = 48000;
@@ -117,6 +121,13 @@ export class FakeSound {
     };
   }
 
+  createPeriodicWave(_, sines) {
+    const peak = Math.max(
+      ...Array.from({ length: 512 }, (__, i) => waveAt(sines, i / 512)),
+    );
+    return [...sines].map(size => size / peak);
+  }
+
   createGain = () => new Node();
 
   createBufferSource = () => {
@@ -136,6 +147,12 @@ export class FakeSound {
       .sort((a, b) => a.startTime - b.startTime);
   }
 
+  /** How many sources are sounding or waiting to. */
+  alive() {
+    return this.played().filter(source => source.endTime > this.currentTime)
+      .length;
+  }
+
   isSilentAfter(seconds = 0.05) {
     return this.played().every(
       source => source.endTime <= this.currentTime + seconds,
@@ -145,7 +162,7 @@ export class FakeSound {
   render(from, to) {
     const rate = this.sampleRate;
     const out = new Float32Array(Math.round((to - from) * rate));
-    const { sin, PI, round, min, max } = Math;
+    const { round, min, max } = Math;
     for (const source of this.played()) {
       const samples = source.buffer?.getChannelData(0);
       const first = round((source.startTime - from) * rate);
@@ -154,7 +171,10 @@ export class FakeSound {
         const time = max(from + i / rate, source.startTime);
         let value = samples
           ? (samples[i - first] ?? 0)
-          : sin((2 * PI * source.frequency.at(time) * (i - first)) / rate);
+          : waveAt(
+              source.partials,
+              (source.frequency.at(time) * (i - first)) / rate,
+            );
         for (
           let node = source.next;
           node !== this.destination;

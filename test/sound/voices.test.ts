@@ -1,10 +1,11 @@
+import { fixedPerformance } from '../../model/playback/performance';
 import { neckLayout } from '../../model/simulation/layout';
 import { NeckTouches } from '../../model/simulation/NeckTouches';
 import { crossing, single, strum } from '../../model/synthesis/strokes';
 import { TEMPLE_NATURAL } from '../../model/theory/tuning';
 import { LiveStrings } from '../../services/sound/LiveStrings';
 import { NoteBank } from '../../services/sound/NoteBank';
-import { Voices } from '../../services/sound/Voices';
+import { Scheduler } from '../../services/sound/Scheduler';
 import { fakePorts } from '../support/fakePorts';
 import { measureHz, peakOf, roughnessOf } from '../support/measure';
 import { startServices, wait } from '../support/services';
@@ -55,11 +56,13 @@ test('ten voices in unison, a loud melody note and a click never clip', async ()
     ...pluck,
     delay: 0,
   }));
-  for (const plucks of [unison, unison, single(76), unison]) {
-    await services.get(LiveStrings).play(plucks);
-    services.get(Voices).click(true, 'withStrings', sound.currentTime + 0.008);
-    await wait(40);
-  }
+  const steps = [unison, unison, single(76), unison].map(plucks => ({
+    seconds: 0.04,
+    plucks,
+    click: 'accent',
+  }));
+  await services.get(Scheduler).play('loud', fixedPerformance(steps));
+  await wait(300);
   expect(peakOf(sound.render(0, 0.3))).toBeGreaterThan(0.6);
   expect(peakOf(sound.render(0, 0.3))).toBeLessThan(1);
 });
@@ -89,12 +92,12 @@ test('sound that fails or is interrupted says so, and the next tap works', async
   const tap = () => services.get(LiveStrings).play(single(69));
   sound.failing = true;
   await tap();
-  expect(store.getState().notice).toBe('soundFailed');
+  expect(store.getState().notice.id).toBe('soundFailed');
   sound.failing = false;
   await tap();
   await wait(100);
   await system.emit('interrupted');
-  expect(store.getState().notice).toBe('soundInterrupted');
+  expect(store.getState().notice.id).toBe('soundInterrupted');
   expect(sound.isSilentAfter()).toBe(true);
   await tap();
   expect(sound.isSilentAfter()).toBe(false);

@@ -82,10 +82,13 @@ test.each([
   ]).toEqual([null, false, 'suspended']);
 });
 
-test('only one thing plays at a time, and a failed start shows as stopped', async () => {
+test('a tone sounds beside the click without clipping, and a failed start shows as stopped', async () => {
   const { scheduler, services, sound, system } = await metronome({ bpm: 100 });
   await services.get(SustainedTone).play(220);
-  expect(scheduler.playing.get()).toBeNull();
+  await wait(2000);
+  expect(scheduler.playing.get()).toBe('metronome');
+  expect(peakOf(sound.render(0, 2))).toBeGreaterThan(0.7);
+  expect(peakOf(sound.render(0, 2))).toBeLessThan(1);
   await system.emit('interrupted');
   sound.failing = true;
   await scheduler.play('song', { notes: [69], steps: [{ seconds: 1 }] });
