@@ -50,14 +50,15 @@ export function createMicrophone(session: AudioSession): MicrophonePort {
     }
   }
 
+  async function checkAccess(): Promise<MicrophoneAccess> {
+    const access = ACCESS[await check(permission)];
+    // Android tells only a request that it will not ask again.
+    return access === 'refused' && lastAnswer === 'denied' ? 'denied' : access;
+  }
+
   return {
-    async checkAccess() {
-      const access = ACCESS[await check(permission)];
-      // Android tells only a request that it will not ask again.
-      return access === 'refused' && lastAnswer === 'denied'
-        ? 'denied'
-        : access;
-    },
+    checkAccess,
+    wouldAsk: async () => (await checkAccess()) === 'refused',
 
     async requestAccess() {
       lastAnswer = ACCESS[await request(permission)];

@@ -17,6 +17,8 @@ export type CapturePurpose = 'measure' | 'record';
 export interface MicrophonePort {
   /** Never shows a dialog. */
   checkAccess(): Promise<MicrophoneAccess>;
+  /** Whether `requestAccess` may show the system's dialog. */
+  wouldAsk(): Promise<boolean>;
   requestAccess(): Promise<MicrophoneAccess>;
   /** Only with access granted. Positions count from 0 at each start. */
   start(purpose: CapturePurpose, onFrame: FrameListener): Promise<void>;

@@ -16,6 +16,7 @@ import { NumberSlider } from '../../widgets/NumberSlider';
 import { Screen } from '../../widgets/Screen';
 import { Toggle } from '../../widgets/Toggle';
 import { useNames } from '../../hooks/useNames';
+import { useNotation } from '../../hooks/useNotation';
 import { PalettePicker } from './PalettePicker';
 
 export function SettingsScreen({
@@ -26,7 +27,7 @@ export function SettingsScreen({
   const dispatch = useAppDispatch();
   const [theme, setTheme] = useSetting('theme');
   const [language, setLanguage] = useSetting('language');
-  const [notation, setNotation] = useSetting('notation');
+  const [notation, setNotation] = useNotation();
   const [leftHanded, setLeftHanded] = useSetting('leftHanded');
   const [chromatic, setChromatic] = useSetting('chromatic');
   const [a4Hz] = useSetting('a4Hz');

@@ -10,6 +10,7 @@ export const A4_RANGE = { min: 430, max: 450 };
 export const TAP_DELAY_RANGE = { min: -150, max: 500 };
 export const THEMES = ['light', 'dark', 'system'] as const;
 export const NOTATIONS = ['letter', 'solfege'] as const;
+export type Notation = (typeof NOTATIONS)[number];
 export const LANGUAGE_CHOICES = ['system', ...LANGUAGES] as const;
 
 const schema = v.object({

@@ -29,6 +29,7 @@ class FakeMicrophone {
   private position = 0;
 
   checkAccess = jest.fn(async () => this.access);
+  wouldAsk = jest.fn(async () => false);
   requestAccess = jest.fn(async () => this.access);
 
   start = jest.fn(async (_, onFrame) => {
