@@ -1,39 +1,77 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
+import { Icon } from '../widgets/Icon';
 import { NoticeBar } from './NoticeBar';
-import { TABS, renderTabBar } from './TabBar';
+import { renderTab, renderTabBar } from './TabBar';
 import { TabStack } from './TabStack';
 
 const Tabs = createBottomTabNavigator();
 
-const tabs = (
-  <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-    {TABS.map(({ name, first }) => {
-      const stack = <TabStack first={first} />;
-      return (
-        <Tabs.Screen key={name} name={name}>
-          {() => stack}
-        </Tabs.Screen>
-      );
-    })}
-  </Tabs.Navigator>
-);
+const TABS = (
+  [
+    { name: 'tune', icon: 'speedometer', first: 'Tuner' },
+    { name: 'learn', icon: 'school-outline', first: 'Courses' },
+    { name: 'practice', icon: 'target', first: 'Drills' },
+    { name: 'songs', icon: 'music', first: 'SongList' },
+    { name: 'more', icon: 'dots-horizontal', first: 'Menu' },
+  ] as const
+).map(({ name, icon, first }) => {
+  const stack = <TabStack first={first} />;
+  return {
+    name,
+    renderStack: () => stack,
+    tabBarIcon: ({ focused }: { focused: boolean }) => (
+      <Icon name={icon} tone={focused ? 'accent' : 'dim'} size={26} />
+    ),
+  };
+});
+
+const TAB_OPTIONS: BottomTabNavigationOptions = {
+  headerShown: false,
+  tabBarButton: renderTab,
+  tabBarStyle: { borderTopWidth: 0, elevation: 0 },
+  tabBarLabelStyle: { fontFamily: 'System', fontSize: 13 },
+  tabBarAllowFontScaling: false,
+};
 
 export function AppNavigation(): ReactElement {
-  const { mode, page } = useTheme();
+  const { t } = useTranslation();
+  const { mode, page, panel, accent, dim } = useTheme();
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
       dark: mode === 'dark',
-      colors: { ...DefaultTheme.colors, background: page, card: page },
+      colors: {
+        ...DefaultTheme.colors,
+        background: page,
+        card: panel,
+        primary: accent,
+      },
     }),
-    [mode, page],
+    [mode, page, panel, accent],
   );
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      {tabs}
+      <Tabs.Navigator
+        tabBar={renderTabBar}
+        screenOptions={{ ...TAB_OPTIONS, tabBarInactiveTintColor: dim }}
+      >
+        {TABS.map(({ name, tabBarIcon, renderStack }) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={{ title: t(`common.tabs.${name}`), tabBarIcon }}
+          >
+            {renderStack}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
       <NoticeBar />
     </NavigationContainer>
   );

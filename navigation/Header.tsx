@@ -6,11 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { Headline, TOUCH_SIZE } from '../Primitives';
 import { Button } from '../widgets/Button';
+import { SteppedBand } from '../widgets/Motif';
 
 const Bar = styled.View`
   flex-direction: row;
   align-items: center;
-  padding: 0 4px;
   background-color: ${({ theme }) => theme.panel};
 `;
 
@@ -18,7 +18,8 @@ const Side = styled.View`
   flex-direction: row;
   align-items: center;
   min-width: ${TOUCH_SIZE}px;
-  height: 52px;
+  height: ${TOUCH_SIZE}px;
+  margin: 0 4px;
 `;
 
 /** In characters. A longer title is set smaller, so that two lines fit the bar. */
@@ -42,30 +43,36 @@ const Header = memo(
   }) => {
     const navigation = useNavigation();
     const { t } = useTranslation();
+    const { top, left, right } = useSafeAreaInsets();
     return (
-      <Bar style={{ paddingTop: useSafeAreaInsets().top }}>
-        <Side>
-          {canGoBack && (
-            <Button
-              bare
-              iconOnly
-              icon="arrow-left"
-              label={t('common.back')}
-              onPress={() => navigation.goBack()}
-            />
-          )}
-        </Side>
-        <Name
-          $long={title.length > SHORT_TITLE || Boolean(actions)}
-          numberOfLines={2}
-          role="heading"
-          aria-level={1}
-          maxFontSizeMultiplier={1.3}
+      <>
+        <Bar
+          style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
         >
-          {title}
-        </Name>
-        <Side>{actions}</Side>
-      </Bar>
+          <Side>
+            {canGoBack && (
+              <Button
+                bare
+                iconOnly
+                icon="arrow-left"
+                label={t('common.back')}
+                onPress={() => navigation.goBack()}
+              />
+            )}
+          </Side>
+          <Name
+            $long={title.length > SHORT_TITLE || Boolean(actions)}
+            numberOfLines={2}
+            role="heading"
+            aria-level={1}
+            maxFontSizeMultiplier={1.3}
+          >
+            {title}
+          </Name>
+          <Side>{actions}</Side>
+        </Bar>
+        <SteppedBand />
+      </>
     );
   },
 );

@@ -2,9 +2,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
-import { renderHeader } from './Header';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RouteName, Routes } from '../components/routes';
 import { guardScreen } from './ScreenGuard';
+import { optionsOf } from './screenOptions';
 import { SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -13,16 +14,15 @@ const Stack = createNativeStackNavigator<Routes>();
 export function TabStack({ first }: { first: RouteName }): ReactElement {
   const { t } = useTranslation();
   const reducedMotion = useReducedMotion();
+  const { left, right } = useSafeAreaInsets();
   return (
     <Stack.Navigator
       initialRouteName={first}
       screenLayout={guardScreen}
       screenOptions={({ route }) => ({
+        ...optionsOf(route.name),
         title: t(`screens.${route.name}`),
-        headerShown: route.name !== 'Tuner',
-        header: renderHeader,
-        // A swipe from the edge would leave the screen in the middle of a chord.
-        gestureEnabled: route.name !== 'Simulation',
+        contentStyle: { paddingLeft: left, paddingRight: right },
         animation: reducedMotion ? 'none' : 'default',
       })}
     >

@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { Caption, Centred, Strong } from '../Primitives';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { Chakana } from './Motif';
 
 const Middle = styled(Centred)`
   padding: 32px 16px;
@@ -24,7 +25,9 @@ export function EmptyState({
 }: Props): ReactElement {
   return (
     <Middle>
-      <Icon name={icon} tone="accent" size={64} />
+      <Chakana size={108}>
+        <Icon name={icon} tone="accent" size={48} />
+      </Chakana>
       <Strong $centred>{title}</Strong>
       <Caption $centred>{detail}</Caption>
       {action && <Button {...action} />}
