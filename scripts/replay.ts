@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { WaveFile } from 'wavefile';
 import { FRAME_SIZE, type AudioFrame } from '../model/audio/frames';
-import type { Aim } from '../model/tuner/StringJudge';
-import { replayFrames } from './replayFrames';
+import { StrokeDetector } from '../model/hearing/StrokeDetector';
+import { replayFrames, type Aim } from './replayFrames';
+
+type Case = Aim & { file: string; mode?: string };
 
 interface WavFormat {
   sampleRate: number;
@@ -28,24 +30,32 @@ function readFrames(file: string): AudioFrame[] {
   );
 }
 
+/** Each mode plays a case's frames through a fresh listener, and returns what to print. */
+const MODES: Record<string, (input: AudioFrame[], each: Case) => object> = {
+  tune: replayFrames,
+  strokes(input) {
+    const detector = new StrokeDetector();
+    const seconds = input.flatMap(frame => detector.hear(frame) ?? []);
+    return { strokesMs: seconds.map(at => 1000 * at) };
+  },
+};
+
 const [casesFile] = process.argv.slice(2);
 if (!casesFile) {
   console.error('Usage: npm run -s replay -- cases.json (see docs/tuner.md)');
   process.exit(2);
 }
-const cases: (Aim & { file: string })[] = JSON.parse(
-  readFileSync(casesFile, 'utf8'),
-);
-for (const { file, ...aim } of cases) {
+const cases: Case[] = JSON.parse(readFileSync(casesFile, 'utf8'));
+for (const each of cases) {
+  const { file, mode = 'tune' } = each;
+  if (!Object.hasOwn(MODES, mode)) {
+    throw new Error(
+      `${file}: the mode must be one of ${Object.keys(MODES).join(', ')}`,
+    );
+  }
   const input = readFrames(file);
   const started = performance.now();
-  const { ticks, frames } = replayFrames(input, aim);
+  const result = MODES[mode](input, each);
   const cpuMs = performance.now() - started;
-  console.log(
-    JSON.stringify({
-      ticks,
-      frames: frames.map(({ atMs, hz }) => ({ atMs, hz })),
-      cpuMs,
-    }),
-  );
+  console.log(JSON.stringify({ ...result, cpuMs }));
 }

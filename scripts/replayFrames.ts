@@ -1,35 +1,42 @@
 import type { AudioFrame } from '../model/audio/frames';
-import type { Hearing } from '../model/hearing/hearing';
-import { PitchDetector } from '../model/hearing/PitchDetector';
-import { freshSession, withTick } from '../model/tuner/session';
-import { StringJudge, type Aim } from '../model/tuner/StringJudge';
+import type { Hearing, OpenStrings } from '../model/hearing/hearing';
+import { settings } from '../model/records/settings';
+import { freshSession } from '../model/tuner/session';
+import { checkStrum, type CheckedNote } from '../model/tuner/strum';
+import { Tuner } from '../model/tuner/Tuner';
+
+export interface Aim extends OpenStrings {
+  selected: number;
+}
 
 export interface Replay {
   ticks: { string: number; atMs: number }[];
   frames: Hearing[];
+  strums: { atMs: number; notes: CheckedNote[] }[];
 }
 
-/** Plays frames through a fresh tuner, with nothing ticked at the start. */
+/** Plays frames through a fresh tuner, with default settings and nothing ticked. */
 export function replayFrames(
   input: AudioFrame[],
   { midi, selected, a4Hz }: Aim,
 ): Replay {
-  const detector = new PitchDetector();
-  const judge = new StringJudge();
-  const ticks: Replay['ticks'] = [];
-  let session = { ...freshSession('replay'), selected };
-  const frames = input.map(frame => {
-    const hearing = detector.hear(frame);
-    const { ticked, pitch } = judge.judge(hearing, {
-      midi,
-      a4Hz,
-      selected: session.selected,
-    });
-    if (ticked && pitch) {
-      ticks.push({ string: session.selected, atMs: hearing.atMs });
-      session = withTick(session, midi[pitch.string], new Date().toISOString());
+  const tuner = new Tuner(
+    { ...settings.empty, midi, a4Hz },
+    { ...freshSession('replay'), selected },
+  );
+  const replay: Replay = { ticks: [], frames: [], strums: [] };
+  for (const frame of input) {
+    const tickBefore = tuner.view.lastTick;
+    const hearing = tuner.hear(frame);
+    const { atMs, strum } = hearing;
+    const { lastTick } = tuner.view;
+    replay.frames.push(hearing);
+    if (lastTick && lastTick !== tickBefore) {
+      replay.ticks.push({ string: lastTick.string, atMs });
     }
-    return hearing;
-  });
-  return { ticks, frames };
+    if (strum) {
+      replay.strums.push({ atMs, notes: checkStrum(strum, midi) });
+    }
+  }
+  return replay;
 }

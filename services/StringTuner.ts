@@ -1,155 +1,103 @@
+import { shallowEqual } from 'react-redux';
 import type { AudioFrame } from '../model/audio/frames';
-import type { Hearing } from '../model/hearing/hearing';
-import { PitchDetector } from '../model/hearing/PitchDetector';
-import { midiOfHz } from '../model/theory/pitch';
-import {
-  nearestString,
-  type Advice,
-  type Question,
-} from '../model/tuner/advice';
-import { Guide, PLUCK } from '../model/tuner/Guide';
-import { Needle, type Readout } from '../model/tuner/Needle';
-import { isAllTuned, withTick } from '../model/tuner/session';
-import { StringJudge, isSameAim, type Aim } from '../model/tuner/StringJudge';
+import { PLUCK, type Advice } from '../model/tuner/advice';
+import type { Readout } from '../model/tuner/Needle';
+import type { TunerSession } from '../model/tuner/session';
+import type { Answer } from '../model/tuner/StringInHand';
 import type { StrumCheck } from '../model/tuner/strum';
+import { Tuner, type Tick, type TunerSetup } from '../model/tuner/Tuner';
 import { sessionChanged } from '../slices/tunerSession';
-import { selectSession, selectString, selectTuning } from '../slices/tuning';
+import { selectSession, selectTuning } from '../slices/tuning';
 import { Live } from './Live';
 import type { Services } from './Services';
+import { Chime } from './sound/Chime';
 import { SustainedTone } from './sound/SustainedTone';
 
-/** The reference tone reaches the microphone late, and echoes: about 0.4 s. */
-const ECHO_FRAMES = 9;
-/** A pluck is followed once its name has had time to be corrected, if it is within a semitone of a string. */
-const FRAMES_BEFORE_FOLLOWING = 3;
-const FOLLOW_SEMITONES = 1;
+/** The reference tone reaches the microphone late, and echoes. */
+const ECHO_SECONDS = 0.4;
 
-/** The Tune screen's tuner: frames in; needle, advice and ticks out. Only ticks and selections reach the store. */
+/** Joins the tuner to the store, the speaker and the Tune screen. */
 export class StringTuner {
   readonly readout = new Live<Readout | null>(null);
   readonly advice = new Live<Advice>(PLUCK);
   /** Null while the needle has the dial. */
   readonly strum = new Live<StrumCheck | null>(null);
-  readonly lastTick = new Live<{ string: number; finished: boolean } | null>(
-    null,
-  );
+  readonly lastTick = new Live<Tick | null>(null);
 
-  private readonly detector = new PitchDetector();
-  private readonly judge = new StringJudge();
-  private guide = new Guide();
-  private needle = new Needle();
-  private aim: Aim;
-  private deafFrames = 0;
-  private following = { pluck: 0, frames: 0 };
+  private readonly tuner: Tuner;
+  private stored: TunerSession;
+  private deafSeconds = 0;
 
   constructor(private readonly services: Services) {
-    this.aim = this.storedAim();
-    services.store.subscribe(() => {
-      const aim = this.storedAim();
-      if (!isSameAim(aim, this.aim)) {
-        this.aim = aim;
-        this.clear();
-      }
+    const { store } = services;
+    this.stored = selectSession(store.getState());
+    this.tuner = new Tuner(this.setup(), this.stored);
+    store.subscribe(() => {
+      const stored = selectSession(store.getState());
+      this.tuner.update(
+        this.setup(),
+        stored === this.stored ? this.tuner.view.session : stored,
+      );
+      this.stored = stored;
+      this.publish();
     });
   }
 
   readonly hear = (frame: AudioFrame): void => {
     // Skipped frames are a gap to the detector, so our own tone never counts.
     if (this.services.get(SustainedTone).hz.get() !== null) {
-      this.deafFrames = ECHO_FRAMES;
+      this.deafSeconds = ECHO_SECONDS;
       this.clear();
-    } else if (this.deafFrames > 0) {
-      this.deafFrames--;
+    } else if (this.deafSeconds > 0) {
+      this.deafSeconds -= frame.samples.length / frame.sampleRate;
     } else {
-      const hearing = this.detector.hear(frame);
-      this.followPluck(hearing);
-      this.respond(hearing);
+      this.tuner.hear(frame);
+      this.publish();
     }
   };
 
-  answer(question: Question): void {
-    this.advice.set(this.guide.answer(question));
+  /** The player's own choice of string, which stays selected until it ticks. */
+  select(string: number): void {
+    this.tuner.select(string);
+    this.publish();
   }
 
-  /** Forgets the needle, the hold and the advice. */
+  answer(answer: Answer): void {
+    this.tuner.answer(answer);
+    this.publish();
+  }
+
+  /** Forgets the needle, the hold, the advice and the last strum. */
   readonly clear = (): void => {
-    this.judge.restart();
-    this.guide = new Guide();
-    this.needle = new Needle();
-    this.advice.set(PLUCK);
-    this.readout.set(null);
+    this.tuner.clear();
+    this.publish();
   };
 
-  private respond(hearing: Hearing): void {
-    const { aim, services } = this;
-    const session = selectSession(services.store.getState());
-    const verdict = this.judge.judge(hearing, aim);
-    const { pitch, hold, ticked } = verdict;
-    this.advice.set(this.guide.update(hearing, verdict, aim, session.tuned));
-    if (pitch === null) {
-      this.readout.set(this.needle.rest(hearing.atMs));
-      return;
+  private publish(): void {
+    const { store, ports } = this.services;
+    const { session, readout, advice, strum, lastTick } = this.tuner.view;
+    // A new figure for a peg waits for its note to end, so that a ringing string redraws only the dial.
+    const ringing = readout?.state === 'live' || readout?.state === 'holding';
+    const { cents } = ringing ? this.stored : session;
+    if (!shallowEqual({ ...session, cents }, this.stored)) {
+      this.stored = session;
+      store.dispatch(sessionChanged(session));
     }
-    const targetMidi = aim.midi[pitch.string];
-    if (ticked) {
-      const next = withTick(session, targetMidi, new Date().toISOString());
-      services.store.dispatch(sessionChanged(next));
-      services.ports.system.hapticTap();
-      this.clear();
-      this.lastTick.set({
-        string: aim.selected,
-        finished: isAllTuned(next) && !isAllTuned(session),
-      });
-    }
-    this.readout.set(
-      this.needle.move(
-        {
-          targetMidi,
-          cents: pitch.cents,
-          hold,
-          otherCents: null,
-          withheld: hearing.doubt,
-          pluck: hearing.pluck,
-        },
-        aim.a4Hz,
-        hearing.atMs,
-      ),
-    );
-  }
-
-  private followPluck(hearing: Hearing): void {
-    const { store } = this.services;
-    if (
-      !store.getState().settings.followPluck ||
-      hearing.hz === null ||
-      this.judge.isSpent(hearing)
-    ) {
-      return;
-    }
-    if (hearing.pluck !== this.following.pluck) {
-      this.following = { pluck: hearing.pluck, frames: 0 };
-    }
-    if (++this.following.frames === FRAMES_BEFORE_FOLLOWING) {
-      const { midi, selected, a4Hz } = this.aim;
-      const { tuned } = selectSession(store.getState());
-      const string = nearestString(
-        midiOfHz(hearing.hz, a4Hz),
-        midi,
-        tuned,
-        FOLLOW_SEMITONES,
-      );
-      if (string !== null && midi[string] !== midi[selected]) {
-        store.dispatch(selectString(string));
+    this.readout.set(readout);
+    this.advice.set(advice);
+    this.strum.set(strum);
+    if (lastTick !== this.lastTick.get()) {
+      this.lastTick.set(lastTick);
+      ports.system.hapticTap();
+      if (store.getState().settings.tickSound) {
+        this.services.get(Chime).play();
       }
     }
   }
 
-  private storedAim(): Aim {
+  private setup(): TunerSetup {
     const state = this.services.store.getState();
-    return {
-      midi: selectTuning(state).midi,
-      selected: selectSession(state).selected,
-      a4Hz: state.settings.a4Hz,
-    };
+    const { a4Hz, followPluck } = state.settings;
+    return { midi: selectTuning(state).midi, a4Hz, followPluck };
   }
 }

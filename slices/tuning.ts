@@ -49,13 +49,20 @@ export const changeA4 =
     }
   };
 
+/** False if the list is full. The ticks go only if a note of the tuning in use changed. */
 export const saveCustomTuning =
-  (tuning: CustomTuning): AppThunk =>
+  (tuning: CustomTuning): AppThunk<boolean> =>
   (dispatch, getState) => {
-    dispatch(customTunings.saved(tuning));
-    if (selectTuning(getState()).id === tuning.id) {
+    const before = selectTuning(getState()).midi;
+    const saved = dispatch(customTunings.saved(tuning));
+    if (
+      selectTuning(getState()).midi.some(
+        (note, string) => note !== before[string],
+      )
+    ) {
       dispatch(resetTicks());
     }
+    return saved;
   };
 
 export const deleteCustomTuning =

@@ -1,87 +1,107 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { guidanceLine } from '../../formatters/guidance';
 import { useLive, useService } from '../../hooks/services';
-import { useAppDispatch } from '../../hooks/store';
-import { adviceWording, sameOctaveWarning } from '../../formatters/advice';
-import type { Tuning } from '../../model/theory/tuning';
-import { isAllTuned, type TunerSession } from '../../model/tuner/session';
-import { Caption, Strong } from '../../Primitives';
-import { StringTuner } from '../../services/StringTuner';
-import { selectString } from '../../slices/tuning';
-import { Announcement } from '../../widgets/Announcement';
+import { useAppSelector } from '../../hooks/store';
 import { useNames } from '../../hooks/useNames';
+import { useNow } from '../../hooks/useNow';
+import type { Advice } from '../../model/tuner/advice';
+import { StringTuner } from '../../services/StringTuner';
+import { selectSession, selectTuning } from '../../slices/tuning';
+import { AdviceText } from './AdviceText';
 import { Answer, Banner, Line } from './Banner';
 
-const Spoken = styled(Announcement)`
-  flex: 1;
-`;
-
-interface Props {
-  tuning: Tuning;
-  session: TunerSession;
-  tonePlaying: boolean;
-}
-
-export function Guidance({
-  tuning,
-  session,
-  tonePlaying,
-}: Props): ReactElement {
+function Answers({ advice }: { advice: Advice }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const tuner = useService(StringTuner);
-  const advice = useLive(tuner.advice);
-  const setting = { t, names: useNames(), tuning, session };
-
-  if (
-    isAllTuned(session) &&
-    !tonePlaying &&
-    ['pluck', 'loud', 'silent'].includes(advice.kind)
-  ) {
-    const warning = sameOctaveWarning(setting);
-    return <Banner detail={warning} warning />;
-  }
-
-  const [headline, detail] = tonePlaying
-    ? [t('advice.tonePlaying'), t('advice.matchByEar')]
-    : adviceWording(advice, setting);
-  return (
-    <Line>
-      <Spoken text={`${headline}. ${detail ?? ''}`}>
-        <Strong $centred>{headline}</Strong>
-        {detail && (
-          <Caption $centred $tone={advice.kind === 'overTight' ? 'bad' : 'dim'}>
-            {detail}
-          </Caption>
-        )}
-      </Spoken>
-      {advice.kind === 'otherCourse' && (
+  const tuning = useAppSelector(selectTuning);
+  const answer = (name: 'newString' | 'thick' | 'thin'): ReactElement => (
+    <Answer
+      label={t(`advice.answers.${name}`)}
+      onPress={() => tuner.answer(name)}
+    />
+  );
+  switch (advice.kind) {
+    case 'otherCourse':
+      return (
         <>
           <Answer
-            label={t('advice.selectIt')}
-            onPress={() => dispatch(selectString(advice.string))}
+            label={t('advice.answers.select')}
+            onPress={() => tuner.select(advice.string)}
           />
           <Answer
             label={t('common.no')}
             onPress={() => tuner.answer(tuning.midi[advice.string])}
           />
         </>
-      )}
-      {advice.kind === 'slack' && (
+      );
+    case 'slack':
+      return (
         <>
-          <Answer
-            label={t('advice.newString')}
-            onPress={() => tuner.answer('slack')}
-          />
+          {answer('newString')}
           <Answer
             label={t('screens.Tunings')}
             onPress={() => navigation.navigate('Tunings')}
           />
         </>
-      )}
+      );
+    case 'thickOrThin':
+      return (
+        <>
+          {answer('thick')}
+          {answer('thin')}
+        </>
+      );
+    default:
+      return null;
+  }
+}
+
+export function Guidance({
+  tonePlaying,
+}: {
+  tonePlaying: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const tuner = useService(StringTuner);
+  const advice = useLive(tuner.advice);
+  const {
+    frame,
+    wording,
+    warning = false,
+  } = guidanceLine(
+    { advice, strum: useLive(tuner.strum) },
+    {
+      t,
+      names: useNames(),
+      tuning: useAppSelector(selectTuning),
+      session: useAppSelector(selectSession),
+    },
+    useNow(),
+  );
+
+  if (tonePlaying) {
+    return (
+      <Line>
+        <AdviceText
+          wording={[t('advice.tone.headline'), t('advice.tone.detail')]}
+        />
+      </Line>
+    );
+  }
+  if (frame === 'allInTune') {
+    return <Banner detail={wording[1]} warning={warning} />;
+  }
+  const tone = warning ? 'waiting' : 'dim';
+  return (
+    <Line>
+      <AdviceText
+        wording={wording}
+        tone={advice.kind === 'overTight' ? 'bad' : tone}
+      />
+      <Answers advice={advice} />
     </Line>
   );
 }

@@ -14,8 +14,6 @@ function eachString<Value>(
   return v.pipe(v.array(item), v.length(STRING_COUNT));
 }
 
-const FRESH = freshSession(DEFAULT_TUNING_ID);
-
 export const tunerSession: RecordType<TunerSession> = {
   ...singleRecord(
     v.object({
@@ -24,10 +22,10 @@ export const tunerSession: RecordType<TunerSession> = {
       selected: wholeNumber({ min: 0, max: STRING_COUNT - 1 }),
       heardMidi: eachString(v.nullable(wholeNumber(STRING_RANGE))),
       tunedAt: eachString(v.nullable(moment)),
-      marked: v.optional(eachString(v.boolean()), FRESH.marked),
-      cents: v.optional(eachString(v.nullable(v.number())), FRESH.cents),
+      marked: eachString(v.boolean()),
+      cents: eachString(v.nullable(v.number())),
     }),
-    FRESH,
+    freshSession(DEFAULT_TUNING_ID),
   ),
   merge(stored, changed) {
     if (stored.tuningId !== changed.tuningId) {
@@ -43,6 +41,12 @@ export const tunerSession: RecordType<TunerSession> = {
       ),
       tunedAt: changed.tunedAt.map(
         (at, string) => at ?? stored.tunedAt[string],
+      ),
+      marked: changed.marked.map((marked, string) =>
+        changed.tuned[string] ? marked : stored.marked[string],
+      ),
+      cents: changed.cents.map(
+        (cents, string) => cents ?? stored.cents[string],
       ),
     };
   },

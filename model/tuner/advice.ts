@@ -1,13 +1,24 @@
-import { courseOf, gaugeOf, partnerOf, type Gauge } from '../theory/tuning';
-import { IN_TUNE_CENTS } from './SettleTimer';
-import type { Aim, StringPitch } from './StringJudge';
+import type { Doubt } from '../hearing/hearing';
+import { courseOf, gaugeOf, type Gauge } from '../theory/tuning';
+import {
+  isKnownThin,
+  isOctaveUnder,
+  mayTick,
+  wasHeardTrue,
+  type Situation,
+  type StringPitch,
+} from './placing';
+import { needsTick } from './session';
+import { IN_TUNE_CENTS, isInBand } from './SettleTimer';
+import { NEAR_SEMITONES, nearestString } from './strings';
+import { SLACK_SEMITONES } from './Trail';
+import type { TwoStrings } from './twoStrings';
 
-export const NEEDLE_CENTS = 50;
-const SLACK_SEMITONES = 4;
+export const NEEDLE_CENTS = 100 * NEAR_SEMITONES;
+/** A ticked string has not slipped far by itself, so a far pitch is asked about more readily. */
+const ASK_SEMITONES_WHEN_TICKED = 2;
 
 export type Turn = 'tighten' | 'loosen';
-/** "New string?", or "Did you pluck this note's string?" */
-export type Question = 'slack' | number;
 
 interface Heard {
   heardMidi: number;
@@ -15,106 +26,164 @@ interface Heard {
 }
 
 /** What to do next. `turn` is for the selected string's peg, and is absent when that might be the wrong one. */
-export type Advice = { turn?: Turn } & (
-  | {
-      kind:
-        | 'pluck'
-        | 'beating'
-        | 'died'
-        | 'strayed'
-        | 'wrongPeg'
-        | 'loud'
-        | 'silent';
-    }
-  | { kind: 'hold'; gauge: Gauge | null }
-  | { kind: 'near'; gauge: Gauge | null; direction: Turn }
-  | { kind: 'partnerInTune'; gauge: Gauge }
-  | { kind: 'betweenOctaves'; heardMidi: number }
+export type Advice = { turn?: Turn; stuck?: boolean } & (
+  | { kind: 'pluck' | 'finished' | 'following' | 'loud' | 'silent' }
+  | { kind: 'hold' | 'died' | 'beating' | 'strayed' | 'again' | 'followed' }
+  | { kind: 'near'; turn: Turn }
+  | (TwoStrings & { kind: 'twoStrings' })
+  | { kind: 'partnerInTune' | 'partnerOff' | 'partnerOnly'; gauge: Gauge }
   | { kind: 'otherCourse'; string: number }
-  | (Heard & { kind: 'slack' | 'overTight' })
-  | (Heard & { kind: 'far'; turn: Turn; followToPeg: boolean })
+  | (Heard & {
+      kind:
+        | 'slack'
+        | 'thickOrThin'
+        | 'betweenOctaves'
+        | 'octaveUnder'
+        | 'overTight';
+    })
+  /** `orString` is another string whose note this is. */
+  | (Heard & {
+      kind: 'far';
+      turn: Turn;
+      newString: boolean;
+      orString: number | null;
+    })
 );
 
-/** The string nearest in pitch, if any is within `reach` semitones. An untuned one wins a tie. */
-export function nearestString(
-  heardMidi: number,
-  midi: readonly number[],
-  tuned: boolean[],
-  reach: number,
+export const PLUCK: Advice = { kind: 'pluck' };
+
+export function isQuestion({ kind }: Advice): boolean {
+  return kind === 'otherCourse' || kind === 'slack' || kind === 'thickOrThin';
+}
+
+export function turnFor(cents: number): Turn | undefined {
+  if (isInBand(cents)) {
+    return undefined;
+  }
+  return cents < 0 ? 'tighten' : 'loosen';
+}
+
+/** For a pitch within the dial's reach. */
+export function adviseNear(cents: number, doubt: Doubt | null): Advice {
+  const turn = turnFor(cents);
+  if (doubt === 'twoStrings') {
+    return { kind: 'beating' };
+  }
+  return turn ? { kind: 'near', turn } : { kind: doubt ?? 'hold' };
+}
+
+function heard(midi: number, { tuning, session }: Situation): Heard {
+  const heardMidi = Math.round(midi);
+  return {
+    heardMidi,
+    semitones: Math.abs(heardMidi - tuning[session.selected]),
+  };
+}
+
+function adviseOnPartner(pitch: StringPitch, situation: Situation): Advice {
+  const { tuning, session } = situation;
+  const gauge = pitch.midi < tuning[session.selected] ? 'thick' : 'thin';
+  if (isInBand(pitch.cents)) {
+    return {
+      kind: mayTick(pitch, session) ? 'partnerInTune' : 'partnerOnly',
+      gauge,
+    };
+  }
+  // On a pair strung the other way round, the first tick came from this string's note.
+  const swapped =
+    session.tuned[pitch.string] && !wasHeardTrue(pitch.string, situation);
+  return { kind: swapped ? 'partnerOff' : 'partnerOnly', gauge };
+}
+
+function otherCourseAt(
+  midi: number,
+  { tuning, session, inHand }: Situation,
 ): number | null {
-  const distances = midi.map(note => Math.abs(note - heardMidi));
-  const least = Math.min(...distances);
-  if (least > reach) {
-    return null;
-  }
-  const untuned = distances.findIndex(
-    (distance, string) => distance === least && !tuned[string],
-  );
-  return untuned >= 0 ? untuned : distances.indexOf(least);
+  const reach =
+    inHand.chosen || needsTick(session, session.selected)
+      ? NEAR_SEMITONES
+      : ASK_SEMITONES_WHEN_TICKED;
+  const string = nearestString(midi, tuning, session, reach);
+  return string === null ||
+    courseOf(string) === courseOf(session.selected) ||
+    tuning[string] === tuning[session.selected]
+    ? null
+    : string;
 }
 
-function adviseNear({ cents, string, midi }: StringPitch, aim: Aim): Advice {
-  const gauge = gaugeOf(aim.midi, string);
-  const inBand = Math.abs(cents) <= IN_TUNE_CENTS;
-  const direction = cents < 0 ? 'tighten' : 'loosen';
-  if (string === aim.selected || gauge === null) {
-    return inBand
-      ? { kind: 'hold', gauge }
-      : { kind: 'near', gauge, direction, turn: direction };
+/** Tightening is what snaps strings, so each other reading of a low pitch is ruled out first. */
+function adviseFarLow(
+  midi: number,
+  other: number | null,
+  situation: Situation,
+): Advice {
+  const { tuning, session, inHand } = situation;
+  const note = heard(midi, situation);
+  const newString = inHand.answers.has('newString');
+  const rose = inHand.trail.roseTo(midi);
+  if (gaugeOf(tuning, session.selected) === 'thin') {
+    if (!isKnownThin(midi, situation)) {
+      return { kind: 'thickOrThin', ...note };
+    }
+  } else if (note.semitones >= SLACK_SEMITONES && !newString) {
+    return { kind: 'slack', ...note };
   }
-  if (inBand) {
-    return { kind: 'partnerInTune', gauge };
-  }
-  // The thick string is selected, and might be what is sounding just under the high octave.
-  return gauge === 'thin' && cents < 0
-    ? { kind: 'betweenOctaves', heardMidi: Math.round(midi) }
-    : { kind: 'near', gauge, direction };
+  return isOctaveUnder(midi, tuning[session.selected]) && !rose
+    ? { kind: 'octaveUnder', ...note }
+    : {
+        kind: 'far',
+        ...note,
+        turn: 'tighten',
+        newString,
+        orString: rose ? null : other,
+      };
 }
 
-/** The advice for one reading. A question in `answered` is not asked again. */
+function adviseFarHigh(
+  { midi, string, cents }: StringPitch,
+  situation: Situation,
+): Advice {
+  const advice = { ...heard(midi, situation), turn: 'loosen' } as const;
+  if (string !== situation.session.selected) {
+    return { kind: 'betweenOctaves', ...advice };
+  }
+  return cents >= 100 - IN_TUNE_CENTS
+    ? { kind: 'overTight', ...advice }
+    : { kind: 'far', ...advice, newString: false, orString: null };
+}
+
+/** The advice for one string's pitch. */
 export function advise(
   pitch: StringPitch,
-  aim: Aim,
-  tuned: boolean[],
-  answered: ReadonlySet<Question>,
+  doubt: Doubt | null,
+  situation: Situation,
 ): Advice {
-  const { cents } = pitch;
-  if (Math.abs(cents) <= NEEDLE_CENTS) {
-    return adviseNear(pitch, aim);
+  const { tuning, session, inHand } = situation;
+  const { selected } = session;
+  const { midi } = pitch;
+  if (Math.abs(pitch.cents) <= NEEDLE_CENTS) {
+    return pitch.string === selected
+      ? adviseNear(pitch.cents, doubt)
+      : adviseOnPartner(pitch, situation);
   }
-  const other = nearestString(pitch.midi, aim.midi, tuned, NEEDLE_CENTS / 100);
+  const low = midi < tuning[selected];
+  if (low && pitch.string !== selected) {
+    return adviseOnPartner(pitch, situation);
+  }
+  const other = otherCourseAt(midi, situation);
+  // The other courses' notes all lie on a slack thin string's way up.
+  const slackThin =
+    low && gaugeOf(tuning, selected) === 'thin' && !session.tuned[selected];
   if (
     other !== null &&
-    courseOf(other) !== courseOf(aim.selected) &&
-    !answered.has(aim.midi[other])
+    !slackThin &&
+    !inHand.answers.has('newString') &&
+    !inHand.answers.has(tuning[other]) &&
+    !inHand.trail.leadsTo(midi)
   ) {
     return { kind: 'otherCourse', string: other };
   }
-
-  const heardMidi = Math.round(pitch.midi);
-  const gauge = gaugeOf(aim.midi, aim.selected);
-  const betweenPair =
-    (pitch.midi - aim.midi[aim.selected]) *
-      (pitch.midi - aim.midi[partnerOf(aim.selected)]) <
-    0;
-  if (gauge !== null && betweenPair) {
-    return {
-      kind: 'betweenOctaves',
-      heardMidi,
-      turn: gauge === 'thick' ? 'loosen' : undefined,
-    };
-  }
-
-  const heard = {
-    heardMidi,
-    semitones: Math.abs(heardMidi - aim.midi[pitch.string]),
-  };
-  const turn = cents < 0 ? 'tighten' : 'loosen';
-  if (cents >= 100 - IN_TUNE_CENTS) {
-    return { kind: 'overTight', ...heard, turn };
-  }
-  if (heard.semitones >= SLACK_SEMITONES && !answered.has('slack')) {
-    return { kind: 'slack', ...heard };
-  }
-  return { kind: 'far', ...heard, turn, followToPeg: cents < -100 };
+  return low
+    ? adviseFarLow(midi, other, situation)
+    : adviseFarHigh(pitch, situation);
 }

@@ -26,24 +26,60 @@ export function freshSession(tuningId: string): TunerSession {
   };
 }
 
-/** Ticks the selected string and moves to the next untuned one, wrapping round. */
-export function withTick(
+type PerString = Omit<TunerSession, 'tuningId' | 'selected'>;
+
+/** Changes what is kept about one string. */
+export function withString(
   session: TunerSession,
-  heardMidi: number,
-  at: string,
+  string: number,
+  changes: { [Field in keyof PerString]?: PerString[Field][number] },
 ): TunerSession {
-  const { selected } = session;
-  const set = <Value>(values: Value[], value: Value): Value[] =>
-    values.map((old, string) => (string === selected ? value : old));
-  const tuned = set(session.tuned, true);
-  const next = [...tuned, ...tuned].indexOf(false, selected);
+  const set = <Value>(values: Value[], value: Value | undefined): Value[] =>
+    value === undefined || value === values[string]
+      ? values
+      : values.map((old, each) => (each === string ? value : old));
   return {
     ...session,
-    tuned,
-    selected: next < 0 ? selected : next % STRING_COUNT,
-    heardMidi: set(session.heardMidi, heardMidi),
-    tunedAt: set(session.tunedAt, at),
+    tuned: set(session.tuned, changes.tuned),
+    heardMidi: set(session.heardMidi, changes.heardMidi),
+    tunedAt: set(session.tunedAt, changes.tunedAt),
+    marked: set(session.marked, changes.marked),
+    // Adding 0 turns -0 into 0.
+    cents: set(session.cents, changes.cents && Math.round(changes.cents) + 0),
   };
+}
+
+export function needsTick(
+  { tuned, marked }: TunerSession,
+  string: number,
+): boolean {
+  return !tuned[string] || marked[string];
+}
+
+/** Selects the first untuned string from the selected one on, wrapping round, or else the first marked one. */
+export function withNextSelected(session: TunerSession): TunerSession {
+  const due = isAllTuned(session)
+    ? session.marked
+    : session.tuned.map(tuned => !tuned);
+  const next = [...due, ...due].indexOf(true, session.selected);
+  return next < 0 ? session : { ...session, selected: next % STRING_COUNT };
+}
+
+/** Ticks the selected string and moves on. What was `heard` may be its octave partner. */
+export function withTick(
+  session: TunerSession,
+  heard: { string: number; midi: number; cents: number },
+  at: string,
+): TunerSession {
+  const measured = withString(session, heard.string, { cents: heard.cents });
+  return withNextSelected(
+    withString(measured, session.selected, {
+      tuned: true,
+      marked: false,
+      heardMidi: heard.midi,
+      tunedAt: at,
+    }),
+  );
 }
 
 export function isAllTuned(session: TunerSession): boolean {
@@ -70,6 +106,14 @@ export function standing(
 
 export function oldestTick(session: TunerSession): string | null {
   return session.tunedAt.filter(at => at !== null).sort()[0] ?? null;
+}
+
+/** Nylon drifts audibly in about this long. */
+const OLD_TICK_MS = 30 * 60_000;
+
+export function hasOldTicks(session: TunerSession, nowMs: number): boolean {
+  const oldest = oldestTick(session);
+  return oldest !== null && nowMs - Date.parse(oldest) >= OLD_TICK_MS;
 }
 
 /** A string of an octave course that was never heard, because its partner earned both ticks. */

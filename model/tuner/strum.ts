@@ -1,5 +1,5 @@
 import type { StrumNote } from '../hearing/hearing';
-import { IN_TUNE_CENTS } from './SettleTimer';
+import { isInBand } from './SettleTimer';
 
 /** From here a string is out by enough to mark it. */
 export const OFF_CENTS = 8;
@@ -15,15 +15,20 @@ export interface CheckedNote extends StrumNote {
 /** A strum that is still being measured, or its notes in string order. */
 export type StrumCheck = 'listening' | CheckedNote[];
 
+/** The value furthest from true. */
+export function furthest(cents: readonly number[]): number {
+  return cents.reduce((a, b) => (Math.abs(b) > Math.abs(a) ? b : a), 0);
+}
+
 export function verdictOf(cents: readonly number[]): StrumVerdict {
   if (cents.length === 0) {
     return 'unheard';
   }
-  const furthest = Math.max(...cents.map(Math.abs));
-  if (furthest <= IN_TUNE_CENTS) {
+  const worst = furthest(cents);
+  if (isInBand(worst)) {
     return 'fine';
   }
-  return furthest < OFF_CENTS ? 'close' : 'off';
+  return Math.abs(worst) < OFF_CENTS ? 'close' : 'off';
 }
 
 export function checkStrum(
