@@ -30,6 +30,7 @@ export function SettingsScreen({
   const [notation, setNotation] = useNotation();
   const [leftHanded, setLeftHanded] = useSetting('leftHanded');
   const [chromatic, setChromatic] = useSetting('chromatic');
+  const [tickSound, setTickSound] = useSetting('tickSound');
   const [a4Hz] = useSetting('a4Hz');
 
   return (
@@ -67,6 +68,12 @@ export function SettingsScreen({
         detail={t('settings.chromaticDetail')}
         value={chromatic}
         onChange={setChromatic}
+      />
+      <Toggle
+        label={t('settings.tickSound')}
+        detail={t('settings.tickSoundDetail')}
+        value={tickSound}
+        onChange={setTickSound}
       />
       <Group>
         <NumberSlider

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useLivePart, useService } from '../../hooks/services';
-import { useAppDispatch, useAppSelector, useSetting } from '../../hooks/store';
+import { useAppSelector, useSetting } from '../../hooks/store';
 import { useMicrophone } from '../../hooks/useMicrophone';
 import { useServiceWhileInFront } from '../../hooks/useServiceWhileInFront';
 import { hzOfMidi } from '../../model/theory/pitch';
@@ -11,7 +11,7 @@ import type { ScreenProps } from '../routes';
 import { Fill, Inset } from '../../Primitives';
 import { SustainedTone } from '../../services/sound/SustainedTone';
 import { StringTuner } from '../../services/StringTuner';
-import { selectSession, selectString, selectTuning } from '../../slices/tuning';
+import { selectSession, selectTuning } from '../../slices/tuning';
 import { MicrophoneHelp } from '../../widgets/MicrophoneHelp';
 import { Screen } from '../../widgets/Screen';
 import { useHandler } from '../../hooks/useLatest';
@@ -34,7 +34,6 @@ export function TunerScreen({
 }: ScreenProps<'Tuner'>): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
-  const dispatch = useAppDispatch();
   const tuning = useAppSelector(selectTuning);
   const session = useAppSelector(selectSession);
   const [a4Hz] = useSetting('a4Hz');
@@ -57,7 +56,7 @@ export function TunerScreen({
   }
 
   const select = useHandler((string: number) => {
-    dispatch(selectString(string));
+    tuner.select(string);
     if (trouble || tonePlaying) {
       playTone(string);
     }
@@ -95,11 +94,7 @@ export function TunerScreen({
             />
             {trace && <PitchTrace readout={tuner.readout} />}
             <TickAnnouncer />
-            <Guidance
-              tuning={tuning}
-              session={session}
-              tonePlaying={tonePlaying}
-            />
+            <Guidance tonePlaying={tonePlaying} />
           </>
         )}
         <Headstock

@@ -23,6 +23,7 @@ const schema = v.object({
   chromatic: v.boolean(),
   language: v.picklist(LANGUAGE_CHOICES),
   followPluck: v.boolean(),
+  tickSound: v.boolean(),
   pitchTrace: v.boolean(),
   tapDelayMs: wholeNumber(TAP_DELAY_RANGE),
   metronome: v.object({
@@ -44,6 +45,7 @@ export const settings = singleRecord(schema, {
   chromatic: false,
   language: 'system',
   followPluck: false,
+  tickSound: true,
   pitchTrace: false,
   tapDelayMs: 0,
   metronome: { bpm: 90, meter: '2/4', accent: true },
