@@ -7,6 +7,7 @@ import { SONGS } from '../../content/songs';
 import { TUNINGS } from '../../content/tuningList';
 import { QUESTIONS } from '../../model/drills';
 import chords from '../../model/theory/grips/chords.json';
+import type { Song } from '../../model/songs/song';
 import { checkLesson } from './checkLesson';
 import { checkSongs } from './checkSongs';
 import { CHORDS_FILE, chordTable } from './chordTable';
@@ -41,7 +42,7 @@ assert.deepEqual(
     course.lessonIds.map((id, i) => [course.id, i + 1, id]),
   ),
 );
-checkSongs(SONGS);
+checkSongs(SONGS as Song[]);
 LESSONS.forEach(checkLesson);
 assert(
   readFileSync(CHORDS_FILE, 'utf8') === chordTable(),
