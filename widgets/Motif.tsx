@@ -16,12 +16,18 @@ const BAND_HEIGHT = 7;
 export function Chakana({
   size,
   tone = 'panel',
+  colour,
   children,
-}: PropsWithChildren<{ size: number; tone?: Tone }>): ReactElement {
+}: PropsWithChildren<{
+  size: number;
+  tone?: Tone;
+  colour?: string;
+}>): ReactElement {
+  const theme = useTheme();
   return (
     <View>
       <Svg aria-hidden width={size} height={size} viewBox="-9 -9 18 18">
-        <Path d={CHAKANA} fill={useTheme()[tone]} />
+        <Path d={CHAKANA} fill={colour ?? theme[tone]} />
       </Svg>
       <Overlay style={StyleSheet.absoluteFill}>{children}</Overlay>
     </View>

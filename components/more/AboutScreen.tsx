@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { displayName, version } from '../../app.json';
@@ -6,30 +5,41 @@ import { libraries, paragraphs } from '../../content/licences.json';
 import {
   Body,
   Caption,
+  Centred,
   Column,
   Heading,
   Inset,
   Panel,
-  Strong,
   Title,
 } from '../../Primitives';
+import { Icon } from '../../widgets/Icon';
+import { List } from '../../widgets/List';
 import { ListRow } from '../../widgets/ListRow';
+import { Chakana } from '../../widgets/Motif';
+import { Section } from './Section';
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
   const [openName, setOpenName] = useState<string | null>(null);
   return (
     <Column>
-      <FlashList
+      <List
         data={libraries}
         ListHeaderComponent={
           <>
             <Inset>
+              <Centred>
+                <Chakana size={108}>
+                  <Icon name="guitar-acoustic" tone="accent" size={56} />
+                </Chakana>
+              </Centred>
               <Title>{displayName}</Title>
+              <Body $centred>{t('settings.tagline')}</Body>
               <Caption $centred>{t('settings.version', { version })}</Caption>
-              <Strong $centred>{t('settings.privacy')}</Strong>
-              <Body $centred>{t('settings.privacyDetail')}</Body>
             </Inset>
+            <Section icon="shield-check-outline" title={t('settings.privacy')}>
+              <Caption>{t('settings.privacyDetail')}</Caption>
+            </Section>
             <Inset>
               <Heading role="heading">{t('settings.licences')}</Heading>
             </Inset>
