@@ -34,6 +34,7 @@ const AREAS = [
 ];
 const DEVICE_LIBRARIES = [
   '@react-native-async-storage/*',
+  '@react-native-documents/*',
   '@sayem314/react-native-keep-awake',
   'react-native-audio-api',
   'react-native-audio-record',

@@ -4,6 +4,7 @@ import { App } from '../App';
 import { name } from '../app.json';
 import type { Ports } from '../services/ports';
 import { connectControls } from './controls';
+import { browserDocuments } from './ports/documents';
 import { createBrowserFiles } from './ports/files';
 import { BrowserMicrophone } from './ports/BrowserMicrophone';
 import { createBrowserSound } from './ports/sound';
@@ -21,6 +22,7 @@ const ports: Ports = {
   microphone,
   sound: createBrowserSound(),
   files: createBrowserFiles(),
+  documents: browserDocuments,
   system,
 };
 

@@ -1,8 +1,8 @@
 import { fromByteArray } from 'base64-js';
 import RNFS from 'react-native-fs';
-import Share from 'react-native-share';
 import Sound from 'react-native-sound';
 import type { FilesPort, Unsubscribe } from '../services/ports';
+import type { ShareFile } from './sharing';
 
 /** Joined on each use, because the document folder moves on iOS. */
 const inDocuments = (path: string): string =>
@@ -33,11 +33,7 @@ function play(path: string, onEnd: (played: boolean) => void): Unsubscribe {
   };
 }
 
-export function createFiles(): FilesPort {
-  // Android shares only from the cache. The other app may read a copy late, so copies go at the next launch.
-  const shareFolder = `${RNFS.CachesDirectoryPath}/shared`;
-  const cleared = removeIfThere(shareFolder).catch(() => undefined);
-
+export function createFiles(shareFile: ShareFile): FilesPort {
   return {
     makeFolder: path =>
       RNFS.mkdir(inDocuments(path), { NSURLIsExcludedFromBackupKey: true }),
@@ -55,17 +51,9 @@ export function createFiles(): FilesPort {
     remove: path => removeIfThere(inDocuments(path)),
     freeBytes: async () => (await RNFS.getFSInfo()).freeSpace,
     play,
-
-    async share(path, fileName) {
-      await cleared;
-      const folder = `${shareFolder}/${Date.now()}`;
-      await RNFS.mkdir(folder);
-      await RNFS.copyFile(inDocuments(path), `${folder}/${fileName}`);
-      await Share.open({
-        url: `file://${folder}/${encodeURIComponent(fileName)}`,
-        type: 'audio/wav',
-        failOnCancel: false,
-      });
-    },
+    share: (path, fileName) =>
+      shareFile(fileName, 'audio/wav', copy =>
+        RNFS.copyFile(inDocuments(path), copy),
+      ),
   };
 }

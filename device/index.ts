@@ -1,12 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Ports } from '../services/ports';
 import { AudioSession } from './AudioSession';
+import { createDocuments } from './documents';
 import { createFiles } from './files';
 import { createMicrophone } from './microphone';
+import { createSharing } from './sharing';
 import { system } from './system';
 
 export function createDevicePorts(): Ports {
   const session = new AudioSession();
+  const shareFile = createSharing();
   return {
     storage: {
       read: async key => (await AsyncStorage.getItem(key)) ?? null,
@@ -16,7 +19,8 @@ export function createDevicePorts(): Ports {
     },
     microphone: createMicrophone(session),
     sound: session,
-    files: createFiles(),
+    files: createFiles(shareFile),
+    documents: createDocuments(shareFile),
     system,
   };
 }

@@ -58,7 +58,6 @@ export function createMicrophone(session: AudioSession): MicrophonePort {
 
   return {
     checkAccess,
-    wouldAsk: async () => (await checkAccess()) === 'refused',
 
     async requestAccess() {
       lastAnswer = ACCESS[await request(permission)];

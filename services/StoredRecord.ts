@@ -2,6 +2,7 @@ import { RECORD_TYPES, type RecordName, type Records } from '../model/records';
 import { readVersion, versionOf } from '../model/records/versions';
 import { noticeShown, noticeWithdrawn } from '../slices/notice';
 import { recordsReplaced, type AppStore } from '../slices/store';
+import { recordRead } from '../slices/unread';
 import type { StoragePort } from './ports';
 
 const RETRY_MS = 5000;
@@ -12,8 +13,6 @@ const keyOf = (name: RecordName, version: number): string =>
 
 /** One record type's key: reads it, and keeps it up to date without ever losing what it held. */
 export class StoredRecord<Name extends RecordName> {
-  /** The key could not be read, so the store holds only the changes since launch. */
-  unread = false;
   private readonly key: string;
   private damagedText: string | null = null;
   private unsaved = false;
@@ -26,15 +25,6 @@ export class StoredRecord<Name extends RecordName> {
     private readonly storage: StoragePort,
   ) {
     this.key = keyOf(name, versionOf(name));
-  }
-
-  async load(): Promise<Records[Name]> {
-    try {
-      return await this.read();
-    } catch {
-      this.unread = true;
-      return RECORD_TYPES[this.name].empty;
-    }
   }
 
   async save(store: AppStore): Promise<void> {
@@ -75,9 +65,9 @@ export class StoredRecord<Name extends RecordName> {
   }
 
   private async protectOldValue(store: AppStore): Promise<void> {
-    if (this.unread) {
+    if (store.getState().unread.includes(this.name)) {
       const stored = await this.read();
-      this.unread = false;
+      store.dispatch(recordRead(this.name));
       const current: Records = store.getState();
       store.dispatch(
         recordsReplaced({
@@ -112,9 +102,7 @@ export class StoredRecord<Name extends RecordName> {
   }
 
   /** Falls back on an earlier version's key, which is left as it is. */
-  private async read(
-    version: number = versionOf(this.name),
-  ): Promise<Records[Name]> {
+  async read(version: number = versionOf(this.name)): Promise<Records[Name]> {
     const { empty } = RECORD_TYPES[this.name];
     const text = await this.storage.read(keyOf(this.name, version));
     if (text === null) {

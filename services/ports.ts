@@ -17,8 +17,6 @@ export type CapturePurpose = 'measure' | 'record';
 export interface MicrophonePort {
   /** Never shows a dialog. */
   checkAccess(): Promise<MicrophoneAccess>;
-  /** Whether `requestAccess` may show the system's dialog. */
-  wouldAsk(): Promise<boolean>;
   requestAccess(): Promise<MicrophoneAccess>;
   /** Only with access granted. Positions count from 0 at each start. */
   start(purpose: CapturePurpose, onFrame: FrameListener): Promise<void>;
@@ -97,6 +95,15 @@ export interface FilesPort {
   share(path: string, fileName: string): Promise<void>;
 }
 
+/** Files outside the app, which only the player can choose. */
+export interface DocumentsPort {
+  shareJson(fileName: string, text: string): Promise<void>;
+  /** A file over `maxBytes` is not read. */
+  pickText(
+    maxBytes: number,
+  ): Promise<{ text: string } | 'cancelled' | 'tooLarge'>;
+}
+
 export type SystemEvent =
   'foreground' | 'background' | 'interrupted' | 'interruptionEnded';
 
@@ -114,5 +121,6 @@ export interface Ports {
   microphone: MicrophonePort;
   sound: SoundPort;
   files: FilesPort;
+  documents: DocumentsPort;
   system: SystemPort;
 }

@@ -6,6 +6,8 @@ export const NOTICES = {
   soundFailed: 'bad',
   soundInterrupted: 'waiting',
   listFull: 'waiting',
+  backupTooLong: 'bad',
+  backupRestored: 'good',
 } as const;
 
 interface Notice {

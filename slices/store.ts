@@ -9,7 +9,7 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import type { Records } from '../model/records';
+import type { RecordName, Records } from '../model/records';
 import { drillResultsReducer } from './drillResults';
 import {
   customTunings,
@@ -22,6 +22,7 @@ import {
 import { noticeSlice } from './notice';
 import { settingsSlice } from './settings';
 import { tunerSessionSlice } from './tunerSession';
+import { unreadSlice } from './unread';
 
 const slices = combineReducers({
   settings: settingsSlice.reducer,
@@ -34,6 +35,7 @@ const slices = combineReducers({
   recordings: recordings.reducer,
   stringChanges: stringChanges.reducer,
   notice: noticeSlice.reducer,
+  unread: unreadSlice.reducer,
 });
 
 export type AppState = ReturnType<typeof slices>;
@@ -55,10 +57,14 @@ const reducer: Reducer<AppState> = (state, action) => {
   return recordsReplaced.match(action) ? { ...next, ...action.payload } : next;
 };
 
-export function createStore(records: Records, saving: Middleware): AppStore {
+export function createStore(
+  records: Records,
+  unread: RecordName[],
+  saving: Middleware,
+): AppStore {
   return configureStore({
     reducer,
-    preloadedState: { ...records, notice: null },
+    preloadedState: { ...records, unread, notice: null },
     // The development checks walk every record on each action, and the schemas already cover them.
     middleware: defaults =>
       defaults({ immutableCheck: false, serializableCheck: false }).prepend(

@@ -1,3 +1,4 @@
+import { keepLocalCopy, pick } from '@react-native-documents/picker';
 import { AppState } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
 import AudioRecord from 'react-native-audio-record';
@@ -12,6 +13,14 @@ const mockInterruptionListeners = [];
 
 jest.mock('@react-native-async-storage/async-storage', () => ({
   getItem: async () => undefined,
+}));
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(async () => [
+    { status: 'success', localUri: 'file:///caches/a%20b/picked' },
+  ]),
+  isErrorWithCode: error => 'code' in error,
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
 }));
 jest.mock('@sayem314/react-native-keep-awake', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({}));
@@ -28,8 +37,11 @@ jest.mock('react-native-permissions', () => ({
 jest.mock('react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
   CachesDirectoryPath: '/caches',
-  exists: async path => path === '/caches/shared',
-  unlink: jest.fn(),
+  exists: async () => false,
+  unlink: jest.fn(async () => {}),
+  stat: async () => ({ size: 5 }),
+  readFile: jest.fn(async () => 'words'),
+  writeFile: jest.fn(),
   mkdir: jest.fn(),
   copyFile: jest.fn(),
   write: jest.fn(),
@@ -220,4 +232,41 @@ test('a playback cancelled while loading is released and never plays', () => {
   expect(sound.release).toHaveBeenCalled();
   expect(sound.play).not.toHaveBeenCalled();
   expect(onEnd).not.toHaveBeenCalled();
+});
+
+test('a backup is shared from a file in the cache', async () => {
+  await ports.documents.shareJson('clavija.json', '{}');
+  const [path, text] = RNFS.writeFile.mock.lastCall;
+  expect([path, text]).toEqual([
+    expect.stringMatching(/^\/caches\/shared\/\d+\/clavija.json$/),
+    '{}',
+  ]);
+  expect(Share.open.mock.lastCall[0]).toMatchObject({
+    url: `file://${path}`,
+    type: 'application/json',
+  });
+});
+
+test('a picked file is read from a copy, which is then removed', async () => {
+  pick.mockResolvedValue([{ uri: 'content://1', size: 5 }]);
+  expect(await ports.documents.pickText(5)).toEqual({ text: 'words' });
+  expect(RNFS.unlink).toHaveBeenLastCalledWith('file:///caches/a b/picked');
+});
+
+test.each([
+  [5, 0],
+  [null, 1],
+])(
+  'a file too large is not read, when the picker gives its size as %s',
+  async (size, copies) => {
+    pick.mockResolvedValue([{ uri: 'content://1', size }]);
+    expect(await ports.documents.pickText(4)).toBe('tooLarge');
+    expect(keepLocalCopy).toHaveBeenCalledTimes(copies);
+    expect(RNFS.readFile).not.toHaveBeenCalled();
+  },
+);
+
+test('closing the picker is no error', async () => {
+  pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+  expect(await ports.documents.pickText(5)).toBe('cancelled');
 });

@@ -29,7 +29,6 @@ class FakeMicrophone {
   private position = 0;
 
   checkAccess = jest.fn(async () => this.access);
-  wouldAsk = jest.fn(async () => false);
   requestAccess = jest.fn(async () => this.access);
 
   start = jest.fn(async (_, onFrame) => {
@@ -125,6 +124,10 @@ export function fakePorts(stored: Stored = {}) {
     microphone: new FakeMicrophone(),
     sound: new FakeSound(),
     files: new FakeFiles(),
+    documents: {
+      shareJson: jest.fn(async () => {}),
+      pickText: jest.fn(async () => 'cancelled'),
+    },
     system: new FakeSystem(),
   };
 }
