@@ -1,12 +1,13 @@
-import { AudioContext, AudioManager } from 'react-native-audio-api';
+import { AudioManager, type AudioContext } from 'react-native-audio-api';
 import { createQueue } from '../model/createQueue';
 import type { CapturePurpose, SoundPort } from '../services/ports';
+import { RenewableContext } from './RenewableContext';
 
 /** The one owner of the system's audio session, which the microphone and the speaker share. */
 export class AudioSession implements SoundPort {
   /** Every change of session, and the capture call that goes with it, runs through here. */
   readonly enqueue = createQueue();
-  private audioContext: AudioContext | null = null;
+  private readonly output = new RenewableContext();
   private capture: CapturePurpose | null = null;
   private playing = false;
   private observing = false;
@@ -20,8 +21,7 @@ export class AudioSession implements SoundPort {
   }
 
   context(): AudioContext {
-    this.audioContext ??= new AudioContext();
-    return this.audioContext;
+    return this.output.current();
   }
 
   start(): Promise<void> {
@@ -30,9 +30,7 @@ export class AudioSession implements SoundPort {
       if (this.capture === null) {
         await this.apply();
       }
-      if (this.context().state !== 'running') {
-        await this.context().resume();
-      }
+      await this.output.resume();
     });
   }
 
@@ -42,7 +40,7 @@ export class AudioSession implements SoundPort {
         return;
       }
       this.playing = false;
-      await this.audioContext?.suspend();
+      await this.output.suspend();
       if (this.capture === null) {
         await this.apply();
       }

@@ -9,6 +9,8 @@ import Sound from 'react-native-sound';
 import { createDevicePorts } from '../device';
 
 const mockCalls = [];
+const mockFaults = [];
+const mockRates = [];
 const mockInterruptionListeners = [];
 
 jest.mock('@react-native-async-storage/async-storage', () => ({
@@ -53,9 +55,32 @@ jest.mock('react-native-audio-record', () => ({
   on: jest.fn(),
 }));
 jest.mock('react-native-audio-api', () => ({
+  // As AudioPlayer.cpp behaves: it takes time to start, and a second resume meanwhile ruins it.
   AudioContext: class {
-    resume = async () => mockCalls.push('resume');
-    suspend = async () => mockCalls.push('suspend');
+    state = 'suspended';
+    fault = mockFaults.shift();
+    constructor({ sampleRate = mockRates.shift() }) {
+      this.sampleRate = sampleRate;
+    }
+    resume = async () => {
+      mockCalls.push('resume');
+      if (this.starting || this.fault === 'refuses') {
+        clearTimeout(this.starting);
+        throw new Error('Failed to resume audio context.');
+      }
+      if (this.fault === 'hangs') {
+        await new Promise(() => {});
+      }
+      this.starting = setTimeout(() => {
+        this.starting = null;
+        this.state = this.fault === 'stalls' ? 'suspended' : 'running';
+      }, 20);
+    };
+    suspend = async () => {
+      this.state = 'suspended';
+      mockCalls.push('suspend');
+    };
+    close = async () => mockCalls.push('close');
   },
   AudioManager: {
     setAudioSessionOptions: ({ iosCategory, iosMode }) =>
@@ -76,7 +101,9 @@ const interrupt = type =>
 let ports;
 
 beforeEach(() => {
+  jest.useRealTimers();
   jest.clearAllMocks();
+  mockRates.splice(0, 2, 48000, 44100);
   mockCalls.length = mockInterruptionListeners.length = 0;
   ports = createDevicePorts();
 });
@@ -172,6 +199,45 @@ test('sound leaves the session alone while the microphone is on', async () => {
   await ports.sound.start();
   await ports.sound.stop();
   expect(takeCalls()).toBe('resume suspend');
+});
+
+test('the notes of a first strum resume the stream once, and wait until it runs', async () => {
+  await Promise.all([
+    ports.sound.start(),
+    ports.sound.start(),
+    ports.sound.start(),
+  ]);
+  expect(takeCalls().match(/resume|close/g)).toEqual(['resume']);
+  expect(ports.sound.context().state).toBe('running');
+});
+
+test.each([
+  ['refuses', true],
+  ['stalls', true],
+  ['hangs', false],
+])(
+  'a stream that %s is replaced by one of the same rate',
+  async (fault, closed) => {
+    jest.useFakeTimers();
+    mockFaults.push(fault);
+    await Promise.all([
+      ports.sound.start(),
+      jest.advanceTimersByTimeAsync(2000),
+    ]);
+    expect(ports.sound.context()).toMatchObject({
+      state: 'running',
+      sampleRate: 48000,
+      fault: undefined,
+    });
+    expect(takeCalls().includes('close')).toBe(closed);
+  },
+);
+
+test('when a new stream fails too the start fails, and the next one works', async () => {
+  mockFaults.push('refuses', 'refuses');
+  await expect(ports.sound.start()).rejects.toThrow('did not start');
+  await ports.sound.start();
+  expect(ports.sound.context().state).toBe('running');
 });
 
 test('interruptions are still observed through a call, so that its end is heard', async () => {
