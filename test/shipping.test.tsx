@@ -114,6 +114,26 @@ test('the capture library writes no file and leaves the audio session alone', ()
   );
 });
 
+test('the capture library has what NativeEventEmitter asks of it on Android', () => {
+  expect(
+    filesIn('node_modules/react-native-audio-record', /Module\.java$/)
+      .map(read)
+      .join(),
+  ).toMatch(
+    /@ReactMethod\s+public void addListener.*@ReactMethod\s+public void removeListeners/s,
+  );
+});
+
+test.each([
+  'Info.plist',
+  'en.lproj/InfoPlist.strings',
+  'es.lproj/InfoPlist.strings',
+])('%s gives the purposes that the App Store asks for', file => {
+  expect(
+    read(`ios/Clavija/${file}`).match(/NS\w+(?=UsageDescription)/g),
+  ).toEqual(['NSMicrophone', 'NSPhotoLibrary']);
+});
+
 test('both phone projects carry the app’s version and nothing of the template’s name', () => {
   const files = [
     'android/app/src',
