@@ -1,5 +1,7 @@
 import { RECORD_NAMES, RECORD_TYPES } from '../model/records';
-import { favourites } from '../slices/lists';
+import { LIST_LIMITS } from '../model/records/limits';
+import { sequence } from '../model/range';
+import { favourites, stringChanges } from '../slices/lists';
 import { settingsChanged } from '../slices/settings';
 import { recordsReplaced } from '../slices/store';
 import { selectSession, selectString, selectTuning } from '../slices/tuning';
@@ -201,4 +203,85 @@ test('an unknown tuning gives temple natural, without the other tuning’s ticks
   );
   expect(selectTuning(store.getState()).id).toBe('natural');
   expect(selectSession(store.getState()).tuned).not.toContain(true);
+});
+
+test('only the last three damaged copies of a key are kept', async () => {
+  const ports = fakePorts();
+  for (const text of ['a', 'b', 'c', 'd', 'e']) {
+    ports.storage.values.set(keyOf('settings'), text);
+    (await startServices(ports)).store.dispatch(
+      settingsChanged({ paletteId: 2 }),
+    );
+    await wait(10);
+  }
+  const copies = [...ports.storage.values].filter(([key]) =>
+    key.includes('.damaged.'),
+  );
+  expect(copies.map(([, text]) => text)).toEqual(['c', 'd', 'e']);
+});
+
+test('a record whose shape has changed is upgraded from its old key, which stays', async () => {
+  const ports = fakePorts({ stringChanges: ['2026-05-01'] });
+  const upgraded = jest.replaceProperty(RECORD_TYPES, 'stringChanges', {
+    ...RECORD_TYPES.stringChanges,
+    upgrades: [
+      dates => dates.map(date => ({ ...filled.stringChanges[0], date })),
+    ],
+  });
+  const { store, storage } = await startServices(ports);
+  store.dispatch(stringChanges.saved(filled.stringChanges[1]));
+  await wait();
+  const reopened = (await startServices(ports)).store.getState();
+  upgraded.restore();
+  expect(reopened.stringChanges).toMatchObject([
+    { date: '2026-05-01' },
+    filled.stringChanges[1],
+  ]);
+  expect(await storage.keys()).toEqual([
+    keyOf('stringChanges'),
+    'clavija.stringChanges.v2',
+  ]);
+  expect(storage.record('stringChanges')).toEqual(['2026-05-01']);
+});
+
+describe('at a list’s limit', () => {
+  const limit = LIST_LIMITS.stringChanges;
+  const longest = i => ({
+    id: String(i).padStart(36, '0'),
+    date: '2026-05-01',
+    note: '🎵'.repeat(200),
+    playMinutes: 99999,
+  });
+  const openWith = count =>
+    startServices(fakePorts({ stringChanges: sequence(count).map(longest) }));
+
+  test('the last item fits, and the next is refused until one goes', async () => {
+    const { store } = await openWith(limit - 1);
+    expect(store.dispatch(stringChanges.saved(longest('last')))).toBe(true);
+    expect(store.dispatch(stringChanges.saved(longest('next')))).toBe(false);
+    expect(store.dispatch(stringChanges.hasRoom())).toBe(false);
+    expect(store.getState().stringChanges).toHaveLength(limit);
+    expect(store.getState().notice).toEqual({
+      id: 'listFull',
+      values: { limit },
+    });
+    store.dispatch(stringChanges.removed(longest(0).id));
+    expect(store.getState().notice).toBeNull();
+    expect(store.dispatch(stringChanges.saved(longest('next')))).toBe(true);
+  });
+
+  test('a longer list from before opens whole and can be edited', async () => {
+    const { store } = await openWith(limit + 5);
+    expect(
+      store.dispatch(stringChanges.saved({ ...longest(3), note: '' })),
+    ).toBe(true);
+    expect(store.getState().stringChanges).toHaveLength(limit + 5);
+  });
+
+  test('nothing is stored that Android could not read back', async () => {
+    const { store } = await openWith(0);
+    expect(store.dispatch(stringChanges.saved(longest('ñ'.repeat(1e6))))).toBe(
+      false,
+    );
+  });
 });
