@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { Settings } from '../model/records/settings';
+import type { Notation } from '../model/records/settings';
 import { spellScale, type ScaleType } from '../model/theory/scales';
 import {
   accidentalsOf,
@@ -12,7 +12,7 @@ import {
   type Key,
   type Spelling,
 } from '../model/theory/spelling';
-import type { Chord } from '../model/theory/chords';
+import { parseChord, type Chord } from '../model/theory/chords';
 import { pitchClass } from '../model/theory/pitch';
 import {
   nearestTransposition,
@@ -32,6 +32,8 @@ export interface NoteNames {
   chord(chord: Chord, key?: Key): string;
   key(key: Key, tonic?: Spelling): string;
   scale(root: number, type: ScaleType): string;
+  /** Names each note or chord written in braces: "from {E7} to {A} minor". */
+  prose(text: string): string;
 }
 
 /** Half a step down is F♯ B D♯ G♯ D♯, as in its key. A string that the player moved has no key. */
@@ -42,10 +44,7 @@ function spellString({ midi }: Strings, string: number): Spelling {
     : spellPlainly(midi[string]);
 }
 
-export function noteNames(
-  t: TFunction,
-  notation: Settings['notation'],
-): NoteNames {
+export function noteNames(t: TFunction, notation: Notation): NoteNames {
   const letters = t(`music.letters.${notation}`).split(' ');
   const names: NoteNames = {
     note(spelling) {
@@ -75,6 +74,10 @@ export function noteNames(
     chord: ({ root, type }, key) =>
       names.note(key ? simplified(spellInKey(root, key)) : spellPlainly(root)) +
       (type === 'major' ? '' : type.replace('b', '♭')),
+    prose: text =>
+      text.replace(/\{(.+?)\}/g, (_, symbol) =>
+        names.chord(parseChord(symbol)),
+      ),
     scale: (root, type) =>
       `${names.note(spellScale(root, type)[0])} ${t(`music.scales.${type}`).toLowerCase()}`,
     key: (key, tonic = spellTonic(key)) =>

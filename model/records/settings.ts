@@ -19,7 +19,8 @@ const schema = v.object({
   theme: v.picklist(THEMES),
   leftHanded: v.boolean(),
   a4Hz: v.pipe(v.number(), v.minValue(A4_RANGE.min), v.maxValue(A4_RANGE.max)),
-  notation: v.picklist(NOTATIONS),
+  /** Null until the player chooses. */
+  notation: v.nullable(v.picklist(NOTATIONS)),
   chromatic: v.boolean(),
   language: v.picklist(LANGUAGE_CHOICES),
   followPluck: v.boolean(),
@@ -41,7 +42,7 @@ export const settings = singleRecord(schema, {
   theme: 'dark',
   leftHanded: false,
   a4Hz: CONCERT_A_HZ,
-  notation: 'letter',
+  notation: null,
   chromatic: false,
   language: 'system',
   followPluck: false,
