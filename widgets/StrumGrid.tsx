@@ -29,13 +29,15 @@ const Slot = styled.View<{ $onBeat: boolean; $now: boolean }>`
 
 /** `beat` is the one now sounding, counted from 0 with fractions. */
 export function StrumGrid({
-  grid: { slots, slotsPerBeat },
+  grid: { slots, slotsPerBeat, meter },
   beat = null,
 }: {
   grid: Grid;
   beat?: number | null;
 }): ReactElement {
   const { t } = useTranslation();
+  // 6/8 has two beats, but is counted to six.
+  const slotsPerCount = meter === '6/8' ? slotsPerBeat / 3 : slotsPerBeat;
   return (
     <Bar
       accessible
@@ -48,17 +50,16 @@ export function StrumGrid({
     >
       {slots.map((stroke, slot) => {
         const now = beat !== null && Math.round(beat * slotsPerBeat) === slot;
-        const onBeat = slot % slotsPerBeat === 0;
         return (
-          <Slot key={slot} $onBeat={onBeat} $now={now}>
+          <Slot key={slot} $onBeat={slot % slotsPerBeat === 0} $now={now}>
             <Icon
               name={stroke ? ICONS[stroke] : 'circle-small'}
               size={slots.length > 8 ? 20 : 28}
               tone={now ? 'page' : 'text'}
             />
-            {onBeat && (
+            {slot % slotsPerCount === 0 && (
               <Lettering $size={16} $tone={now ? 'page' : 'dim'}>
-                {slot / slotsPerBeat + 1}
+                {slot / slotsPerCount + 1}
               </Lettering>
             )}
           </Slot>

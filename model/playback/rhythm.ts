@@ -16,6 +16,8 @@ export interface Rhythm {
 export interface Grid {
   slots: (Stroke | null)[];
   slotsPerBeat: number;
+  /** Without one, it is counted in beats. */
+  meter?: Meter;
 }
 
 export function gridOf({ meter, slotsPerBeat, pattern }: Rhythm): Grid {
@@ -24,7 +26,7 @@ export function gridOf({ meter, slotsPerBeat, pattern }: Rhythm): Grid {
       pattern.find(({ beat }) => Math.round(beat * slotsPerBeat) === slot)
         ?.stroke ?? null,
   );
-  return { slots, slotsPerBeat };
+  return { slots, slotsPerBeat, meter };
 }
 
 const STROKES: Record<string, Stroke> = {
