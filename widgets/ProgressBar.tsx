@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 
+/** Half-clear, so that it shows on the page and on a panel alike. */
 const Track = styled.View`
-  height: 20px;
+  height: 8px;
   overflow: hidden;
-  border: 1px solid ${({ theme }) => theme.outline};
   border-radius: 4px;
+  background-color: ${({ theme }) => theme.outline}66;
 `;
 
 const Filled = styled.View`
