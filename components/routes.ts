@@ -1,5 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Chord } from '../model/theory/chords';
+import type { Meter } from '../model/theory/meter';
+import type { ScaleType } from '../model/theory/scales';
 
 export type Routes = {
   Tuner: undefined;
@@ -10,24 +12,24 @@ export type Routes = {
   Course: { courseId: string };
   Lesson: { lessonId: string };
   Drills: undefined;
-  Drill: { drillId: string; rhythmId?: string; bpm?: number };
+  Drill: { drillId: string; rhythmId?: string; bpm?: number; chords?: Chord[] };
   TapDelay: undefined;
   SongList: undefined;
   /** A lesson's transpose and tempo apply until the player has set the song's own. */
   Song: { songId: string; transpose?: number; tempoPct?: number };
   Menu: undefined;
-  Chords: undefined;
+  Chords: Chord | undefined;
   Fingering: Chord & { shape: number };
   ShapeDrill: Chord;
   Simulation: undefined;
   Tools: undefined;
-  Metronome: undefined;
+  Metronome: { bpm?: number; meter?: Meter } | undefined;
   Drone: { root: number } | undefined;
-  Scales: undefined;
+  Scales: { root: number; type: ScaleType } | undefined;
   KeyChords: undefined;
   Fifths: undefined;
-  Capo: undefined;
-  Recorder: undefined;
+  Capo: { capo: number } | undefined;
+  Recorder: { bpm?: number; meter?: Meter } | undefined;
   Overtones: undefined;
   StringHealth: undefined;
   StringChange: { changeId?: string };

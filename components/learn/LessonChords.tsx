@@ -13,20 +13,29 @@ import { ChordDiagram } from '../../widgets/ChordDiagram';
 import { useNames } from '../../hooks/useNames';
 import { naturalShapes } from '../../model/theory/grips';
 
-/** Note names need bigger dots than finger numbers do. */
-const WIDTH = { fingers: 138, notes: 174 };
+const WIDEST = 200;
 
 /** Lessons teach shapes, so in another tuning the shape stays and its sound is named. */
-export function LessonChords({ list }: { list: string }): ReactElement {
+export function LessonChords({
+  list,
+  width: room,
+}: {
+  list: string;
+  width: number;
+}): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
   const { midi, transposition } = useLessonTuning();
   const [chromatic] = useSetting('chromatic');
   const { play } = usePlayback();
-  const width = chromatic ? WIDTH.notes : WIDTH.fingers;
+  const shapes = parseChordList(list);
+  const width = Math.min(
+    WIDEST,
+    shapes.length > 1 ? Math.floor(room / 2) - 4 : room,
+  );
   return (
     <Wrap>
-      {parseChordList(list).map(({ chord, number = 1 }, i) => {
+      {shapes.map(({ chord, number = 1 }, i) => {
         const fingering = naturalShapes(chord)[number - 1];
         const sounding = transposeChord(chord, transposition);
         const noteNames = fingering.frets.map((fret, course) =>

@@ -1,121 +1,100 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { byId } from '../../content/byId';
+import courses from '../../content/courses.json';
 import { LESSONS } from '../../content/lessons';
-import { useAppDispatch } from '../../hooks/store';
+import { useProse } from '../../hooks/useProse';
+import { useSize } from '../../hooks/useSize';
+import { useTitle } from '../../hooks/useTitle';
 import { useLessonTuning, useTuningCaption } from '../../hooks/useTuning';
 import type { Block } from '../../model/lessons/lesson';
-import type { ScreenProps } from '../routes';
-import { Body, Caption, Fill, Row, Title } from '../../Primitives';
-import { lessonProgress } from '../../slices/lists';
-import { Button } from '../../widgets/Button';
+import { Caption } from '../../Primitives';
 import { MessageBox } from '../../widgets/MessageBox';
 import { Screen } from '../../widgets/Screen';
-import { useLanguage } from '../../hooks/useNames';
-import { AudioExample } from './AudioExample';
+import type { ScreenProps } from '../routes';
+import { AudioExample } from './example/AudioExample';
 import { Exercise } from './Exercise';
+import { Figure } from './Figure';
 import { LessonChords } from './LessonChords';
-import { useCompleted } from '../../hooks/useCompleted';
+import { LessonFoot } from './LessonFoot';
+import { Paragraph } from './Paragraph';
 
-const LessonBlock = memo(({ block }: { block: Block }) => {
-  const language = useLanguage();
-  switch (block.kind) {
-    case 'text':
-      return <Body>{block.value[language]}</Body>;
-    case 'chord':
-      return <LessonChords list={block.value} />;
-    case 'audio':
-      return <AudioExample example={block.value} />;
-    case 'exercise':
-      return <Exercise {...block.value} />;
-  }
-});
+const LessonBlock = memo(
+  ({ block, width }: { block: Block; width: number }) => {
+    switch (block.kind) {
+      case 'text':
+        return <Paragraph text={block.value} />;
+      case 'drawing':
+        return <Figure name={block.value} width={width} />;
+      case 'chord':
+        return <LessonChords list={block.value} width={width} />;
+      case 'audio':
+        return <AudioExample example={block.value} width={width} />;
+      case 'exercise':
+        return <Exercise tasks={block.value} />;
+    }
+  },
+);
 
-function CompleteButton({ lessonId }: { lessonId: string }): ReactElement {
+function TuningNote(): ReactElement | null {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  return useCompleted().has(lessonId) ? (
-    <Button
-      compact
-      filled
-      tone="good"
-      icon="check"
-      label={t('learn.completed')}
-      aria-label={t('learn.undo')}
-      onPress={() => dispatch(lessonProgress.removed(lessonId))}
-    />
-  ) : (
-    <Button
-      label={t('learn.markComplete')}
-      onPress={() =>
-        dispatch(
-          lessonProgress.saved({
-            lessonId,
-            completedAt: new Date().toISOString(),
-          }),
-        )
-      }
-    />
+  const { transposition, suits } = useLessonTuning();
+  const tuning = useTuningCaption();
+  if (!suits) {
+    return (
+      <MessageBox
+        tone="waiting"
+        title={tuning}
+        detail={t('learn.unsuitedTuning')}
+      />
+    );
+  }
+  return transposition === 0 ? null : (
+    <Caption $centred>
+      {tuning}. {t('learn.otherTuning')}
+    </Caption>
   );
 }
 
 export function LessonScreen({
-  route: {
-    params: { lessonId },
-  },
+  route,
   navigation,
 }: ScreenProps<'Lesson'>): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const { transposition, suits } = useLessonTuning();
-  const tuningCaption = useTuningCaption();
-  const index = LESSONS.findIndex(({ id }) => id === lessonId);
-  const { title, blocks } = LESSONS[index];
-  const turnTo = (other: number): { disabled: boolean; onPress(): void } => ({
-    disabled: !LESSONS[other],
-    onPress: () => navigation.setParams({ lessonId: LESSONS[other].id }),
-  });
+  const prose = useProse();
+  const [size, onLayout] = useSize();
+  const { id, courseId, order, title, blocks } = byId(
+    LESSONS,
+    route.params.lessonId,
+  );
+  const course = byId(courses, courseId);
+  useTitle(prose(title));
 
   return (
     <Screen
-      key={lessonId}
+      key={id}
       foot={
-        <Row>
-          <Button
-            iconOnly
-            tone="outline"
-            icon="chevron-left"
-            label={t('common.previous')}
-            {...turnTo(index - 1)}
-          />
-          <Fill>
-            <CompleteButton lessonId={lessonId} />
-          </Fill>
-          <Button
-            iconOnly
-            tone="outline"
-            icon="chevron-right"
-            label={t('common.next')}
-            {...turnTo(index + 1)}
-          />
-        </Row>
+        <LessonFoot
+          lessonId={id}
+          onTurn={lessonId => navigation.setParams({ lessonId })}
+        />
       }
     >
-      <Title>{title[language]}</Title>
-      {!suits && (
-        <MessageBox
-          tone="waiting"
-          title={tuningCaption}
-          detail={t('learn.unsuitedTuning')}
-        />
-      )}
-      {suits && transposition !== 0 && (
+      <View onLayout={onLayout}>
         <Caption $centred>
-          {tuningCaption}. {t('learn.otherTuning')}
+          {t('learn.place', {
+            course: prose(course.title),
+            order,
+            total: course.lessonIds.length,
+          })}
         </Caption>
-      )}
-      {blocks.map((block, i) => (
-        <LessonBlock key={i} block={block} />
-      ))}
+      </View>
+      <TuningNote />
+      {size &&
+        blocks.map((block, i) => (
+          <LessonBlock key={i} block={block} width={size.width} />
+        ))}
     </Screen>
   );
 }

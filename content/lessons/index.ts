@@ -1,7 +1,7 @@
 import type { Lesson } from '../../model/lessons/lesson';
-import holdAndStrum from './01-hold-and-strum.json';
-import stringsAndCourses from './02-strings-and-courses.json';
-import tuningSafely from './03-tuning-safely.json';
+import stringsAndCourses from './01-strings-and-courses.json';
+import tuningSafely from './02-tuning-safely.json';
+import holdAndStrum from './03-hold-and-strum.json';
 import looseWrist from './04-loose-wrist.json';
 import readingADiagram from './05-reading-a-diagram.json';
 import firstChange from './06-first-change.json';
@@ -48,9 +48,9 @@ import arrangeAndRecord from './46-arrange-and-record.json';
 
 /** In teaching order. `npm run content` checks their shape. */
 export const LESSONS = [
-  holdAndStrum,
   stringsAndCourses,
   tuningSafely,
+  holdAndStrum,
   looseWrist,
   readingADiagram,
   firstChange,

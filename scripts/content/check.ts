@@ -8,9 +8,9 @@ import { TUNINGS } from '../../content/tuningList';
 import { QUESTIONS } from '../../model/drills';
 import chords from '../../model/theory/grips/chords.json';
 import type { Song } from '../../model/songs/song';
-import { checkLesson } from './checkLesson';
 import { checkSongs } from './checkSongs';
 import { CHORDS_FILE, chordTable } from './chordTable';
+import { checkLessons } from './lessons/checkLessons';
 
 const COUNTS: [name: string, items: { id: string }[], count: number][] = [
   ['tunings', TUNINGS, 9],
@@ -43,7 +43,7 @@ assert.deepEqual(
   ),
 );
 checkSongs(SONGS as Song[]);
-LESSONS.forEach(checkLesson);
+checkLessons(LESSONS);
 assert(
   readFileSync(CHORDS_FILE, 'utf8') === chordTable(),
   `${CHORDS_FILE} is stale: run npm run chords`,

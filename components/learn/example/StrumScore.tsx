@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { exampleGrid } from '../../../content/lessons/exampleGrid';
+import { useNames } from '../../../hooks/useNames';
+import { useCue } from '../../../hooks/usePlayback';
+import {
+  isOpenStrings,
+  parseChordList,
+  type StrumExample,
+} from '../../../model/lessons/lesson';
+import { beatsOf } from '../../../model/playback/rhythm';
+import { Lettering } from '../../../Primitives';
+import { StrumGrid } from '../../../widgets/StrumGrid';
+
+const Bars = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  row-gap: 4px;
+`;
+
+const Bar = styled.View<{ $current: boolean }>`
+  width: 25%;
+  padding: 2px 0;
+  border-left-width: 2px;
+  border-color: ${({ theme }) => theme.outline};
+  background-color: ${({ theme, $current }) => ($current ? theme.accent : theme.page)};
+`;
+
+export function StrumScore({
+  example,
+  playing,
+}: {
+  example: StrumExample;
+  playing: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const names = useNames();
+  const bar = useCue(playing, 'bar');
+  const beat = useCue(playing, 'beat');
+  const grid = exampleGrid(example);
+  return (
+    <>
+      <StrumGrid
+        grid={grid}
+        beat={beat === null ? null : beat % beatsOf(grid)}
+      />
+      <Bars>
+        {parseChordList(example.bars).map(({ chord, number: beats }, i) => (
+          <Bar key={i} $current={i === bar}>
+            <Lettering $size={20} $tone={i === bar ? 'page' : 'text'}>
+              {isOpenStrings(chord) ? t('learn.open') : names.chord(chord)}
+            </Lettering>
+            {beats && (
+              <Lettering $size={14} $tone={i === bar ? 'page' : 'dim'}>
+                {t('learn.beats', { count: beats })}
+              </Lettering>
+            )}
+          </Bar>
+        ))}
+      </Bars>
+    </>
+  );
+}
