@@ -14,8 +14,8 @@ export const CLICKS = {
   accent: { hz: 2100, level: 1, seconds: 0.03 },
   plain: { hz: 1500, level: 0.65, seconds: 0.03 },
   subdivision: { hz: 1100, level: 0.35, seconds: 0.02 },
-  /** Above every note that the tuner listens for. */
-  chime: { hz: 3136, level: 0.3, seconds: 0.09 },
+  /** Above the partials that the tuner reads, so that it can be cut out of what the microphone hears. */
+  chime: { hz: 4700, level: 0.3, seconds: 0.09 },
 };
 
 export type Click = keyof typeof CLICKS;
@@ -28,6 +28,10 @@ export function renderClick(
   const { hz, level } = CLICKS[click];
   const omega = (2 * Math.PI * hz) / sampleRate;
   for (let i = 0; i < samples.length; i++) {
-    samples[i] = level * Math.sin(omega * i) * (1 - i / samples.length) ** 3;
+    const gone = i / samples.length;
+    // The chime swells smoothly: an abrupt start would spread beyond its one pitch.
+    const size =
+      click === 'chime' ? Math.sin(Math.PI * gone) ** 2 : (1 - gone) ** 3;
+    samples[i] = level * size * Math.sin(omega * i);
   }
 }

@@ -12,6 +12,8 @@ export class Pluck {
   isLasting = false;
   /** Whether it took the selection to another string, once that has been decided. */
   movedSelection?: boolean;
+  /** When its note last came back from a break to stay, as when a string is plucked again too softly to count. */
+  renewedMs = -Infinity;
   private readonly held = new Steadiness(HELD.ms, HELD.semitones);
   private readonly unbroken = new Steadiness(LASTING_MS, Infinity);
 
@@ -21,7 +23,10 @@ export class Pluck {
   ) {}
 
   read(midi: number | null, atMs: number): void {
-    this.isLasting ||= this.unbroken.holds(midi, atMs);
+    if (this.unbroken.holds(midi, atMs)) {
+      this.isLasting = true;
+      this.renewedMs = this.unbroken.sinceMs;
+    }
     this.isNote ||= this.held.holds(midi, atMs) || this.isLasting;
   }
 }

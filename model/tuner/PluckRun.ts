@@ -16,7 +16,7 @@ export class PluckRun {
     readonly string: number,
     readonly midi: number,
     readonly firstPluck: Pluck,
-    tickMs: number,
+    private readonly tickMs: number,
   ) {
     this.untilMs = Math.max(
       tickMs + AFTER_TICK_MS,
@@ -25,14 +25,13 @@ export class PluckRun {
   }
 
   includes(pluck: Pluck, midi: number): boolean {
-    if (pluck === this.firstPluck) {
-      return true;
-    }
     const cents = 100 * (midi - this.midi);
-    const samePitch = Math.abs(cents) < OFF_CENTS;
+    const samePitch = pluck === this.firstPluck || Math.abs(cents) < OFF_CENTS;
     this.over ||= pluck.startMs >= this.untilMs;
     if (samePitch || pluck.isNote) {
-      this.untilMs = pluck.startMs + BETWEEN_PLUCKS_MS;
+      const pluckedMs =
+        pluck.renewedMs > this.tickMs ? pluck.renewedMs : pluck.startMs;
+      this.untilMs = Math.max(this.untilMs, pluckedMs + BETWEEN_PLUCKS_MS);
     }
     // Plucking a true and an off string in turn is still the run. Turning the off one ends it.
     if (!samePitch && pluck.isNote) {

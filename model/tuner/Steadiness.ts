@@ -1,6 +1,6 @@
 /** Tells when a value has stayed within a narrow spread for long enough. */
 export class Steadiness {
-  private sinceMs = 0;
+  sinceMs = 0;
   private least = Infinity;
   private most = -Infinity;
 

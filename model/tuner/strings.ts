@@ -44,5 +44,8 @@ export function stringToFollow(
     courseOf(string) === courseOf(selected) &&
     needsTick(session, selected) &&
     !needsTick(session, string);
-  return caughtTunedPartner ? null : string;
+  const betweenTheTwo =
+    Math.abs(heardMidi - tuning[string]) > NEAR_SEMITONES &&
+    Math.abs(heardMidi - tuning[selected]) <= reach + NEAR_SEMITONES;
+  return caughtTunedPartner || betweenTheTwo ? null : string;
 }

@@ -4,8 +4,6 @@ import type { Services } from '../Services';
 import { Sources } from './Sources';
 import { Speaker } from './Speaker';
 
-export const CHIME_SECONDS = CLICKS.chime.seconds;
-
 /** A short, soft sound of success. */
 export class Chime {
   constructor(private readonly services: Services) {}
