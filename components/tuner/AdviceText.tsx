@@ -1,30 +1,80 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import type { Wording } from '../../formatters/tunerWords';
-import { Caption, Strong } from '../../Primitives';
+import type { Tone } from '../../Palettes';
+import { CONTENT_WIDTH, Caption, Strong } from '../../Primitives';
 import { Announcement } from '../../widgets/Announcement';
+
+export const LINE_HEIGHT = 68;
+const LINE_MARGINS = 16;
+/** Of the headline and the detail, largest first. */
+const SIZES = [
+  [24, 16],
+  [20, 16],
+  [18, 15],
+  [16, 14],
+];
+const LEADING = 1.13;
+/** A letter's mean width in the system fonts, with something for the ragged ends of lines. */
+const LETTER_WIDTH = 0.5;
 
 const Spoken = styled(Announcement)`
   flex: 1;
 `;
 
-interface Props {
-  wording: Wording;
-  tone?: 'dim' | 'waiting' | 'bad';
+function heightOf(text: string, size: number, width: number): number {
+  return (
+    LEADING * size * Math.ceil((LETTER_WIDTH * size * text.length) / width)
+  );
 }
 
-export function AdviceText({
-  wording: [headline, detail],
-  tone = 'dim',
-}: Props): ReactElement {
+interface Props {
+  wording: Wording;
+  /** The width that other things take in the line. */
+  beside?: number;
+}
+
+/** In the largest type that keeps to the line's height, so that the dial and the pegs stay where they are. */
+export function FittedWords({
+  wording: [headline, detail = ''],
+  beside = 0,
+  tones,
+}: Props & { tones: [Tone, Tone] }): ReactElement {
+  const width =
+    Math.min(useWindowDimensions().width, CONTENT_WIDTH) -
+    LINE_MARGINS -
+    beside;
+  const sizes = SIZES.find(
+    ([large, small]) =>
+      heightOf(headline, large, width) + heightOf(detail, small, width) <=
+      LINE_HEIGHT,
+  );
+  const [headlineType, detailType] = (sizes ?? SIZES[SIZES.length - 1]).map(
+    fontSize => ({ fontSize, lineHeight: LEADING * fontSize }),
+  );
   return (
-    <Spoken testID="advice" text={`${headline}. ${detail ?? ''}`}>
-      <Strong $centred>{headline}</Strong>
-      {detail && (
-        <Caption $centred $tone={tone}>
+    <>
+      <Strong $centred $tone={tones[0]} style={headlineType}>
+        {headline}
+      </Strong>
+      {detail !== '' && (
+        <Caption $centred $tone={tones[1]} style={detailType}>
           {detail}
         </Caption>
       )}
+    </>
+  );
+}
+
+export function AdviceText({
+  tone = 'dim',
+  ...props
+}: Props & { tone?: 'dim' | 'waiting' | 'bad' }): ReactElement {
+  const [headline, detail = ''] = props.wording;
+  return (
+    <Spoken testID="advice" text={`${headline}. ${detail}`}>
+      <FittedWords {...props} tones={['text', tone]} />
     </Spoken>
   );
 }

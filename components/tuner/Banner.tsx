@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import type { Wording } from '../../formatters/tunerWords';
 import { useAppDispatch } from '../../hooks/store';
-import { Caption, Fill, Row, Strong } from '../../Primitives';
+import type { Tone } from '../../Palettes';
+import { Fill, Row } from '../../Primitives';
 import { resetTicks } from '../../slices/tuning';
 import { Button } from '../../widgets/Button';
 import { Icon } from '../../widgets/Icon';
+import { AdviceText, FittedWords, LINE_HEIGHT } from './AdviceText';
 
 /** Tall enough for any advice, so the headstock never moves under the player's finger. */
 export const Line = styled(Row)`
-  min-height: 68px;
+  min-height: ${LINE_HEIGHT}px;
   margin: 0 8px;
 `;
 
@@ -18,10 +21,20 @@ export const Answer = styled(Button).attrs({ compact: true })`
   max-width: 96px;
 `;
 
-const Frame = styled(Line)`
-  padding: 4px 8px;
-  border: 1px solid ${({ theme }) => theme.good};
+const Frame = styled(Row)<{ $tone: Tone }>`
+  flex: 1;
+  min-height: 58px;
+  padding-left: 10px;
+  border: 2px solid ${({ theme, $tone }) => theme[$tone]};
   border-radius: 4px;
+`;
+
+const End = styled(Answer)`
+  align-self: stretch;
+  max-width: 88px;
+  border-width: 0;
+  border-left-width: 2px;
+  border-radius: 0;
 `;
 
 interface Props {
@@ -29,22 +42,38 @@ interface Props {
   warning: boolean;
 }
 
+/** Not a live region: only the tenth tick is announced, and not each return of the banner. */
 export function Banner({ detail, warning }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   return (
-    <Frame>
-      <Icon name="check-all" tone="good" />
-      <Fill>
-        <Strong>{t('tuner.allInTune')}</Strong>
-        {detail && (
-          <Caption $tone={warning ? 'waiting' : 'dim'}>{detail}</Caption>
-        )}
-      </Fill>
-      <Answer
-        label={t('tuner.secondPass')}
-        onPress={() => dispatch(resetTicks())}
-      />
-    </Frame>
+    <Line>
+      <Frame $tone="good">
+        <Fill>
+          <FittedWords
+            wording={[t('tuner.allInTune'), detail]}
+            tones={['good', warning ? 'waiting' : 'dim']}
+            beside={120}
+          />
+        </Fill>
+        <End
+          tone="good"
+          label={t('tuner.secondPass')}
+          onPress={() => dispatch(resetTicks())}
+        />
+      </Frame>
+    </Line>
+  );
+}
+
+/** Takes the banner's place while any ticked string is marked. */
+export function CheckBanner({ wording }: { wording: Wording }): ReactElement {
+  return (
+    <Line>
+      <Frame $tone="waiting">
+        <Icon name="alert" tone="waiting" />
+        <AdviceText wording={wording} beside={52} />
+      </Frame>
+    </Line>
   );
 }

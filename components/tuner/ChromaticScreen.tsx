@@ -1,34 +1,27 @@
-import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { useSetting } from '../../hooks/store';
+import { useChromaticTuner } from '../../hooks/useChromaticTuner';
 import { useMicrophone } from '../../hooks/useMicrophone';
-import type { AudioFrame } from '../../model/audio/frames';
-import { ChromaticTuner } from '../../model/tuner/ChromaticTuner';
-import type { Readout } from '../../model/tuner/Needle';
-import { Caption, Inset, Strong } from '../../Primitives';
-import { Live } from '../../services/Live';
+import { useNames } from '../../hooks/useNames';
+import { useSize } from '../../hooks/useSize';
 import { MicrophoneHelp } from '../../widgets/MicrophoneHelp';
 import { Screen } from '../../widgets/Screen';
-import { useNames } from '../../hooks/useNames';
+import { ChromaticGuidance } from './ChromaticGuidance';
 import { Dial } from './dial/Dial';
 import { PitchTrace } from './dial/PitchTrace';
+import { NoteKeys } from './NoteKeys';
 
-const Middle = styled.View`
+const TraceArea = styled.View`
   flex-grow: 1;
-  justify-content: center;
+  min-height: 64px;
+  margin: 12px;
 `;
 
 export function ChromaticScreen(): ReactElement {
-  const { t } = useTranslation();
   const names = useNames();
-  const [a4Hz] = useSetting('a4Hz');
-  const [readout, hear] = useMemo(() => {
-    const tuner = new ChromaticTuner(a4Hz);
-    const live = new Live<Readout | null>(null);
-    return [live, (frame: AudioFrame) => live.set(tuner.hear(frame))];
-  }, [a4Hz]);
-  const trouble = useMicrophone('measure', hear);
+  const tuner = useChromaticTuner();
+  const trouble = useMicrophone('measure', tuner.hear);
+  const [traceSize, onTraceLayout] = useSize();
 
   return trouble ? (
     <Screen>
@@ -36,22 +29,20 @@ export function ChromaticScreen(): ReactElement {
     </Screen>
   ) : (
     <Screen flush>
-      <Middle>
-        <Dial
-          readout={readout}
-          nameOf={midi => (midi === undefined ? '–' : names.pitch(midi))}
-        />
-        <PitchTrace readout={readout} />
-        <Inset>
-          <Strong $centred>
-            {t('tuner.chromatic.invitation', {
-              low: names.pitch(36),
-              high: names.pitch(88),
-            })}
-          </Strong>
-          <Caption $centred>{t('tuner.chromatic.detail')}</Caption>
-        </Inset>
-      </Middle>
+      <Dial
+        readout={tuner.readout}
+        nameOf={midi => (midi === undefined ? '–' : names.pitch(midi))}
+      />
+      <ChromaticGuidance tuner={tuner} />
+      <NoteKeys readout={tuner.readout} />
+      <TraceArea onLayout={onTraceLayout}>
+        {traceSize && (
+          <PitchTrace
+            readout={tuner.readout}
+            box={{ left: 0, top: 0, ...traceSize }}
+          />
+        )}
+      </TraceArea>
     </Screen>
   );
 }

@@ -6,11 +6,13 @@ import { useLive, useService } from '../../hooks/services';
 import { useAppSelector } from '../../hooks/store';
 import { useNames } from '../../hooks/useNames';
 import { useNow } from '../../hooks/useNow';
-import type { Advice } from '../../model/tuner/advice';
+import { isQuestion, type Advice } from '../../model/tuner/advice';
 import { StringTuner } from '../../services/StringTuner';
 import { selectSession, selectTuning } from '../../slices/tuning';
 import { AdviceText } from './AdviceText';
-import { Answer, Banner, Line } from './Banner';
+import { Answer, Banner, CheckBanner, Line } from './Banner';
+
+const ANSWERS_WIDTH = 190;
 
 function Answers({ advice }: { advice: Advice }): ReactElement | null {
   const { t } = useTranslation();
@@ -94,12 +96,16 @@ export function Guidance({
   if (frame === 'allInTune') {
     return <Banner detail={wording[1]} warning={warning} />;
   }
+  if (frame === 'check') {
+    return <CheckBanner wording={wording} />;
+  }
   const tone = warning ? 'waiting' : 'dim';
   return (
     <Line>
       <AdviceText
         wording={wording}
         tone={advice.kind === 'overTight' ? 'bad' : tone}
+        beside={isQuestion(advice) ? ANSWERS_WIDTH : 0}
       />
       <Answers advice={advice} />
     </Line>

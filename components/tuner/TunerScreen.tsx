@@ -1,56 +1,55 @@
 import { useFocusEffect } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { useLivePart, useService } from '../../hooks/services';
-import { useAppSelector, useSetting } from '../../hooks/store';
+import styled from 'styled-components/native';
+import { useLivePart, useService, useServices } from '../../hooks/services';
+import { useHandler } from '../../hooks/useLatest';
 import { useMicrophone } from '../../hooks/useMicrophone';
+import { useMicrophoneReason } from '../../hooks/useMicrophoneReason';
 import { useServiceWhileInFront } from '../../hooks/useServiceWhileInFront';
 import { hzOfMidi } from '../../model/theory/pitch';
-import type { ScreenProps } from '../routes';
-import { Fill, Inset } from '../../Primitives';
+import { Fill } from '../../Primitives';
 import { SustainedTone } from '../../services/sound/SustainedTone';
 import { StringTuner } from '../../services/StringTuner';
 import { selectSession, selectTuning } from '../../slices/tuning';
 import { MicrophoneHelp } from '../../widgets/MicrophoneHelp';
 import { Screen } from '../../widgets/Screen';
-import { useHandler } from '../../hooks/useLatest';
-import { useNames } from '../../hooks/useNames';
-import { Dial } from './dial/Dial';
-import { PitchTrace } from './dial/PitchTrace';
+import type { ScreenProps } from '../routes';
+import { Line } from './Banner';
 import { Guidance } from './Guidance';
 import { Headstock } from './headstock/Headstock';
+import { StringDial } from './StringDial';
 import { TickAnnouncer } from './TickAnnouncer';
 import { TunerHeader } from './TunerHeader';
-import { TunerTools } from './TunerTools';
 
 /** The tuner is deaf while a tone sounds, so the tone is short unless it is all there is. */
 const TONE_SECONDS = { listening: 3, byEar: 10 };
-/** Under this height the extra tools make way for the pegs. */
-const SHORT_SCREEN = 630;
+
+const Help = styled.View`
+  padding: 8px;
+`;
 
 export function TunerScreen({
   navigation,
 }: ScreenProps<'Tuner'>): ReactElement {
   const { t } = useTranslation();
-  const names = useNames();
-  const tuning = useAppSelector(selectTuning);
-  const session = useAppSelector(selectSession);
-  const [a4Hz] = useSetting('a4Hz');
-  const [trace] = useSetting('pitchTrace');
+  const { store } = useServices();
   const tuner = useService(StringTuner);
   const tone = useServiceWhileInFront(SustainedTone);
   const tonePlaying = useLivePart(
     tone.hz,
     hz => hz !== null && navigation.isFocused(),
   );
-  const trouble = useMicrophone('measure', tuner.hear);
-  const short = useWindowDimensions().height < SHORT_SCREEN;
+  const { explaining, mayListen } = useMicrophoneReason();
+  const trouble = useMicrophone('measure', mayListen ? tuner.hear : null);
   useFocusEffect(tuner.clear);
 
-  function playTone(string: number): void {
+  // Reads the store only when called, so that a tap on a peg does not render the whole screen.
+  function playTone(): void {
+    const state = store.getState();
+    const midi = selectTuning(state).midi[selectSession(state).selected];
     tone.play(
-      hzOfMidi(tuning.midi[string], a4Hz),
+      hzOfMidi(midi, state.settings.a4Hz),
       TONE_SECONDS[trouble ? 'byEar' : 'listening'],
     );
   }
@@ -58,52 +57,29 @@ export function TunerScreen({
   const select = useHandler((string: number) => {
     tuner.select(string);
     if (trouble || tonePlaying) {
-      playTone(string);
+      playTone();
     }
   });
-  const toggleTone = useHandler(() =>
-    tonePlaying ? tone.stop() : playTone(session.selected),
-  );
 
-  const tools = (
-    <TunerTools tonePlaying={tonePlaying} onToggleTone={toggleTone} />
-  );
   return (
     <Fill>
-      <TunerHeader tuning={tuning} session={session}>
-        {!short && tools}
-      </TunerHeader>
+      <TunerHeader
+        tonePlaying={tonePlaying}
+        onToggleTone={() => (tonePlaying ? tone.stop() : playTone())}
+      />
       <Screen flush>
         {trouble ? (
-          <Inset>
+          <Help>
             <MicrophoneHelp {...trouble} meanwhile={t('tuner.referenceMode')} />
-          </Inset>
+          </Help>
         ) : (
           <>
-            <Dial
-              compact={short}
-              readout={tuner.readout}
-              nameOf={midi =>
-                names.string(
-                  tuning,
-                  midi === undefined
-                    ? session.selected
-                    : tuning.midi.indexOf(midi),
-                )
-              }
-            />
-            {trace && <PitchTrace readout={tuner.readout} />}
+            <StringDial explaining={explaining} />
             <TickAnnouncer />
-            <Guidance tonePlaying={tonePlaying} />
+            {explaining ? <Line /> : <Guidance tonePlaying={tonePlaying} />}
           </>
         )}
-        <Headstock
-          tuning={tuning}
-          session={session}
-          advice={tuner.advice}
-          onSelect={select}
-        />
-        {short && tools}
+        <Headstock onSelect={select} />
       </Screen>
     </Fill>
   );

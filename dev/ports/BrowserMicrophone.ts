@@ -27,8 +27,9 @@ interface Audio {
   capture: Promise<AudioWorkletNode>;
 }
 
-async function permission(): Promise<PermissionState> {
-  return (await navigator.permissions.query({ name: 'microphone' })).state;
+async function siteAccess(): Promise<MicrophoneAccess> {
+  const { state } = await navigator.permissions.query({ name: 'microphone' });
+  return state === 'prompt' ? 'refused' : state;
 }
 
 function close(stream?: MediaStream): void {
@@ -54,13 +55,10 @@ export class BrowserMicrophone implements MicrophonePort {
   }
 
   async checkAccess(): Promise<MicrophoneAccess> {
-    return (await permission()) !== 'granted' && this.source === 'real'
-      ? 'denied'
+    const access = await siteAccess();
+    return this.source === 'real' && access !== 'granted'
+      ? access
       : this.requestAccess();
-  }
-
-  async wouldAsk(): Promise<boolean> {
-    return (await permission()) === 'prompt' && this.source === 'real';
   }
 
   async requestAccess(): Promise<MicrophoneAccess> {

@@ -1,72 +1,76 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Svg, { Path, Rect } from 'react-native-svg';
-import styled, { useTheme } from 'styled-components/native';
-import { clamp } from '../../../model/range';
+import Animated, {
+  useAnimatedProps,
+  useSharedValue,
+} from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from 'styled-components/native';
 import type { Readout } from '../../../model/tuner/Needle';
-import { IN_TUNE_CENTS } from '../../../model/tuner/SettleTimer';
+import { Overlay } from '../../../Primitives';
 import type { Live } from '../../../services/Live';
+import type { Box } from '../box';
+import { CentsGrid, GRID_MARGIN } from '../CentsGrid';
+import { TraceLine } from './TraceLine';
 
-/** About five seconds of frames. */
-const POINTS = 108;
-const REACH_CENTS = 20;
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+const NO_LINE = 'M0 0';
+const THICKNESS = 3;
 
-const Strip = styled.View`
-  height: 56px;
-  margin: 4px 16px;
-  border: 1px solid ${({ theme }) => theme.divider};
-  border-radius: 4px;
-`;
+interface Props {
+  readout: Live<Readout | null>;
+  box: Box;
+  /** The trace starts afresh when this changes. */
+  subject?: unknown;
+}
 
 /** The last seconds of sound. It stands still in silence, so a note's drift can be read afterwards. */
-export function PitchTrace({
-  readout,
-}: {
-  readout: Live<Readout | null>;
-}): ReactElement {
+export const PitchTrace = memo(({ readout, box, subject }: Props) => {
   const { t } = useTranslation();
-  const theme = useTheme();
-  const [points, setPoints] = useState<(number | null)[]>([]);
-  useEffect(
-    () =>
-      readout.subscribe(now => {
-        const cents =
-          now && now.state !== 'resting'
-            ? clamp(now.cents, { min: 1 - REACH_CENTS, max: REACH_CENTS - 1 })
-            : null;
-        setPoints(last => [...last, cents].slice(-POINTS));
-      }),
-    [readout],
-  );
-  const line = points.map((cents, i) =>
-    cents === null
-      ? ''
-      : `${Math.abs(cents - (points[i - 1] ?? Infinity)) < REACH_CENTS / 2 ? 'L' : 'M'}${POINTS - points.length + i} ${(-cents).toFixed(1)}`,
-  );
+  const { accent } = useTheme();
+  const { width, height } = box;
+  const reach = height / 2 - THICKNESS;
+  const path = useSharedValue(NO_LINE);
+  const [line] = useState(() => new TraceLine());
+  useEffect(() => line.clear(), [line, subject]);
+  useEffect(() => {
+    const room = { width: width - GRID_MARGIN - THICKNESS, height: 2 * reach };
+    const draw = (): void => path.set(line.path(room) || NO_LINE);
+    draw();
+    return readout.subscribe(now => {
+      if (now && now.state !== 'resting') {
+        line.add(now);
+        draw();
+      }
+    });
+  }, [readout, line, path, width, reach, subject]);
+  const drawn = useAnimatedProps(() => ({ d: path.get() }));
 
   return (
-    <Strip accessible role="img" aria-label={t('tuner.traceDescription')}>
-      <Svg
-        width="100%"
-        height="100%"
-        viewBox={`0 ${-REACH_CENTS} ${POINTS} ${2 * REACH_CENTS}`}
-        preserveAspectRatio="none"
-      >
-        <Rect
-          y={-IN_TUNE_CENTS}
-          width={POINTS}
-          height={2 * IN_TUNE_CENTS}
-          fill={theme.panel}
-        />
-        <Path
-          testID="trace"
-          d={line.join('')}
-          fill="none"
-          stroke={theme.accent}
-          strokeWidth={2}
-          vectorEffect="non-scaling-stroke"
-        />
-      </Svg>
-    </Strip>
+    <Overlay
+      accessible
+      role="img"
+      aria-label={t('tuner.traceDescription')}
+      style={box}
+    >
+      <CentsGrid width={width} height={height} reach={reach} />
+      <Overlay>
+        <Svg
+          width={width}
+          height={height}
+          viewBox={`${-GRID_MARGIN} ${-height / 2} ${width} ${height}`}
+        >
+          <AnimatedPath
+            testID="trace"
+            animatedProps={drawn}
+            fill="none"
+            stroke={accent}
+            strokeWidth={THICKNESS}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
+      </Overlay>
+    </Overlay>
   );
-}
+});

@@ -1,98 +1,123 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
-import { useLivePart } from '../../../hooks/services';
-import type { Advice } from '../../../model/tuner/advice';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { signed } from '../../../formatters/numbers';
+import type { Turn } from '../../../model/tuner/advice';
 import type { Tone } from '../../../Palettes';
 import { Lettering } from '../../../Primitives';
-import type { Live } from '../../../services/Live';
 import { Icon } from '../../../widgets/Icon';
 import { Touchable } from '../../../widgets/Touchable';
-import type { HeadstockGeometry } from './geometry';
-import { SHAFT_LENGTH } from './HeadstockDrawing';
+import { SHAFT_LENGTH, type HeadstockGeometry } from './geometry';
 import { TurnArrow } from './TurnArrow';
 
-const Place = styled(Touchable)<{ $side: number }>`
-  position: absolute;
-  flex-direction: ${({ $side }) => ($side > 0 ? 'row' : 'row-reverse')};
-  align-items: center;
-  gap: 3px;
-`;
-
-const Knob = styled.View<{ $tone: Tone; $filled: boolean }>`
-  justify-content: center;
-  border-radius: 40px;
-  border: 2px solid ${({ theme, $tone }) => theme[$tone]};
-  background-color: ${({ theme, $tone, $filled }) => ($filled ? theme[$tone] : theme.page)};
-`;
-
-const Aside = styled.View`
-  align-items: center;
-  min-width: 20px;
-`;
+const styles = StyleSheet.create({
+  place: { position: 'absolute', alignItems: 'center', gap: 4 },
+  onRight: { flexDirection: 'row' },
+  onLeft: { flexDirection: 'row-reverse' },
+  aside: { alignItems: 'center' },
+  knob: { justifyContent: 'center', borderRadius: 40, borderWidth: 2 },
+  tick: { position: 'absolute', padding: 1, borderRadius: 40, borderWidth: 2 },
+});
 
 interface Props {
   head: HeadstockGeometry;
   string: number;
   note: string;
-  tuned: boolean;
   selected: boolean;
-  advice: Live<Advice>;
+  tuned: boolean;
+  /** It was found out, or may be the string that was. */
+  suspect: boolean;
+  lastCents: number | null;
+  turn?: Turn;
   onPress(string: number): void;
 }
 
-export const Peg = memo(
-  ({ head, string, note, tuned, selected, advice, onPress }: Props) => {
-    const { t } = useTranslation();
-    const turn = useLivePart(advice, now => (selected ? now.turn : undefined));
-    const { scale, rowHeight, width } = head;
-    const { side, y, edge } = head.pegs[string];
-    const inner = width / 2 + edge + SHAFT_LENGTH;
-    const idleTone = tuned ? 'good' : 'outline';
+function toneOf({ tuned, suspect }: Props): Tone {
+  if (suspect) {
+    return 'waiting';
+  }
+  return tuned ? 'good' : 'outline';
+}
 
-    return (
-      <Place
-        $side={side}
-        style={{
+export const Peg = memo((props: Props) => {
+  const { head, string, note, selected, tuned, suspect, lastCents, turn } =
+    props;
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { scale, rowHeight, width } = head;
+  const { side, y, edge, knob } = head.pegs[string];
+  const inner = width / 2 + edge + SHAFT_LENGTH;
+  const [inward, outward] = side > 0 ? ['left', 'right'] : ['right', 'left'];
+  const cents = lastCents === null ? undefined : signed(lastCents);
+  const tickedName = suspect ? 'tuner.pegMarked' : 'tuner.pegTuned';
+
+  return (
+    <Touchable
+      style={[
+        styles.place,
+        side > 0 ? styles.onRight : styles.onLeft,
+        {
           top: y - rowHeight / 2,
           height: rowHeight,
           width: width - inner,
-          [side > 0 ? 'left' : 'right']: inner,
-        }}
-        aria-label={t(tuned ? 'tuner.pegTuned' : 'tuner.peg', {
-          string: string + 1,
-          note,
-        })}
-        // Phones read the first; the web allows a button only the second.
-        accessibilityState={{ selected }}
-        aria-current={selected}
-        onPress={() => onPress(string)}
+          [inward]: inner,
+        },
+      ]}
+      aria-label={t(tuned ? tickedName : 'tuner.peg', {
+        string: string + 1,
+        note,
+      })}
+      accessibilityHint={cents && t('tuner.pegCents', { cents })}
+      // Phones read the first; the web allows a button only the second.
+      accessibilityState={{ selected }}
+      aria-current={selected}
+      onPress={() => props.onPress(string)}
+    >
+      <View
+        style={[
+          styles.knob,
+          {
+            width: knob.width,
+            height: knob.height,
+            borderColor: theme[selected ? 'accent' : toneOf(props)],
+            backgroundColor: selected ? theme.accent : theme.page,
+          },
+        ]}
       >
-        <Knob
-          $tone={selected ? 'accent' : idleTone}
-          $filled={selected}
-          style={{ width: 54 * scale, height: 36 * scale }}
+        <Lettering
+          $size={(27 - 2.5 * note.length) * scale}
+          $tone={selected ? 'page' : 'text'}
         >
-          <Lettering
-            $size={(note.length > 3 ? 15 : 19) * scale}
-            $tone={selected ? 'page' : 'text'}
+          {note}
+        </Lettering>
+        {tuned && (
+          <View
+            style={[
+              styles.tick,
+              {
+                top: -8 * scale,
+                [outward]: -12 * scale,
+                borderColor: theme.page,
+                backgroundColor: theme.good,
+              },
+            ]}
           >
-            {note}
-          </Lettering>
-        </Knob>
-        <Aside>
-          {turn ? (
-            <TurnArrow turn={turn} scale={scale} />
-          ) : (
-            <Lettering $size={16 * scale} $tone="dim">
-              {string + 1}
-            </Lettering>
-          )}
-        </Aside>
-        {tuned && !turn && (
-          <Icon name="check-bold" tone="good" size={24 * scale} />
+            <Icon name="check-bold" tone="page" size={15 * scale} />
+          </View>
         )}
-      </Place>
-    );
-  },
-);
+      </View>
+      <View style={[styles.aside, { minWidth: 46 * scale }]}>
+        {turn && <TurnArrow turn={turn} scale={scale} />}
+        {!turn && suspect && (
+          <Icon name="alert" tone="waiting" size={(cents ? 22 : 28) * scale} />
+        )}
+        {!turn && cents && (
+          <Lettering $size={18 * scale} $tone={suspect ? 'waiting' : 'dim'}>
+            {cents}
+          </Lettering>
+        )}
+      </View>
+    </Touchable>
+  );
+});

@@ -30,10 +30,12 @@ export function TurnArrow({
 
   return (
     <>
-      <Animated.View style={nudge}>
+      <Animated.View
+        style={[{ marginTop: -7 * scale, marginBottom: -3 * scale }, nudge]}
+      >
         <Icon
           name={turn === 'tighten' ? 'arrow-up-bold' : 'arrow-down-bold'}
-          size={28 * scale}
+          size={42 * scale}
         />
       </Animated.View>
       <Lettering $size={14 * scale}>{t(`tuner.${turn}`)}</Lettering>
