@@ -3,16 +3,20 @@ import { useTranslation } from 'react-i18next';
 import uuid from 'react-native-uuid';
 import { bundledTuning } from '../../content/tuningList';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useHandler } from '../../hooks/useLatest';
+import { useLanguage, useNames } from '../../hooks/useNames';
+import { useTitle } from '../../hooks/useTitle';
+import { sequence } from '../../model/range';
+import { freeName, isNameTaken } from '../../model/records/ownName';
 import { checkName } from '../../model/records/text';
-import { STRING_RANGE, unsafeStrings } from '../../model/theory/tuning';
-import type { ScreenProps } from '../routes';
-import { Group, Strong } from '../../Primitives';
+import { COURSE_COUNT, unsafeStrings } from '../../model/theory/tuning';
+import { Group, Heading } from '../../Primitives';
 import { deleteCustomTuning, saveCustomTuning } from '../../slices/tuning';
 import { FormScreen } from '../../widgets/FormScreen';
 import { NameField } from '../../widgets/NameField';
-import { Stepper } from '../../widgets/Stepper';
 import { FieldError } from '../../widgets/TextField';
-import { useLanguage, useNames } from '../../hooks/useNames';
+import type { ScreenProps } from '../routes';
+import { StringStepper } from './StringStepper';
 
 /** Edits one of the player's tunings, or a copy of a bundled one. */
 export function TuningEditorScreen({
@@ -21,39 +25,43 @@ export function TuningEditorScreen({
   const { t } = useTranslation();
   const names = useNames();
   const dispatch = useAppDispatch();
-  const own = useAppSelector(state =>
-    state.customTunings.find(({ id }) => id === route.params.tuningId),
-  );
+  const all = useAppSelector(state => state.customTunings);
+  // Kept, so that the screen stays as it was while it closes after a deletion.
+  const [own] = useState(all.find(({ id }) => id === route.params.tuningId));
   const base = bundledTuning(own?.baseId ?? route.params.tuningId);
   const baseName = base.name[useLanguage()];
+  const [id] = useState(() => own?.id ?? uuid.v4());
+  const otherNames = all.filter(each => each.id !== id).map(each => each.name);
+  const copyName = (number: number): string =>
+    t(number === 1 ? 'tuner.tunings.copyName' : 'tuner.tunings.copyNumbered', {
+      name: baseName,
+      number,
+    });
   const [original] = useState(
-    own ?? {
-      name: t('tuner.tunings.copyName', { name: baseName }),
-      midi: [...base.midi],
-    },
+    () => own ?? { name: freeName(copyName, otherNames), midi: [...base.midi] },
   );
   const [name, setName] = useState(original.name);
   const [midi, setMidi] = useState(original.midi);
-  const checked = checkName(name);
-  const unsafe = unsafeStrings(midi, base.instrument);
+  useTitle(own?.name ?? t('tuner.tunings.newTitle'));
 
-  function save(): boolean {
-    if (!checked.problem) {
-      dispatch(
-        saveCustomTuning({
-          id: own?.id ?? uuid.v4(),
-          name: checked.value,
-          baseId: base.id,
-          midi,
-        }),
-      );
-    }
-    return !checked.problem;
-  }
+  const { value: tidyName } = checkName(name);
+  const taken =
+    tidyName !== undefined &&
+    tidyName !== original.name &&
+    isNameTaken(tidyName, otherNames);
+  const unsafe = unsafeStrings(midi, base.instrument);
+  const move = useHandler((string: number, to: number) =>
+    setMidi(notes => notes.map((note, i) => (i === string ? to : note))),
+  );
+
+  const save = (): boolean =>
+    tidyName !== undefined &&
+    !taken &&
+    dispatch(saveCustomTuning({ id, name: tidyName, baseId: base.id, midi }));
 
   return (
     <FormScreen
-      changed={name !== original.name || midi !== original.midi}
+      changed={name !== original.name || `${midi}` !== `${original.midi}`}
       onSave={save}
       deletion={
         own && {
@@ -62,35 +70,36 @@ export function TuningEditorScreen({
         }
       }
     >
-      <NameField value={name} onChangeText={setName} />
       <Group>
-        {midi.map((note, string) => (
-          <Group key={string}>
-            <Stepper
-              label={t('music.string', { string: string + 1 })}
-              value={note}
-              range={STRING_RANGE}
-              onChange={next =>
-                setMidi(midi.map((each, i) => (i === string ? next : each)))
-              }
-            >
-              <Strong $centred>
-                {t('tuner.peg', {
-                  string: string + 1,
-                  note: names.string({ midi }, string),
-                })}
-              </Strong>
-            </Stepper>
-            {unsafe.includes(string) && (
-              <FieldError
-                text={t('tuner.tunings.unsafe', {
-                  instrument: base.instrument,
-                })}
-              />
-            )}
-          </Group>
-        ))}
+        <NameField value={name} onChangeText={setName} />
+        {taken && <FieldError text={t('tuner.tunings.nameTaken')} />}
       </Group>
+      {sequence(COURSE_COUNT).map(course => (
+        <Group key={course}>
+          <Heading role="heading">
+            {t('tuner.tunings.course', { course: course + 1 })}
+          </Heading>
+          {sequence(2, 2 * course).map(string => (
+            <StringStepper
+              key={string}
+              string={string}
+              midi={midi[string]}
+              note={names.string({ midi }, string)}
+              was={
+                midi[string] === base.midi[string]
+                  ? undefined
+                  : names.string(base, string)
+              }
+              warning={
+                unsafe.includes(string)
+                  ? t('tuner.tunings.unsafe', { instrument: base.instrument })
+                  : undefined
+              }
+              onChange={move}
+            />
+          ))}
+        </Group>
+      ))}
     </FormScreen>
   );
 }

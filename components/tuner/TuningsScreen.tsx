@@ -1,32 +1,57 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TUNINGS, fromCustom } from '../../content/tuningList';
+import styled from 'styled-components/native';
+import { TUNINGS, bundledTuning, fromCustom } from '../../content/tuningList';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useHandler } from '../../hooks/useLatest';
 import {
   INSTRUMENTS,
   isRiskyChange,
-  unsafeStrings,
+  type Instrument,
   type Tuning,
 } from '../../model/theory/tuning';
-import type { ScreenProps } from '../routes';
-import { Body, Caption, Heading, Inset } from '../../Primitives';
+import { Body, Column, Heading } from '../../Primitives';
+import { customTunings } from '../../slices/lists';
 import { chooseTuning, selectTuning } from '../../slices/tuning';
 import { Button } from '../../widgets/Button';
 import { Dialog } from '../../widgets/Dialog';
-import { ListRow } from '../../widgets/ListRow';
-import { Screen } from '../../widgets/Screen';
-import { useLanguage, useNames } from '../../hooks/useNames';
+import { List } from '../../widgets/List';
+import { Foot } from '../../widgets/Screen';
+import type { ScreenProps } from '../routes';
+import { TuningRow } from './TuningRow';
+
+/** A heading or a tuning. */
+type Entry = Instrument | 'mine' | Tuning;
+
+const BUNDLED: Entry[] = INSTRUMENTS.flatMap(instrument => [
+  instrument,
+  ...TUNINGS.filter(tuning => tuning.instrument === instrument),
+]);
+
+const keyOf = (entry: Entry): string =>
+  typeof entry === 'string' ? `heading ${entry}` : entry.id;
+const kindOf = (entry: Entry): string => typeof entry;
+
+const Section = styled(Heading)`
+  padding: 16px 16px 8px;
+`;
 
 export function TuningsScreen({
   navigation,
 }: ScreenProps<'Tunings'>): ReactElement {
   const { t } = useTranslation();
-  const names = useNames();
-  const language = useLanguage();
   const dispatch = useAppDispatch();
   const current = useAppSelector(selectTuning);
-  const own = useAppSelector(state => state.customTunings).map(fromCustom);
+  const own = useAppSelector(state => state.customTunings);
   const [risky, setRisky] = useState<Tuning | null>(null);
+  // The player's own come first, with the newest at the top.
+  const entries = useMemo<Entry[]>(
+    () =>
+      own.length === 0
+        ? BUNDLED
+        : ['mine', ...own.map(fromCustom).reverse(), ...BUNDLED],
+    [own],
+  );
 
   function choose({ id }: Tuning): void {
     setRisky(null);
@@ -34,64 +59,52 @@ export function TuningsScreen({
     navigation.goBack();
   }
 
-  function row(tuning: Tuning): ReactElement {
-    const { id, instrument } = tuning;
-    const name = tuning.name[language];
-    const chosen = id === current.id;
-    const isOwn = id !== tuning.baseId;
-    const unsafe = unsafeStrings(tuning.midi, instrument).length > 0;
-    return (
-      <ListRow
-        key={id}
-        role="radio"
-        aria-checked={chosen}
-        highlighted={chosen}
-        icon={chosen ? 'radiobox-marked' : 'radiobox-blank'}
-        title={name}
-        details={[
-          names.courses(tuning),
-          isOwn
-            ? t(`music.instruments.${instrument}`)
-            : tuning.caption?.[language],
-          unsafe ? t('tuner.tunings.unsafe', { instrument }) : undefined,
-        ]}
-        onPress={() =>
-          isRiskyChange(current, tuning) ? setRisky(tuning) : choose(tuning)
-        }
-        action={
-          <Button
-            bare
-            iconOnly
-            icon={isOwn ? 'pencil-outline' : 'content-copy'}
-            label={t(isOwn ? 'common.editNamed' : 'tuner.tunings.copy', {
-              name,
-            })}
-            onPress={() =>
-              navigation.navigate('TuningEditor', { tuningId: id })
-            }
-          />
-        }
-      />
-    );
-  }
+  const ask = useHandler((tuning: Tuning) =>
+    isRiskyChange(current, tuning) ? setRisky(tuning) : choose(tuning),
+  );
+  const edit = useHandler(({ id, baseId }: Tuning) => {
+    if (id !== baseId || dispatch(customTunings.hasRoom())) {
+      navigation.navigate('TuningEditor', { tuningId: id });
+    }
+  });
+  const renderEntry = useCallback(
+    ({ item }: { item: Entry }) =>
+      typeof item === 'string' ? (
+        <Section role="heading">
+          {t(
+            item === 'mine'
+              ? 'tuner.tunings.mine'
+              : `music.instruments.${item}`,
+          )}
+        </Section>
+      ) : (
+        <TuningRow
+          tuning={item}
+          chosen={item.id === current.id}
+          onChoose={ask}
+          onEdit={edit}
+        />
+      ),
+    [t, current.id, ask, edit],
+  );
 
   return (
-    <Screen flush>
-      {INSTRUMENTS.map(instrument => (
-        <Fragment key={instrument}>
-          <Inset>
-            <Heading role="heading">
-              {t(`music.instruments.${instrument}`)}
-            </Heading>
-          </Inset>
-          {TUNINGS.filter(tuning => tuning.instrument === instrument).map(row)}
-        </Fragment>
-      ))}
-      <Inset>
-        <Heading role="heading">{t('tuner.tunings.mine')}</Heading>
-        <Caption>{t('tuner.tunings.mineDetail')}</Caption>
-      </Inset>
-      {own.map(row)}
+    <Column>
+      <List
+        data={entries}
+        renderItem={renderEntry}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        subject={own.at(-1)?.id}
+      />
+      <Foot>
+        <Button
+          main
+          icon="plus"
+          label={t('tuner.tunings.newTitle')}
+          onPress={() => edit(bundledTuning(current.baseId))}
+        />
+      </Foot>
       {risky && (
         <Dialog
           title={t('tuner.tunings.riskQuestion', {
@@ -108,6 +121,6 @@ export function TuningsScreen({
           </Body>
         </Dialog>
       )}
-    </Screen>
+    </Column>
   );
 }
