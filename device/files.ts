@@ -1,8 +1,10 @@
 import { fromByteArray } from 'base64-js';
 import RNFS from 'react-native-fs';
 import Sound from 'react-native-sound';
-import type { FilesPort, Unsubscribe } from '../services/ports';
+import type { FilePlayback, FilesPort, Unsubscribe } from '../services/ports';
 import type { ShareFile } from './sharing';
+
+const PROGRESS_MS = 250;
 
 /** Joined on each use, because the document folder moves on iOS. */
 const inDocuments = (path: string): string =>
@@ -14,23 +16,37 @@ async function removeIfThere(absolutePath: string): Promise<void> {
   }
 }
 
-function play(path: string, onEnd: (played: boolean) => void): Unsubscribe {
+function play(
+  path: string,
+  { fromSeconds, onProgress, onEnd }: FilePlayback,
+): Unsubscribe {
   let over = false;
-  const end = (played: boolean): void => {
+  let watch: ReturnType<typeof setInterval> | undefined;
+  const stop = (): void => {
+    over = true;
+    clearInterval(watch);
     sound.release();
-    if (!over) {
-      over = true;
+  };
+  const end = (played: boolean): void => {
+    const stopped = over;
+    stop();
+    if (!stopped) {
       onEnd(played);
     }
   };
+  const begin = (): void => {
+    sound.setCurrentTime(fromSeconds);
+    sound.play(end);
+    watch = setInterval(
+      () => sound.getCurrentTime(seconds => over || onProgress(seconds)),
+      PROGRESS_MS,
+    );
+  };
   // release() does nothing before loading ends, so a cancelled load is released here.
   const sound: Sound = new Sound(inDocuments(path), '', error =>
-    error || over ? end(false) : sound.play(end),
+    error || over ? end(false) : begin(),
   );
-  return () => {
-    over = true;
-    sound.release();
-  };
+  return stop;
 }
 
 export function createFiles(shareFile: ShareFile): FilesPort {

@@ -7,6 +7,7 @@ import {
 } from '../model/audio/listeningStatus';
 import { Listening } from '../services/Listening';
 import type { CapturePurpose } from '../services/ports';
+import { RunningTools } from '../services/RunningTools';
 import { useLivePart, useService, useServices } from './services';
 
 export interface MicrophoneTrouble {
@@ -22,11 +23,14 @@ export function useMicrophone(
 ): MicrophoneTrouble | null {
   const { system } = useServices().ports;
   const listening = useService(Listening);
+  const tools = useService(RunningTools);
   useFocusEffect(
-    useCallback(
-      () => (onFrame ? listening.listen(purpose, onFrame) : undefined),
-      [listening, purpose, onFrame],
-    ),
+    useCallback(() => {
+      if (onFrame) {
+        tools.stopFor('listening');
+        return listening.listen(purpose, onFrame);
+      }
+    }, [listening, tools, purpose, onFrame]),
   );
   const problem = useLivePart(listening.status, status =>
     onFrame ? problemOf(status) : null,

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useId } from 'react';
 import type { Performance } from '../model/playback/performance';
+import { RunningTools } from '../services/RunningTools';
 import { NoteBank } from '../services/sound/NoteBank';
 import { Scheduler } from '../services/sound/Scheduler';
 import { useLivePart, useService } from './services';
@@ -17,10 +18,16 @@ export interface Playback {
 /** This component's turn on the scheduler. It ends when the component or its screen goes. */
 export function usePlayback(): Playback {
   const scheduler = useService(Scheduler);
+  const tools = useService(RunningTools);
   const name = useId();
   const play = useCallback<Playback['play']>(
-    (...args) => scheduler.play(name, ...args),
-    [scheduler, name],
+    (performance, onEnd) => {
+      if (!performance.brief) {
+        tools.stopFor('beat');
+      }
+      scheduler.play(name, performance, onEnd);
+    },
+    [scheduler, tools, name],
   );
   const stop = useCallback(() => {
     if (scheduler.playing.get() === name) {

@@ -79,6 +79,13 @@ export interface StoredFile {
   modifiedAt: Date;
 }
 
+export interface FilePlayback {
+  fromSeconds: number;
+  /** Called a few times a second. */
+  onProgress(seconds: number): void;
+  onEnd(played: boolean): void;
+}
+
 /** Paths are relative to the app's document folder. */
 export interface FilesPort {
   /** Makes the folder, outside backups, if it is not there. */
@@ -91,7 +98,7 @@ export interface FilesPort {
   remove(path: string): Promise<void>;
   freeBytes(): Promise<number>;
   /** Plays a WAV file until it ends or the returned function is called. */
-  play(path: string, onEnd: (played: boolean) => void): Unsubscribe;
+  play(path: string, playback: FilePlayback): Unsubscribe;
   share(path: string, fileName: string): Promise<void>;
 }
 

@@ -5,6 +5,8 @@ export const NOTICES = {
   saveFailed: 'bad',
   soundFailed: 'bad',
   soundInterrupted: 'waiting',
+  toolsStopped: 'accent',
+  takeEnded: 'waiting',
   listFull: 'waiting',
   backupTooLong: 'bad',
   backupRestored: 'good',

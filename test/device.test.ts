@@ -29,7 +29,12 @@ jest.mock('react-native-haptic-feedback', () => ({}));
 jest.mock('react-native-localize', () => ({}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-sound', () =>
-  jest.fn(() => ({ play: jest.fn(), release: jest.fn() })),
+  jest.fn(() => ({
+    play: jest.fn(),
+    release: jest.fn(),
+    setCurrentTime: jest.fn(),
+    getCurrentTime: report => report(12.5),
+  })),
 );
 jest.mock('react-native-permissions', () => ({
   PERMISSIONS: { IOS: { MICROPHONE: 'microphone' } },
@@ -289,9 +294,24 @@ test('a take is shared from a copy in the cache', async () => {
   });
 });
 
+test('a take starts from its place, and reports progress until it is stopped', () => {
+  jest.useFakeTimers();
+  const onProgress = jest.fn();
+  const stop = ports.files.play('recordings/a.wav', {
+    fromSeconds: 12,
+    onProgress,
+  });
+  Sound.mock.lastCall[2](null);
+  expect(Sound.mock.results[0].value.setCurrentTime).toHaveBeenCalledWith(12);
+  jest.advanceTimersByTime(300);
+  stop();
+  jest.advanceTimersByTime(1000);
+  expect(onProgress.mock.calls).toEqual([[12.5]]);
+});
+
 test('a playback cancelled while loading is released and never plays', () => {
   const onEnd = jest.fn();
-  ports.files.play('recordings/a.wav', onEnd)();
+  ports.files.play('recordings/a.wav', { fromSeconds: 0, onEnd })();
   const sound = Sound.mock.results[0].value;
   sound.release.mockClear();
   Sound.mock.lastCall[2](null);

@@ -13,19 +13,28 @@ const Head = styled(Row)`
 
 const styles = StyleSheet.create({ slider: { height: TOUCH_SIZE } });
 
-/** `valueText` is the value with its unit. */
+interface Props extends StepperProps {
+  /** The value with its unit. */
+  valueText: string;
+  /** No heading, where the screen shows the value itself. */
+  bare?: boolean;
+}
+
 export function NumberSlider({
   valueText,
+  bare,
   ...props
-}: StepperProps & { valueText: string }): ReactElement {
+}: Props): ReactElement {
   const { label, value, range, step = 1, onChange } = props;
   const theme = useTheme();
   return (
     <View>
-      <Head>
-        <Heading>{label}</Heading>
-        <Strong>{valueText}</Strong>
-      </Head>
+      {!bare && (
+        <Head>
+          <Heading>{label}</Heading>
+          <Strong>{valueText}</Strong>
+        </Head>
+      )}
       <Stepper {...props}>
         <Slider
           style={styles.slider}
@@ -41,6 +50,7 @@ export function NumberSlider({
           minimumValue={range.min}
           maximumValue={range.max}
           step={step}
+          tapToSeek
           onValueChange={onChange}
           minimumTrackTintColor={theme.accent}
           maximumTrackTintColor={theme.outline}

@@ -1,24 +1,45 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useLivePart, useService } from '../../hooks/services';
 import { clockTime, dateAndTime } from '../../formatters/time';
 import type { Recording } from '../../model/records/tools';
-import { Row } from '../../Primitives';
+import { Group, Row } from '../../Primitives';
 import { Recorder } from '../../services/recorder/Recorder';
 import { TakeLibrary } from '../../services/recorder/TakeLibrary';
 import { TakePlayer } from '../../services/recorder/TakePlayer';
 import { Button } from '../../widgets/Button';
 import { DeleteButton } from '../../widgets/DeleteButton';
 import { ListRow } from '../../widgets/ListRow';
+import { NumberSlider } from '../../widgets/NumberSlider';
 import { PlayButton } from '../../widgets/PlayButton';
 import { useLanguage } from '../../hooks/useNames';
 import { RenameDialog } from './RenameDialog';
 
-const Tray = styled(Row)`
-  padding: 8px 16px;
+const Tray = styled(Group)`
+  padding: 8px 16px 16px;
   background-color: ${({ theme }) => theme.panel};
 `;
+
+const secondsOf = (take: Recording): number =>
+  Math.max(1, Math.round(take.durationMs / 1000));
+
+function Position({ take }: { take: Recording }): ReactElement {
+  const { t } = useTranslation();
+  const player = useService(TakePlayer);
+  const seconds = useLivePart(player.place, place =>
+    place?.id === take.id ? Math.floor(place.seconds) : 0,
+  );
+  return (
+    <NumberSlider
+      label={t('recorder.position')}
+      valueText={`${clockTime(seconds)} / ${clockTime(secondsOf(take))}`}
+      value={seconds}
+      range={{ min: 0, max: secondsOf(take) }}
+      onChange={next => player.seek(take, next)}
+    />
+  );
+}
 
 function TakeActions({ take }: { take: Recording }): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +59,7 @@ function TakeActions({ take }: { take: Recording }): ReactElement {
   }
 
   return (
-    <Tray>
+    <Row>
       <PlayButton
         grow
         iconOnly
@@ -67,31 +88,33 @@ function TakeActions({ take }: { take: Recording }): ReactElement {
       {renaming && (
         <RenameDialog take={take} onClose={() => setRenaming(false)} />
       )}
-    </Tray>
+    </Row>
   );
 }
 
-export function TakeRow({
-  take,
-  open,
-  onToggle,
-}: {
+interface Props {
   take: Recording;
   open: boolean;
-  onToggle(): void;
-}): ReactElement {
-  const detail = `${clockTime(Math.max(1, Math.round(take.durationMs / 1000)))} · ${dateAndTime(take.createdAt, useLanguage())}`;
-  return (
-    <>
-      <ListRow
-        aria-expanded={open}
-        highlighted={open}
-        icon={open ? 'chevron-up' : 'chevron-down'}
-        title={take.name}
-        details={[detail]}
-        onPress={onToggle}
-      />
-      {open && <TakeActions take={take} />}
-    </>
-  );
+  onOpen(id: string | null): void;
 }
+
+export const TakeRow = memo(({ take, open, onOpen }: Props) => (
+  <>
+    <ListRow
+      aria-expanded={open}
+      highlighted={open}
+      icon={open ? 'chevron-up' : 'chevron-down'}
+      title={take.name}
+      details={[
+        `${clockTime(secondsOf(take))} · ${dateAndTime(take.createdAt, useLanguage())}`,
+      ]}
+      onPress={() => onOpen(open ? null : take.id)}
+    />
+    {open && (
+      <Tray>
+        <Position take={take} />
+        <TakeActions take={take} />
+      </Tray>
+    )}
+  </>
+));

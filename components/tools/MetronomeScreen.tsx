@@ -1,77 +1,96 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSetting } from '../../hooks/store';
-import { useCue, usePlayback } from '../../hooks/usePlayback';
+import { useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
+import { useMetronome } from '../../hooks/useMetronome';
 import {
   createTapTempo,
-  metronomePerformance,
+  subdivisionOf,
+  subdivisionsOf,
 } from '../../model/playback/metronome';
-import {
-  BEATS,
-  METERS,
-  METRONOME_RANGE,
-  type Meter,
-} from '../../model/theory/meter';
-import { Caption } from '../../Primitives';
-import { BeatLights } from '../../widgets/BeatLights';
+import { BEATS, METERS, METRONOME_RANGE } from '../../model/theory/meter';
+import { Caption, Fill, Group, Lettering, Row } from '../../Primitives';
 import { Button } from '../../widgets/Button';
 import { Choice } from '../../widgets/Choice';
 import { NumberSlider } from '../../widgets/NumberSlider';
 import { PlayButton } from '../../widgets/PlayButton';
 import { Screen } from '../../widgets/Screen';
 import { Toggle } from '../../widgets/Toggle';
-import { useLatest } from '../../hooks/useLatest';
+import type { ScreenProps } from '../routes';
+import { BeatBlocks } from './BeatBlocks';
 
-function Beat({
-  meter,
-  playing,
-}: {
-  meter: Meter;
-  playing: boolean;
-}): ReactElement {
-  return <BeatLights beats={BEATS[meter]} beat={useCue(playing, 'beat')} />;
-}
+const Tempo = styled(Lettering)`
+  line-height: ${({ $size }) => $size}px;
+`;
 
-export function MetronomeScreen(): ReactElement {
+export function MetronomeScreen({
+  route,
+}: ScreenProps<'Metronome'>): ReactElement {
   const { t } = useTranslation();
-  const [settings, setSettings] = useSetting('metronome');
-  const { bpm, meter, accent } = settings;
-  const change = (changed: Partial<typeof settings>): void =>
-    setSettings({ ...settings, ...changed });
+  const { height } = useWindowDimensions();
+  const { beat, change, running, start, stop } = useMetronome(route.params);
+  const { bpm, meter, accent } = beat;
+  const subdivision = subdivisionOf(beat);
   const [tapTempo] = useState(createTapTempo);
-  const current = useLatest(settings);
-  const { playing, play, stop } = usePlayback();
 
   return (
     <Screen
       foot={
-        <PlayButton
-          label={t('common.start')}
-          playing={playing}
-          onPlay={() => play(metronomePerformance(current))}
-          onStop={stop}
-        />
+        <Row>
+          <Button
+            rapid
+            icon="gesture-tap"
+            label={t('tools.tap')}
+            aria-label={t('tools.tapTempo')}
+            onPress={tap => change({ bpm: tapTempo(tap.timeStamp) ?? bpm })}
+          />
+          <Fill>
+            <PlayButton
+              main
+              label={t('common.start')}
+              playing={running}
+              onPlay={start}
+              onStop={stop}
+            />
+          </Fill>
+        </Row>
       }
     >
-      <Beat meter={meter} playing={playing} />
-      <NumberSlider
-        label={t('music.tempo')}
-        valueText={t('music.bpm', { bpm })}
-        value={bpm}
-        range={METRONOME_RANGE}
-        onChange={next => change({ bpm: next })}
+      <BeatBlocks
+        beats={BEATS[meter]}
+        accent={accent}
+        subdivision={subdivision}
       />
-      <Button
-        icon="gesture-tap"
-        label={t('tools.tapTempo')}
-        onPress={() => change({ bpm: tapTempo(Date.now()) ?? bpm })}
-      />
+      <Group>
+        <Tempo testID="tempo" $size={Math.round(height / 7.5)}>
+          {bpm}
+          <Lettering $size={20} $tone="dim">
+            {' '}
+            {t('tools.bpm')}
+          </Lettering>
+        </Tempo>
+        <NumberSlider
+          bare
+          label={t('music.tempo')}
+          valueText={t('music.bpm', { bpm })}
+          value={bpm}
+          range={METRONOME_RANGE}
+          onChange={next => change({ bpm: next })}
+        />
+      </Group>
       <Choice
         label={t('music.meter')}
         options={METERS}
         value={meter}
         nameOf={String}
         onChange={next => change({ meter: next })}
+      />
+      <Choice
+        label={t('tools.subdivision')}
+        options={subdivisionsOf(meter)}
+        value={subdivision}
+        nameOf={String}
+        onChange={next => change({ subdivision: next })}
       />
       {meter === '6/8' && <Caption>{t('tools.sixEight')}</Caption>}
       <Toggle

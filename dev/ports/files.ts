@@ -70,7 +70,7 @@ export function createBrowserFiles(): FilesPort {
       return quota - usage;
     },
 
-    play(path, onEnd) {
+    play(path, { fromSeconds, onProgress, onEnd }) {
       const audio = new Audio();
       let over = false;
       const stop = (): void => {
@@ -85,9 +85,11 @@ export function createBrowserFiles(): FilesPort {
         }
       };
       audio.onended = () => end(true);
+      audio.ontimeupdate = () => over || onProgress(audio.currentTime);
       urlOf(path)
         .then(url => {
           audio.src = url;
+          audio.currentTime = fromSeconds;
           return over ? undefined : audio.play();
         })
         .catch(() => end(false));

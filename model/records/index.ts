@@ -29,7 +29,4 @@ export type ListName = {
 }[RecordName];
 export type ItemOf<Name extends ListName> = Records[Name][number];
 
-export const LIST_TYPES: { [Name in ListName]: ListType<ItemOf<Name>> } = {
-  ...TYPES,
-  recordings: { ...recordings, keyOf: take => take.id },
-};
+export const LIST_TYPES: { [Name in ListName]: ListType<ItemOf<Name>> } = TYPES;

@@ -31,6 +31,7 @@ const schema = v.object({
     bpm: wholeNumber(METRONOME_RANGE),
     meter: v.picklist(METERS),
     accent: v.boolean(),
+    subdivision: v.optional(v.picklist<number[]>([1, 2, 3, 4, 6]), 1),
   }),
 });
 
@@ -49,5 +50,5 @@ export const settings = singleRecord(schema, {
   tickSound: true,
   pitchTrace: false,
   tapDelayMs: 0,
-  metronome: { bpm: 90, meter: '2/4', accent: true },
+  metronome: { bpm: 90, meter: '2/4', accent: true, subdivision: 1 },
 });

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { UNKNOWN_MOMENT, id, moment, name, wholeNumber } from './fields';
-import { recordList, type RecordType } from './RecordType';
+import { recordList, type ListType } from './RecordType';
 import { lengthOf } from './text';
 
+export const TAKE_MINUTES = 60;
 export const NOTE_LIMIT = 200;
 export const PLAY_MINUTES_RANGE = { min: 0, max: 99999 };
 
@@ -27,13 +28,15 @@ const stringChange = v.object({
 export type Recording = v.InferOutput<typeof recording>;
 export type StringChange = v.InferOutput<typeof stringChange>;
 
+// Two stored records of one file are one take.
 const recordingList = recordList(recording, 'fileUri', {
   durationMs: 0,
   createdAt: UNKNOWN_MOMENT,
 });
 
-export const recordings: RecordType<Recording[]> = {
+export const recordings: ListType<Recording> = {
   ...recordingList,
+  keyOf: take => take.id,
   // A take's stored name beats the one it was given when its file was found without a record.
   merge: (stored, changed) => recordingList.merge(changed, stored),
 };

@@ -3,16 +3,18 @@ import {
   problemOf,
   type MicrophoneProblem,
 } from '../../model/audio/listeningStatus';
+import { TAKE_MINUTES } from '../../model/records/tools';
+import { recordings } from '../../slices/lists';
 import { Listening } from '../Listening';
 import { Live } from '../Live';
 import type { Unsubscribe } from '../ports';
+import { RunningTools } from '../RunningTools';
 import type { Services } from '../Services';
 import { FOLDER } from './takeFiles';
 import { TakeLibrary, type TakeNamer } from './TakeLibrary';
 import { TakePlayer } from './TakePlayer';
 import { SPARE_BYTES, TakeWriter, type WriteFault } from './TakeWriter';
 
-export const LIMIT_MINUTES = 60;
 const METER_RANGE_DB = 60;
 
 interface Take {
@@ -38,40 +40,40 @@ export class Recorder {
 
   constructor(private readonly services: Services) {
     services.ports.system.subscribe(event => {
-      // Before the first frame, the background is only the permission dialog.
-      if (
-        (event === 'background' || event === 'interrupted') &&
-        this.take?.writer
-      ) {
-        this.stop();
-      } else if (event === 'foreground' && this.microphoneProblem.get()) {
+      if (event === 'foreground' && this.microphoneProblem.get()) {
         this.recheckAccess();
       }
     });
   }
 
+  get mayBeAskingPermission(): boolean {
+    return !this.take?.writer;
+  }
+
   async start(nameOf: TakeNamer): Promise<void> {
-    if (this.take) {
+    const { services } = this;
+    if (this.take || !services.store.dispatch(recordings.hasRoom())) {
       return;
     }
-    const { services } = this;
     const take: Take = { nameOf, subscriptions: [] };
     this.take = take;
     this.progress.set({ seconds: 0, level: 0 });
     this.microphoneProblem.set(null);
     services.get(TakePlayer).stop();
+    services.get(RunningTools).started('recording', this);
 
     const fault = await this.checkDisk();
-    services.get(TakeLibrary).message.set(fault);
+    services.get(TakeLibrary).tell(fault);
     if (fault) {
       await this.stop();
     } else if (this.take === take) {
       const listening = services.get(Listening);
+      listening.retry();
       take.subscriptions = [
         listening.listen('record', frame => this.hear(take, frame)),
         listening.status.subscribe(status => {
           if (problemOf(status)) {
-            this.stop();
+            this.stop('microphoneLost');
             this.microphoneProblem.set(problemOf(status));
           }
         }),
@@ -79,11 +81,12 @@ export class Recorder {
     }
   }
 
-  async stop(): Promise<void> {
+  async stop(reason?: 'limitReached' | 'microphoneLost'): Promise<void> {
     const { take } = this;
     this.take = null;
     this.progress.set(null);
     this.microphoneProblem.set(null);
+    this.services.get(RunningTools).stopped('recording');
     take?.subscriptions.forEach(end => end());
     if (take?.writer) {
       const library = this.services.get(TakeLibrary);
@@ -92,7 +95,9 @@ export class Recorder {
         .catch(() => false);
       const { fault } = take.writer;
       if (fault) {
-        library.message.set(kept ? `${fault}ButKept` : fault);
+        library.tell(kept ? `${fault}ButKept` : fault);
+      } else if (reason) {
+        library.tell(reason);
       }
     }
   }
@@ -126,9 +131,8 @@ export class Recorder {
     take.writer.add(samples);
     const { seconds, fault } = take.writer;
     this.progress.set({ seconds, level: levelOf(samples) });
-    if (seconds >= 60 * LIMIT_MINUTES) {
-      library.message.set('limitReached');
-      this.stop();
+    if (seconds >= 60 * TAKE_MINUTES) {
+      this.stop('limitReached');
     } else if (fault) {
       this.stop();
     }

@@ -1,10 +1,10 @@
 import sanitizeFileName from 'sanitize-filename';
 import { createQueue } from '../../model/createQueue';
-import type { Recording } from '../../model/records/tools';
+import { TAKE_MINUTES, type Recording } from '../../model/records/tools';
 import { recordings } from '../../slices/lists';
-import { recordsReplaced } from '../../slices/store';
+import { noticeShown } from '../../slices/notice';
 import { Live } from '../Live';
-import type { StoredFile } from '../ports';
+import type { StoredFile, Unsubscribe } from '../ports';
 import type { Services } from '../Services';
 import { FOLDER, sealTake } from './takeFiles';
 
@@ -14,6 +14,7 @@ export type RecorderMessage =
   | 'fullButKept'
   | 'failedButKept'
   | 'limitReached'
+  | 'microphoneLost'
   | 'missing'
   | 'cannotPlay'
   | 'cannotShare'
@@ -25,11 +26,34 @@ export type TakeNamer = (number: number) => string;
 /** Keeps the list of takes and their files in step. */
 export class TakeLibrary {
   readonly message = new Live<RecorderMessage | null>(null);
+  /** The take that was added last. */
+  readonly newestId = new Live<string | null>(null);
   /** Files still being written, which are not to be taken for lost ones. */
   readonly unfinished = new Set<string>();
   private readonly enqueue = createQueue();
+  private inView = false;
 
   constructor(private readonly services: Services) {}
+
+  /** For as long as the list is in front. Its message goes with it. */
+  show(nameOf: TakeNamer): Unsubscribe {
+    this.inView = true;
+    this.rescue(nameOf);
+    return () => {
+      this.inView = false;
+      this.message.set(null);
+    };
+  }
+
+  /** A take can end on any screen. The message also waits in the list, in case the notice was missed. */
+  tell(message: RecorderMessage | null): void {
+    this.message.set(message);
+    if (message && !this.inView) {
+      this.services.store.dispatch(
+        noticeShown('takeEnded', { message, minutes: TAKE_MINUTES }),
+      );
+    }
+  }
 
   add(file: StoredFile, nameOf: TakeNamer): Promise<boolean> {
     return this.enqueue(() =>
@@ -103,13 +127,15 @@ export class TakeLibrary {
     const listed = store.getState().recordings;
     const taken = new Set(listed.map(({ name }) => name));
     let number = listed.length;
-    const named = sealed.map(take => {
+    return sealed.every(take => {
       do {
         number++;
       } while (taken.has(nameOf(number)));
-      return { ...take, name: nameOf(number) };
+      const saved = store.dispatch(
+        recordings.saved({ ...take, name: nameOf(number) }),
+      );
+      this.newestId.set(take.id);
+      return saved;
     });
-    store.dispatch(recordsReplaced({ recordings: [...listed, ...named] }));
-    return true;
   }
 }

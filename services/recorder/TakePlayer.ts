@@ -1,13 +1,19 @@
 import type { Recording } from '../../model/records/tools';
 import { Live } from '../Live';
 import type { Unsubscribe } from '../ports';
+import { RunningTools } from '../RunningTools';
 import { ScreenAwake } from '../ScreenAwake';
 import type { Services } from '../Services';
 import { Speaker } from '../sound/Speaker';
 import { TakeLibrary } from './TakeLibrary';
 
+/** A finger dragging the position has paused, or lifted, after this long. */
+const SEEK_SETTLES_MS = 200;
+
+/** Plays one take, and keeps its place when it is stopped. */
 export class TakePlayer {
   readonly playingId = new Live<string | null>(null);
+  readonly place = new Live<{ id: string; seconds: number } | null>(null);
   private current: { end?: Unsubscribe } | null = null;
 
   constructor(private readonly services: Services) {}
@@ -15,10 +21,11 @@ export class TakePlayer {
   async play(take: Recording): Promise<void> {
     const { services } = this;
     const library = services.get(TakeLibrary);
-    this.stop();
     const attempt: TakePlayer['current'] = {};
+    this.current?.end?.();
     this.current = attempt;
     this.playingId.set(take.id);
+    // The system plays the file, so it takes nothing from the speaker's full scale.
     const [, exists] = await Promise.all([
       services.get(Speaker).claim(this, 0),
       library.confirmFile(take),
@@ -30,11 +37,30 @@ export class TakePlayer {
       this.stop();
       return;
     }
+    services.get(RunningTools).stopFor('take');
     services.get(ScreenAwake).set(this, true);
-    attempt.end = services.ports.files.play(take.fileUri, played => {
-      this.stop();
-      library.message.set(played ? null : 'cannotPlay');
+    const place = this.place.get();
+    const resumes =
+      place?.id === take.id &&
+      place.seconds < Math.round(take.durationMs / 1000);
+    attempt.end = services.ports.files.play(take.fileUri, {
+      fromSeconds: resumes ? place.seconds : 0,
+      onProgress: seconds => this.place.set({ id: take.id, seconds }),
+      onEnd: played => {
+        this.stop();
+        this.place.set(null);
+        library.message.set(played ? null : 'cannotPlay');
+      },
     });
+  }
+
+  seek(take: Recording, seconds: number): void {
+    this.place.set({ id: take.id, seconds });
+    if (this.playingId.get() === take.id) {
+      this.current?.end?.();
+      const timer = setTimeout(() => this.play(take), SEEK_SETTLES_MS);
+      this.current = { end: () => clearTimeout(timer) };
+    }
   }
 
   stop(): void {

@@ -1,6 +1,7 @@
 import { sum } from '../../model/statistics';
-import { noticeShown } from '../../slices/notice';
+import { noticeShown, noticeWithdrawn } from '../../slices/notice';
 import type { SoundContext, SoundNode } from '../ports';
+import { RunningTools } from '../RunningTools';
 import type { Services } from '../Services';
 import { Fader } from './Fader';
 
@@ -21,7 +22,9 @@ export class Speaker {
 
   constructor(private readonly services: Services) {
     services.ports.system.subscribe(event => {
-      if (event === 'interrupted' && this.peaks.size > 0) {
+      // The tools go first, because their notice names them.
+      const told = services.get(RunningTools).heed(event);
+      if (event === 'interrupted' && this.peaks.size > 0 && !told) {
         services.store.dispatch(noticeShown('soundInterrupted'));
       }
       if (event === 'interrupted' || event === 'background') {
@@ -52,13 +55,16 @@ export class Speaker {
     peak: number,
     { quietly = false }: { quietly?: boolean } = {},
   ): Promise<boolean> {
+    const { ports, store } = this.services;
     const sounding = this.started ? [...this.peaks.keys()] : [];
     this.peaks.set(player, peak);
     clearTimeout(this.linger);
     if (!this.isReadyFor(player)) {
       try {
-        await this.services.ports.sound.start();
+        await ports.sound.start();
         this.started = this.peaks.size > 0;
+        store.dispatch(noticeWithdrawn('soundFailed'));
+        store.dispatch(noticeWithdrawn('soundInterrupted'));
         if (this.master && this.master.context !== this.context) {
           // They were playing on a context that has had to be replaced.
           this.stop(sounding.filter(other => other !== player));
@@ -66,7 +72,7 @@ export class Speaker {
       } catch {
         this.started = false;
         if (!quietly) {
-          this.services.store.dispatch(noticeShown('soundFailed'));
+          store.dispatch(noticeShown('soundFailed'));
         }
         this.stop([...this.peaks.keys()]);
       }

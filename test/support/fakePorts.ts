@@ -85,8 +85,8 @@ class FakeFiles {
   freeBytes = async () => this.free;
   share = jest.fn(async () => {});
 
-  play(path, onEnd) {
-    this.playing = { path, onEnd };
+  play(path, playback) {
+    this.playing = { path, ...playback };
     return () => {
       this.playing = null;
     };

@@ -1,0 +1,50 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLive, useService } from '../../hooks/services';
+import { useAppSelector } from '../../hooks/store';
+import { useServiceWhileInFront } from '../../hooks/useServiceWhileInFront';
+import { TAKE_MINUTES } from '../../model/records/tools';
+import { Caption, Inset } from '../../Primitives';
+import { TakeLibrary } from '../../services/recorder/TakeLibrary';
+import { TakePlayer } from '../../services/recorder/TakePlayer';
+import { EmptyState } from '../../widgets/EmptyState';
+import { List } from '../../widgets/List';
+import { TakeRow } from './TakeRow';
+
+/** Newest first. One take is open at a time, and a new one opens by itself. */
+export function TakeList(): ReactElement {
+  const { t } = useTranslation();
+  const player = useServiceWhileInFront(TakePlayer);
+  const stored = useAppSelector(state => state.recordings);
+  const takes = useMemo(
+    () => [...stored].sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
+    [stored],
+  );
+  const newestId = useLive(useService(TakeLibrary).newestId);
+  const [openId, setOpenId] = useState(newestId);
+  useEffect(() => setOpenId(newestId), [newestId]);
+  useEffect(() => player.stop(), [player, openId]);
+
+  return (
+    <List
+      data={takes}
+      keyExtractor={take => take.id}
+      subject={newestId}
+      renderItem={({ item }) => (
+        <TakeRow take={item} open={item.id === openId} onOpen={setOpenId} />
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          icon="microphone-outline"
+          title={t('recorder.empty')}
+          detail={t('recorder.emptyDetail', { minutes: TAKE_MINUTES })}
+        />
+      }
+      ListFooterComponent={
+        <Inset>
+          <Caption $centred>{t('recorder.private')}</Caption>
+        </Inset>
+      }
+    />
+  );
+}
