@@ -1,11 +1,11 @@
-import { useRef, useState, type RefObject } from 'react';
+import { createRef, useState, type RefObject } from 'react';
 import {
   usePanGesture,
   type GestureTouchEvent,
   type PanGesture,
 } from 'react-native-gesture-handler';
 import { shallowEqual } from 'react-redux';
-import { useSetting } from './store';
+import { useTheme } from 'styled-components/native';
 import { usePreparedNotes } from './usePlayback';
 import { useServiceWhileInFront } from './useServiceWhileInFront';
 import { usePlayingTuning } from './useTuning';
@@ -24,7 +24,7 @@ export interface Vibration {
 interface PlayableNeck {
   gesture: PanGesture;
   frets: number[];
-  vibrations: RefObject<(Vibration | null)[]>;
+  vibrations: RefObject<Vibration | null>[];
   mute(): void;
   liftFrets(): void;
 }
@@ -34,11 +34,11 @@ export function usePlayableNeck(
   palmMute: boolean,
 ): PlayableNeck {
   const { midi } = usePlayingTuning();
-  const [leftHanded] = useSetting('leftHanded');
+  const { leftHanded } = useTheme();
   const strings = useServiceWhileInFront(LiveStrings);
   const [touches] = useState(() => new NeckTouches());
   const [frets, setFrets] = useState(OPEN_FRETS);
-  const vibrations = useRef<(Vibration | null)[]>([]);
+  const [vibrations] = useState(() => midi.map(() => createRef<Vibration>()));
   usePreparedNotes(
     sequence(LAST_FRET + 1).flatMap(fret => midi.map(open => open + fret)),
   );
@@ -56,7 +56,7 @@ export function usePlayableNeck(
       if (sounded.length > 0) {
         strings.play(crossing(stringNotes(midi, held), sounded, palmMute));
         sounded.forEach(string =>
-          vibrations.current[string]?.ring(
+          vibrations[string].current?.ring(
             palmMute ? MUTED_SECONDS : RING_SECONDS,
           ),
         );
@@ -77,7 +77,7 @@ export function usePlayableNeck(
     }),
     mute() {
       strings.stop();
-      vibrations.current.forEach(vibration => vibration?.ring(0));
+      vibrations.forEach(({ current }) => current?.ring(0));
     },
     liftFrets() {
       touches.liftFrets();

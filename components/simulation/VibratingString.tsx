@@ -1,4 +1,4 @@
-import { useImperativeHandle, type ReactElement, type Ref } from 'react';
+import { memo, useImperativeHandle, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
@@ -12,18 +12,18 @@ import { useTheme } from 'styled-components/native';
 import type { Vibration } from '../../hooks/usePlayableNeck';
 
 const styles = StyleSheet.create({
-  string: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  string: { position: 'absolute', pointerEvents: 'none' },
 });
 
-export function VibratingString({
-  y,
-  thick,
-  ref,
-}: {
+interface Props {
   y: number;
+  left: number;
+  right: number;
   thick: boolean;
   ref: Ref<Vibration>;
-}): ReactElement {
+}
+
+export const VibratingString = memo(({ y, left, right, thick, ref }: Props) => {
   const theme = useTheme();
   const energy = useSharedValue(0);
   // With reduced motion a sounding string only brightens.
@@ -41,20 +41,26 @@ export function VibratingString({
     },
   }));
   const motion = useAnimatedStyle(() => ({
-    opacity: 0.55 + 0.45 * energy.get(),
+    opacity: 0.75 + 0.25 * energy.get(),
     transform: [
       { translateY: swing * energy.get() ** 2 * Math.sin(130 * energy.get()) },
     ],
   }));
-  const height = thick ? 4 : 2;
+  const height = thick ? 3.5 : 1.5;
   return (
     <Animated.View
       testID="string"
       style={[
         styles.string,
-        { top: y - height / 2, height, backgroundColor: theme.text },
+        {
+          top: y - height / 2,
+          left,
+          right,
+          height,
+          backgroundColor: theme.text,
+        },
         motion,
       ]}
     />
   );
-}
+});

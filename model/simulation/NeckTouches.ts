@@ -1,6 +1,11 @@
 import { COURSES, OPEN_FRETS, toggleFret, type Position } from '../theory/neck';
 import { courseOf } from '../theory/tuning';
-import type { NeckLayout } from './layout';
+import { nearestFret, nearestString, type NeckLayout } from './layout';
+
+/** A finger that moves farther than this across the strings is no longer tapping. */
+const SWIPE_POINTS = 12;
+/** A holding finger keeps its course until it is this many courses from its middle. */
+const COURSE_GRIP = 0.7;
 
 export interface Touch {
   id: number;
@@ -9,6 +14,8 @@ export interface Touch {
 }
 
 interface Finger {
+  /** Where it landed, or where it has strummed to. */
+  x: number;
   y: number;
   /** The fret that it holds, or null for a strumming finger. */
   held: Position | null;
@@ -38,46 +45,43 @@ export class NeckTouches {
     this.leftPressed = OPEN_FRETS;
   }
 
+  /** A finger that lands beside the strings is silent until it crosses one. */
   down({ id, x, y }: Touch, layout: NeckLayout): number[] {
-    const string = nearestString(y, layout);
-    const column = Math.max(0, Math.floor(x / layout.fretWidth));
+    const { top, bottom, wireX, fretCount } = layout;
+    const string = y >= top && y <= bottom ? nearestString(y, layout) : null;
     const held =
-      column < layout.fretCount
-        ? { course: courseOf(string), fret: layout.firstFret + column }
+      string !== null && x >= wireX[0] && x <= wireX[fretCount]
+        ? { course: courseOf(string), fret: nearestFret(x, layout) }
         : null;
-    this.fingers.set(id, {
-      y,
-      held,
-      played: false,
-      landedOn: held ? null : string,
-    });
-    return held ? [] : this.sound([string]);
+    const landedOn = held ? null : string;
+    this.fingers.set(id, { x, y, held, played: false, landedOn });
+    return landedOn === null ? [] : this.sound([landedOn]);
   }
 
-  move({ id, y }: Touch, { stringY, courseHeight }: NeckLayout): number[] {
-    const finger = this.fingers.get(id);
-    // A fretting finger may wander; one that leaves its course is strumming over the frets.
-    if (
-      !finger ||
-      (finger.held && Math.abs(y - finger.y) < 0.8 * courseHeight)
-    ) {
+  move(touch: Touch, layout: NeckLayout): number[] {
+    const finger = this.fingers.get(touch.id);
+    if (!finger) {
       return [];
     }
-    const from = finger.y;
-    const crossed = stringY.flatMap((at, string) =>
-      at < from !== at < y ? [string] : [],
+    if (finger.held && !isSwipe(finger, touch)) {
+      finger.held = slide(finger.held, touch, layout);
+      return [];
+    }
+    const { x, y } = touch;
+    const crossed = layout.stringY.flatMap((at, string) =>
+      at < finger.y !== at < y ? [string] : [],
     );
-    if (y > from) {
+    if (y > finger.y) {
       crossed.reverse();
     }
-    const strings = crossed[0] === finger.landedOn ? crossed.slice(1) : crossed;
-    this.fingers.set(id, {
+    this.fingers.set(touch.id, {
+      x,
       y,
       held: null,
       played: false,
       landedOn: crossed.length > 0 ? null : finger.landedOn,
     });
-    return this.sound(strings);
+    return this.sound(crossed.slice(Number(crossed[0] === finger.landedOn)));
   }
 
   /** A fret tapped without being played stays pressed, or comes up if it was. */
@@ -89,7 +93,7 @@ export class NeckTouches {
       return lastCrossed;
     }
     this.leftPressed = toggleFret(this.leftPressed, finger.held);
-    return [nearestString(finger.y, layout)];
+    return [2 * finger.held.course + (nearestString(finger.y, layout) % 2)];
   }
 
   cancel({ id }: Touch): number[] {
@@ -105,7 +109,23 @@ export class NeckTouches {
   }
 }
 
-function nearestString(y: number, { stringY }: NeckLayout): number {
-  const distances = stringY.map(at => Math.abs(at - y));
-  return distances.indexOf(Math.min(...distances));
+/** A finger whose fret has been played is holding, however it moves. */
+function isSwipe(finger: Finger, { x, y }: Touch): boolean {
+  return (
+    !finger.played &&
+    Math.abs(y - finger.y) > Math.max(SWIPE_POINTS, Math.abs(x - finger.x))
+  );
+}
+
+function slide(
+  { course }: Position,
+  { x, y }: Touch,
+  layout: NeckLayout,
+): Position {
+  const stays =
+    Math.abs(y - layout.courseY[course]) < COURSE_GRIP * layout.courseHeight;
+  return {
+    course: stays ? course : courseOf(nearestString(y, layout)),
+    fret: nearestFret(x, layout),
+  };
 }
