@@ -8,7 +8,7 @@ import app from '../app.json';
 import { chooseLanguage } from '../locales';
 import { en } from '../locales/en';
 import { es } from '../locales/es';
-import * as keys from '../model/theory/keys';
+import * as fifths from '../model/theory/fifths';
 import { dependencies, version } from '../package.json';
 import { PALETTES, coloursOf } from '../Palettes';
 import glyphs from '../widgets/glyphs.json';
@@ -155,7 +155,7 @@ test('both phone projects carry the appâ€™s version and nothing of the templateâ
 });
 
 test('a screen that throws shows a way back', async () => {
-  jest.spyOn(keys, 'signatureOf').mockImplementation(() => {
+  jest.spyOn(fifths, 'signatureOf').mockImplementation(() => {
     throw new Error('broken');
   });
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});

@@ -1,71 +1,72 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import styled from 'styled-components/native';
+import { useNames } from '../../hooks/useNames';
 import {
   useHomeKey,
   usePlayingTuning,
   useTuningCaption,
 } from '../../hooks/useTuning';
-import { transposeChord } from '../../model/theory/chords';
-import { chordsOfKey, easiestCapos } from '../../model/theory/keys';
+import { gripsOf } from '../../model/theory/grips';
+import { easiestCapos } from '../../model/theory/keys';
 import { transposeKey, type Key } from '../../model/theory/spelling';
-import { Caption, Headline, Panel, Strong } from '../../Primitives';
+import { Caption, Group, Headline, Strong } from '../../Primitives';
 import { CapoStepper } from '../../widgets/CapoStepper';
 import { Choice } from '../../widgets/Choice';
 import { KeyGrid } from '../../widgets/NoteGrid';
 import { Screen } from '../../widgets/Screen';
-import { useNames } from '../../hooks/useNames';
-import { gripsOf } from '../../model/theory/grips';
+import type { ScreenProps } from '../routes';
+import { ChordTiles, Tile } from './ChordTiles';
 
 const STARTING_POINTS = ['shapes', 'key'] as const;
 
-function WhatSounds({ shapes }: { shapes: Key }): ReactElement {
-  const { t } = useTranslation();
-  const names = useNames();
-  const [capo, setCapo] = useState(2);
-  const sounding = transposeKey(shapes, capo);
-  const changes = chordsOfKey(shapes).map(
-    chord =>
-      `${names.chord(chord, shapes)}\u00A0→\u00A0${names.chord(transposeChord(chord, capo), sounding)}`,
-  );
-  return (
-    <>
-      <Panel>
-        <Headline $centred>
-          {t('tools.capo.soundsIn', { key: names.key(sounding) })}
-        </Headline>
-        <Caption $centred>{changes.join(',  ')}</Caption>
-      </Panel>
-      <CapoStepper capo={capo} onChange={setCapo} />
-    </>
-  );
-}
+const Answer = styled(Group)`
+  flex-grow: 1;
+`;
 
-function EasiestCapos({ wanted }: { wanted: Key }): ReactElement {
+function EasiestCapos({
+  wanted,
+  onChoose,
+}: {
+  wanted: Key;
+  onChoose(shapes: Key, capo: number): void;
+}): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
   const tuning = usePlayingTuning();
   return (
-    <Panel>
+    <Answer>
+      <Caption $centred>{t('tools.capo.easiestFirst')}</Caption>
       {easiestCapos(wanted, chord => gripsOf(chord, tuning).at(0)).map(
         ({ capo, key, chords }) => (
-          <View key={capo} accessible>
-            <Strong>{t('music.capoAt', { count: capo })}</Strong>
-            <Caption>
-              {t('songs.shapesOf', { key: names.key(key) })}:{' '}
-              {chords.map(chord => names.chord(chord, key)).join(', ')}
+          <Tile key={capo} onPress={() => onChoose(key, capo)}>
+            <Strong $centred>{t('music.capoAt', { count: capo })}</Strong>
+            <Caption $centred>
+              {t('tools.capo.shapesOf', {
+                key: names.key(key),
+                chords: chords.map(chord => names.chord(chord, key)).join(', '),
+              })}
             </Caption>
-          </View>
+          </Tile>
         ),
       )}
-    </Panel>
+    </Answer>
   );
 }
 
-export function CapoScreen(): ReactElement {
+export function CapoScreen({ route }: ScreenProps<'Capo'>): ReactElement {
   const { t } = useTranslation();
+  const names = useNames();
   const [from, setFrom] = useState<(typeof STARTING_POINTS)[number]>('shapes');
   const [key, setKey] = useState(useHomeKey());
+  const [capo, setCapo] = useState(route.params?.capo ?? 2);
+
+  function showShapes(shapes: Key, fret: number): void {
+    setFrom('shapes');
+    setKey(shapes);
+    setCapo(fret);
+  }
+
   return (
     <Screen>
       <Choice
@@ -76,9 +77,17 @@ export function CapoScreen(): ReactElement {
         onChange={setFrom}
       />
       {from === 'shapes' ? (
-        <WhatSounds shapes={key} />
+        <Answer>
+          <CapoStepper capo={capo} onChange={setCapo} />
+          <Headline $centred>
+            {t('tools.capo.soundsIn', {
+              key: names.key(transposeKey(key, capo)),
+            })}
+          </Headline>
+          <ChordTiles shapes={key} capo={capo} />
+        </Answer>
       ) : (
-        <EasiestCapos wanted={key} />
+        <EasiestCapos wanted={key} onChoose={showShapes} />
       )}
       <KeyGrid
         label={t(`tools.capo.${from}.picker`)}

@@ -13,6 +13,7 @@ import { ListRow } from '../../widgets/ListRow';
 import { Screen } from '../../widgets/Screen';
 import { Stepper } from '../../widgets/Stepper';
 import { useNames } from '../../hooks/useNames';
+import { StandingWave } from './StandingWave';
 
 const TONE_SECONDS = 1.5;
 
@@ -22,17 +23,21 @@ export function OvertonesScreen(): ReactElement {
   const tuning = usePlayingTuning();
   const [a4Hz] = useSetting('a4Hz');
   const [string, setString] = useState(2);
+  const [shown, setShown] = useState(2);
   const tone = useServiceWhileInFront(SustainedTone);
   const sounding = useLive(tone.hz);
 
   return (
-    <Screen flush>
+    <Screen flush foot={<StandingWave order={shown} />}>
       <Inset>
         <Stepper
           label={t('tools.string')}
           value={string}
           range={{ min: 0, max: STRING_COUNT - 1 }}
-          onChange={setString}
+          onChange={next => {
+            tone.stop();
+            setString(next);
+          }}
         >
           <Strong $centred>
             {t('tuner.peg', {
@@ -48,7 +53,7 @@ export function OvertonesScreen(): ReactElement {
           <ListRow
             key={order}
             icon={hz === sounding ? 'volume-high' : 'play'}
-            highlighted={hz === sounding}
+            highlighted={order === shown}
             title={t('tools.harmonic', { order, hz: oneDecimal(hz, t) })}
             details={[
               t('tools.nearest', {
@@ -61,7 +66,10 @@ export function OvertonesScreen(): ReactElement {
                     fret: Number.isInteger(fret) ? fret : oneDecimal(fret, t),
                   }),
             ]}
-            onPress={() => tone.play(hz, TONE_SECONDS)}
+            onPress={() => {
+              setShown(order);
+              tone.play(hz, TONE_SECONDS);
+            }}
           />
         ),
       )}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCue, usePlayback } from '../../hooks/usePlayback';
 import {
@@ -19,6 +19,7 @@ import { NoteGrid } from '../../widgets/NoteGrid';
 import { PlayButton } from '../../widgets/PlayButton';
 import { Screen } from '../../widgets/Screen';
 import { useNames } from '../../hooks/useNames';
+import type { ScreenProps } from '../routes';
 
 const FRETS = 12;
 
@@ -44,20 +45,24 @@ function ScaleNeck({
   return <Neck tuning={tuning} fretCount={FRETS} marks={marks} />;
 }
 
-export function ScalesScreen(): ReactElement {
+export function ScalesScreen({ route }: ScreenProps<'Scales'>): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
   const { midi } = usePlayingTuning();
-  const [root, setRoot] = useState(useHomeKey().tonic);
-  const [type, setType] = useState(SCALE_TYPES[0]);
+  const { tonic } = useHomeKey();
+  const [root, setRoot] = useState(route.params?.root ?? tonic);
+  const [type, setType] = useState(route.params?.type ?? SCALE_TYPES[0]);
   const [choosing, setChoosing] = useState(false);
   const { playing, play, stop } = usePlayback();
   const scale = spellScale(root, type);
+  // The old scale must not play on under the new picture.
+  useEffect(() => stop, [stop, root, type]);
 
   return (
     <Screen
       foot={
         <PlayButton
+          main
           playing={playing}
           onStop={stop}
           onPlay={() =>

@@ -38,7 +38,7 @@ export function StringChangeScreen({
   });
   const [typed, setTyped] = useState(original);
   const [tried, setTried] = useState(false);
-  const date = checkDate(typed, today);
+  const date = checkDate(typed, today, existing?.date);
   const minutes = checkMinutes(typed.minutes);
   const note = checkNote(typed.note);
 
@@ -47,7 +47,7 @@ export function StringChangeScreen({
     if (date.problem || minutes.problem || note.problem) {
       return false;
     }
-    dispatch(
+    return dispatch(
       stringChanges.saved({
         id: existing?.id ?? uuid.v4(),
         date: date.value,
@@ -55,7 +55,6 @@ export function StringChangeScreen({
         playMinutes: minutes.value,
       }),
     );
-    return true;
   }
 
   const field = (

@@ -1,61 +1,86 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppSelector } from '../../hooks/store';
-import { useNow } from '../../hooks/useNow';
 import { calendarDate } from '../../formatters/time';
-import { daysBetween, localDate } from '../../model/calendar';
-import type { ScreenProps } from '../routes';
-import { Caption, Inset, Title } from '../../Primitives';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useLanguage } from '../../hooks/useNames';
+import { useNow } from '../../hooks/useNow';
+import { localDate } from '../../model/calendar';
+import { daysInUse, newestFirst } from '../../model/records/stringChange';
+import { Caption, Column, Fill, Inset, Title } from '../../Primitives';
+import { stringChanges } from '../../slices/lists';
 import { Button } from '../../widgets/Button';
 import { EmptyState } from '../../widgets/EmptyState';
+import { List } from '../../widgets/List';
 import { ListRow } from '../../widgets/ListRow';
-import { Screen } from '../../widgets/Screen';
-import { useLanguage } from '../../hooks/useNames';
+import { Foot } from '../../widgets/Screen';
+import type { ScreenProps } from '../routes';
 
 export function StringHealthScreen({
   navigation,
 }: ScreenProps<'StringHealth'>): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const language = useLanguage();
   const today = localDate(useNow());
-  const changes = [...useAppSelector(state => state.stringChanges)]
-    .reverse()
-    .sort((a, b) => Date.parse(b.date) - Date.parse(a.date));
-  const log = {
-    label: t('tools.strings.log'),
-    onPress: () => navigation.navigate('StringChange', {}),
-  };
-  const age = (date: string): string =>
-    t('tools.strings.age', { count: daysBetween(date, today) });
+  const stored = useAppSelector(state => state.stringChanges);
+  const changes = useMemo(() => newestFirst(stored), [stored]);
+  // A hidden list has no height, and would mount every row.
+  const inFront = useIsFocused();
+  const age = (index: number): string =>
+    t(index === 0 ? 'tools.strings.age' : 'tools.strings.lasted', {
+      count: daysInUse(changes, index, today),
+    });
 
-  return changes.length === 0 ? (
-    <Screen>
-      <EmptyState
-        icon="calendar-clock-outline"
-        title={t('tools.strings.empty')}
-        detail={t('tools.strings.emptyDetail')}
-        action={log}
-      />
-    </Screen>
-  ) : (
-    <Screen flush foot={<Button icon="plus" {...log} />}>
-      <Inset>
-        <Caption $centred>{t('tools.strings.newest')}</Caption>
-        <Title>{age(changes[0].date)}</Title>
-        <Caption $centred>{t('tools.strings.whenToChange')}</Caption>
-      </Inset>
-      {changes.map(({ id, date, note, playMinutes }) => (
-        <ListRow
-          key={id}
-          icon="pencil-outline"
-          title={calendarDate(date, language)}
-          details={[
-            `${age(date)} · ${t('tools.strings.played', { minutes: playMinutes })}`,
-            note,
-          ]}
-          onPress={() => navigation.navigate('StringChange', { changeId: id })}
-        />
-      ))}
-    </Screen>
+  function log(): void {
+    if (dispatch(stringChanges.hasRoom())) {
+      navigation.navigate('StringChange', {});
+    }
+  }
+
+  return (
+    <Column>
+      <Fill>
+        {inFront && (
+          <List
+            data={changes}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item: { id, date, note, playMinutes }, index }) => (
+              <ListRow
+                icon="pencil-outline"
+                title={calendarDate(date, language)}
+                details={[
+                  playMinutes > 0
+                    ? `${age(index)} · ${t('tools.strings.played', { minutes: playMinutes })}`
+                    : age(index),
+                  note,
+                ]}
+                onPress={() =>
+                  navigation.navigate('StringChange', { changeId: id })
+                }
+              />
+            )}
+            ListHeaderComponent={
+              changes.length === 0 ? (
+                <EmptyState
+                  icon="calendar-clock-outline"
+                  title={t('tools.strings.empty')}
+                  detail={t('tools.strings.emptyDetail')}
+                />
+              ) : (
+                <Inset>
+                  <Caption $centred>{t('tools.strings.newest')}</Caption>
+                  <Title>{age(0)}</Title>
+                  <Caption $centred>{t('tools.strings.whenToChange')}</Caption>
+                </Inset>
+              )
+            }
+          />
+        )}
+      </Fill>
+      <Foot>
+        <Button main icon="plus" label={t('tools.strings.log')} onPress={log} />
+      </Foot>
+    </Column>
   );
 }

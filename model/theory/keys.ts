@@ -4,7 +4,7 @@ import type { Chord, ChordType } from './chords';
 import { effortOf } from './grips/hand';
 import { CAPO_RANGE, type Fingering } from './neck';
 import { pitchClass } from './pitch';
-import { spellTonic, transposeKey, type Key, type Spelling } from './spelling';
+import { transposeKey, type Key } from './spelling';
 
 type Degree = [numeral: string, semitones: number, type: ChordType];
 
@@ -19,7 +19,10 @@ const DEGREES: Record<'major' | 'minor', Degree[]> = {
     ['V', 7, 'major'], ['V7', 7, '7'], ['VI', 8, 'major'], ['VII', 10, 'major'],
   ],
 };
-const MOST_USED = ['I', 'IV', 'V7', 'vi', 'i', 'III', 'VI'];
+const MOST_USED = {
+  major: ['I', 'IV', 'V', 'vi'],
+  minor: ['i', 'III', 'iv', 'V7', 'VI'],
+};
 
 export function chordsOfKey({
   tonic,
@@ -34,17 +37,7 @@ export function chordsOfKey({
   );
 }
 
-export function relativeKey({ tonic, minor }: Key): Key {
-  return { tonic: pitchClass(tonic + (minor ? 3 : -3)), minor: !minor };
-}
-
-/** The sharps or flats in the order they are written. */
-export function signatureOf(key: Key): Spelling[] {
-  const sharps = spellTonic(key) - (key.minor ? 3 : 0);
-  return sequence(Math.abs(sharps)).map(i => (sharps > 0 ? 6 + i : -2 - i));
-}
-
-/** The capo positions that reach a key with the easiest shapes, best first. */
+/** The capo positions that reach a key with the easiest shapes, easiest first. The lower fret wins a tie. */
 export function easiestCapos(
   wanted: Key,
   shapeOf: (chord: Chord) => Fingering | undefined,
@@ -53,13 +46,13 @@ export function easiestCapos(
     .map(capo => {
       const key = transposeKey(wanted, -capo);
       const chords = chordsOfKey(key).filter(({ degree }) =>
-        MOST_USED.includes(degree),
+        MOST_USED[key.minor ? 'minor' : 'major'].includes(degree),
       );
       return {
         capo,
         key,
         chords,
-        cost: sum(chords.map(chord => effortOf(shapeOf(chord)))) + capo / 2,
+        cost: sum(chords.map(chord => effortOf(shapeOf(chord)))),
       };
     })
     .sort((a, b) => a.cost - b.cost)
