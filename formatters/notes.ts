@@ -5,9 +5,9 @@ import {
   accidentalsOf,
   letterOf,
   octaveOf,
-  simplified,
   spellInKey,
   spellPlainly,
+  spellRoot,
   spellTonic,
   type Key,
   type Spelling,
@@ -72,7 +72,7 @@ export function noteNames(t: TFunction, notation: Notation): NoteNames {
     openCourses: tuning =>
       [0, 2, 4, 6, 8].map(string => names.note(spellString(tuning, string))),
     chord: ({ root, type }, key) =>
-      names.note(key ? simplified(spellInKey(root, key)) : spellPlainly(root)) +
+      names.note(key ? spellRoot(root, key) : spellPlainly(root)) +
       (type === 'major' ? '' : type.replace('b', '♭')),
     prose: text =>
       text.replace(/\{(.+?)\}/g, (_, symbol) =>

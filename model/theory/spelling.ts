@@ -22,13 +22,25 @@ export function spellPlainly(pitch: number): Spelling {
   return spellFrom(pitch, -3);
 }
 
+/** The usual name of each key: D♭ and F♯ major, C♯ and E♭ minor. */
 export function spellTonic({ tonic, minor }: Key): Spelling {
-  return spellFrom(tonic, minor ? -3 : -6);
+  return spellFrom(tonic, minor ? -3 : -5);
 }
 
 /** From the key's flat second to its sharp fourth. */
 export function spellInKey(pitch: number, key: Key): Spelling {
   return spellFrom(pitch, spellTonic(key) - 5);
+}
+
+/** A black key's sharp and flat names, or a white key's one. */
+export function everydayNames(pitch: number): Spelling[] {
+  return [...new Set([spellFrom(pitch, -1), spellFrom(pitch, -6)])];
+}
+
+/** A chord's root in a key, except that no player looks for C♭, F♭, E♯ or B♯. */
+export function spellRoot(pitch: number, key: Key): Spelling {
+  const names = everydayNames(pitch);
+  return names.find(name => name === spellInKey(pitch, key)) ?? names[0];
 }
 
 /** 0 is C, 6 is B. */
