@@ -2,7 +2,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Share } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
 import { trigger } from 'react-native-haptic-feedback';
 import { getLocales } from 'react-native-localize';
@@ -30,4 +30,7 @@ export const system: SystemPort = {
   keepAwake: on => (on ? activateKeepAwake() : deactivateKeepAwake()),
   hapticTap: () => trigger('impactMedium'),
   openSettings: () => Linking.openSettings(),
+  async shareText(title, message) {
+    await Share.share({ title, message }, { subject: title });
+  },
 };

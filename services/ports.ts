@@ -121,6 +121,8 @@ export interface SystemPort {
   keepAwake(on: boolean): void;
   hapticTap(): void;
   openSettings(): void;
+  /** Offers text to other apps. Closing the sheet is not an error. */
+  shareText(title: string, text: string): Promise<void>;
 }
 
 export interface Ports {

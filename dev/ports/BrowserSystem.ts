@@ -46,6 +46,13 @@ export class BrowserSystem implements SystemPort {
     }
   }
 
+  async shareText(title: string, text: string): Promise<void> {
+    Object.assign(document.createElement('a'), {
+      href: URL.createObjectURL(new Blob([text], { type: 'text/plain' })),
+      download: `${title}.txt`,
+    }).click();
+  }
+
   openSettings(): void {
     (document.getElementById('site-settings') as HTMLDialogElement).showModal();
   }

@@ -105,6 +105,7 @@ class FakeSystem {
   languages = () => this.tags;
   hapticTap = jest.fn();
   openSettings = jest.fn();
+  shareText = jest.fn(async () => {});
 
   keepAwake(on) {
     this.awake = on;
