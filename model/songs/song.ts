@@ -18,6 +18,8 @@ export const SECTIONS = [
 export interface Bar {
   /** On the first bar of each section. */
   section?: (typeof SECTIONS)[number];
+  /** In place of `section`, a name that the player wrote. */
+  heading?: string;
   /** On the first bar of each later phrase of a section. */
   phrase?: boolean;
   /** They share the beats equally: C C G in three beats is two of C and one of G. */
@@ -25,6 +27,15 @@ export interface Bar {
   beats: number;
   /** On every bar of a song, or on none. `melodyOf` reads it. */
   melody?: string;
+  /** What is sung in it. */
+  words?: string;
+}
+
+/** A line of a player's chart that has no chords: a later verse, or a note. */
+export interface Passage {
+  beforeBar: number;
+  heading?: string;
+  words: string;
 }
 
 export interface Song {
@@ -44,4 +55,7 @@ export interface Song {
     source: Localised;
   };
   bars: Bar[];
+  passages?: Passage[];
+  /** The fret that a player's chart asks for. Its chords and key are then those of the shapes. */
+  capo?: number;
 }
