@@ -1,4 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Loop } from '../model/playback/song';
+import type { OwnSong, SongSettings } from '../model/records/songs';
 import type { Chord } from '../model/theory/chords';
 import type { Meter } from '../model/theory/meter';
 import type { ScaleType } from '../model/theory/scales';
@@ -15,8 +17,11 @@ export type Routes = {
   Drill: { drillId: string; rhythmId?: string; bpm?: number; chords?: Chord[] };
   TapDelay: undefined;
   SongList: undefined;
-  /** A lesson's transpose and tempo apply until the player has set the song's own. */
+  /** With a lesson's transpose or tempo, the player's own settings are neither used nor changed. */
   Song: { songId: string; transpose?: number; tempoPct?: number };
+  Stand: { songId: string; loop: Loop | null; fromLesson?: SongSettings };
+  /** With neither, a new song. */
+  SongEditor: { songId?: string; copied?: Omit<OwnSong, 'id'> };
   Menu: undefined;
   Chords: Chord | undefined;
   Fingering: Chord & { shape: number };

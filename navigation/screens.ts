@@ -13,8 +13,10 @@ import { DrillsScreen } from '../components/practice/DrillsScreen';
 import { TapDelayScreen } from '../components/practice/TapDelayScreen';
 import { RecorderScreen } from '../components/recorder/RecorderScreen';
 import { SimulationScreen } from '../components/simulation/SimulationScreen';
+import { SongEditorScreen } from '../components/songs/editor/SongEditorScreen';
 import { SongListScreen } from '../components/songs/SongListScreen';
 import { SongScreen } from '../components/songs/SongScreen';
+import { StandScreen } from '../components/songs/StandScreen';
 import { CapoScreen } from '../components/tools/CapoScreen';
 import { DroneScreen } from '../components/tools/DroneScreen';
 import { FifthsScreen } from '../components/tools/FifthsScreen';
@@ -47,6 +49,8 @@ export const SCREENS: {
   TapDelay: () => TapDelayScreen,
   SongList: () => SongListScreen,
   Song: () => SongScreen,
+  Stand: () => StandScreen,
+  SongEditor: () => SongEditorScreen,
   Menu: () => MoreScreen,
   Chords: () => ChordsScreen,
   Fingering: () => FingeringScreen,

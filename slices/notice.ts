@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 /** Each notice, with its tone. Its words are under `common.notices`. */
 export const NOTICES = {
   saveFailed: 'bad',
+  shareFailed: 'bad',
   soundFailed: 'bad',
   soundInterrupted: 'waiting',
   toolsStopped: 'accent',

@@ -13,6 +13,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { ScrollView, View } from 'react-native';
 import styled from 'styled-components/native';
+import { useHandler } from '../hooks/useLatest';
 import { Fill } from '../Primitives';
 import { Button } from './Button';
 import { DeleteButton } from './DeleteButton';
@@ -27,6 +28,8 @@ interface Props {
   changed: boolean;
   /** Returns false if the input was refused. */
   onSave(): boolean;
+  /** In place of going back, once saved. */
+  onClose?(): void;
   deletion?: { name: string; onDelete(): void };
 }
 
@@ -34,6 +37,7 @@ interface Props {
 export function FormScreen({
   changed,
   onSave,
+  onClose,
   deletion,
   children,
 }: PropsWithChildren<Props>): ReactElement {
@@ -46,11 +50,12 @@ export function FormScreen({
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
 
   usePreventRemove(changed && !done, ({ data }) => setLeaving(data.action));
+  const close = useHandler(onClose ?? (() => navigation.goBack()));
   useEffect(() => {
     if (done) {
-      navigation.goBack();
+      close();
     }
-  }, [done, navigation]);
+  }, [done, close]);
 
   return (
     <Fill

@@ -9,6 +9,7 @@ import {
   useRef,
   useState,
   type ReactElement,
+  type RefObject,
 } from 'react';
 import { useMoreBelow } from '../hooks/useMoreBelow';
 import { Fill } from '../Primitives';
@@ -19,6 +20,7 @@ const ROWS_MAY_SHIFT = { disabled: true };
 interface Props<Item> extends FlashListProps<Item> {
   /** What the rows answer, such as a search. The list returns to its top when this changes. */
   subject?: unknown;
+  ref?: RefObject<FlashListRef<Item> | null>;
 }
 
 /**
@@ -26,7 +28,8 @@ interface Props<Item> extends FlashListProps<Item> {
  * with rows that its data lacks. Here it only ever gets props that React has committed.
  */
 export function List<Item>(props: Props<Item>): ReactElement {
-  const list = useRef<FlashListRef<Item>>(null);
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const list = props.ref ?? ownRef;
   const [committed, commit] = useState(props);
   useLayoutEffect(() => commit(props), [props]);
 
@@ -36,7 +39,7 @@ export function List<Item>(props: Props<Item>): ReactElement {
       answered.current = committed.subject;
       list.current?.scrollToTop({ animated: false });
     }
-  }, [committed.subject]);
+  }, [committed.subject, list]);
 
   const [more, watchers] = useMoreBelow(props);
   const rows = useMemo(
@@ -49,7 +52,7 @@ export function List<Item>(props: Props<Item>): ReactElement {
         {...watchers}
       />
     ),
-    [committed, watchers],
+    [committed, watchers, list],
   );
   return props.horizontal ? (
     rows

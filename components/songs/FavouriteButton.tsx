@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import type { Song } from '../../model/playback/song';
+import type { Song } from '../../model/songs/song';
 import { favourites } from '../../slices/lists';
 import { Button } from '../../widgets/Button';
 
 export function FavouriteButton({
   song: { id, title },
 }: {
-  song: Song;
+  song: Pick<Song, 'id' | 'title'>;
 }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();

@@ -1,60 +1,82 @@
-import type { ReactElement } from 'react';
+import {
+  memo,
+  type Dispatch,
+  type ReactElement,
+  type SetStateAction,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import genres from '../../content/genres.json';
-import { Row, TOUCH_SIZE } from '../../Primitives';
+import { TOUCH_SIZE } from '../../Primitives';
 import { OptionButton } from '../../widgets/Button';
 import { Icon } from '../../widgets/Icon';
+import { Chip, Chips } from './Chips';
+
+/** The shelves that are not genres. */
+const SHELVES = ['all', 'own', 'melody'] as const;
 
 export interface SongFilter {
   query: string;
-  genre: string | null;
+  /** One of `SHELVES`, or a genre's id. */
+  shelf: string;
   favouritesOnly: boolean;
 }
 
-const Header = styled.View`
-  background-color: ${({ theme }) => theme.panel};
-`;
-
-const Line = styled(Row)`
-  padding: 0 16px 8px;
-`;
-
-const Search = styled.TextInput`
-  flex: 1;
-  min-width: 0;
-  min-height: ${TOUCH_SIZE}px;
-  font-size: 20px;
-  color: ${({ theme }) => theme.text};
-`;
-
-const Chip = styled(OptionButton).attrs({ compact: true })`
-  padding: 4px 12px;
-`;
-
-export function SongFilters({
-  filter,
-  onChange,
-}: {
+interface Props {
   filter: SongFilter;
-  onChange(filter: SongFilter): void;
-}): ReactElement {
+  onChange: Dispatch<SetStateAction<SongFilter>>;
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingBottom: 8,
+  },
+  search: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE, fontSize: 20 },
+});
+
+const Shelf = memo(
+  ({
+    shelf,
+    onChange,
+    ...chip
+  }: Pick<Props, 'onChange'> & {
+    shelf: string;
+    label: string;
+    checked: boolean;
+  }) => (
+    <Chip
+      {...chip}
+      onPress={() => onChange(filter => ({ ...filter, shelf }))}
+    />
+  ),
+);
+
+export function SongFilters({ filter, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
+  const shelves = [
+    ...SHELVES.map(id => ({ id, name: t(`songs.shelves.${id}`) })),
+    ...genres,
+  ];
   return (
-    <Header>
-      <Line>
+    <View style={{ backgroundColor: theme.panel }}>
+      <View style={styles.line}>
         <Icon name="magnify" tone="dim" />
-        <Search
+        <TextInput
           aria-label={t('songs.search')}
           placeholder={t('songs.search')}
           placeholderTextColor={theme.dim}
           keyboardAppearance={theme.mode}
           autoCorrect={false}
           enterKeyHint="search"
+          style={[styles.search, { color: theme.text }]}
           value={filter.query}
-          onChangeText={query => onChange({ ...filter, query })}
+          onChangeText={query => onChange(now => ({ ...now, query }))}
         />
         <OptionButton
           iconOnly
@@ -63,28 +85,21 @@ export function SongFilters({
           label={t('songs.favouritesOnly')}
           checked={filter.favouritesOnly}
           onPress={() =>
-            onChange({ ...filter, favouritesOnly: !filter.favouritesOnly })
+            onChange(now => ({ ...now, favouritesOnly: !now.favouritesOnly }))
           }
         />
-      </Line>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
-        <Line role="radiogroup" aria-label={t('songs.genre')}>
-          {[{ id: null, name: t('songs.allGenres') }, ...genres].map(
-            ({ id, name }) => (
-              <Chip
-                key={id}
-                label={name}
-                checked={id === filter.genre}
-                onPress={() => onChange({ ...filter, genre: id })}
-              />
-            ),
-          )}
-        </Line>
-      </ScrollView>
-    </Header>
+      </View>
+      <Chips label={t('songs.genre')}>
+        {shelves.map(({ id, name }) => (
+          <Shelf
+            key={id}
+            shelf={id}
+            label={name}
+            checked={id === filter.shelf}
+            onChange={onChange}
+          />
+        ))}
+      </Chips>
+    </View>
   );
 }

@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import {
   memo,
   useDeferredValue,
@@ -8,87 +6,109 @@ import {
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { byId } from '../../content/byId';
-import genres from '../../content/genres.json';
+import { genreOf, hasMelody, isOwn, type Entry } from '../../content/songbook';
+import { SONGS } from '../../content/songs';
 import { searchSongs } from '../../content/songSearch';
-import { useAppSelector } from '../../hooks/store';
-import type { Song } from '../../model/playback/song';
+import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useNames } from '../../hooks/useNames';
 import { Column, Fill } from '../../Primitives';
+import { ownSongs } from '../../slices/lists';
+import { Button } from '../../widgets/Button';
 import { EmptyState } from '../../widgets/EmptyState';
-import { ListRow } from '../../widgets/ListRow';
-import { useLanguage } from '../../hooks/useNames';
-import { FavouriteButton } from './FavouriteButton';
+import { List } from '../../widgets/List';
+import { Foot } from '../../widgets/Screen';
+import type { ScreenProps } from '../routes';
 import { SongFilters, type SongFilter } from './SongFilters';
+import { SongRow } from './SongRow';
 
-const NO_FILTER: SongFilter = { query: '', genre: null, favouritesOnly: false };
+const NO_FILTER: SongFilter = {
+  query: '',
+  shelf: 'all',
+  favouritesOnly: false,
+};
+const EMPTY_ICONS = {
+  noFavourites: 'star-outline',
+  noOwn: 'pencil-outline',
+  noMatch: 'magnify',
+} as const;
 
-const SongRow = memo(({ song }: { song: Song }) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const language = useLanguage();
-  const genre = byId(genres, song.genre).name;
+function isOnShelf(entry: Entry, shelf: string): boolean {
   return (
-    <ListRow
-      title={song.title}
-      details={
-        song.origin
-          ? [
-              `${genre} · ${song.origin.place[language]}`,
-              t('songs.practiceChordsShort'),
-            ]
-          : [`${genre} · ${t('songs.study')}`]
-      }
-      action={<FavouriteButton song={song} />}
-      onPress={() => navigation.navigate('Song', { songId: song.id })}
-    />
+    shelf === 'all' ||
+    (shelf === 'own' && isOwn(entry)) ||
+    (shelf === 'melody' && hasMelody(entry)) ||
+    shelf === genreOf(entry).id
   );
-});
+}
 
-const renderRow = ({ item }: { item: Song }): ReactElement => (
-  <SongRow song={item} />
+const Results = memo(
+  ({
+    filter,
+    onChange,
+  }: {
+    filter: SongFilter;
+    onChange(filter: SongFilter): void;
+  }) => {
+    const { t } = useTranslation();
+    const names = useNames();
+    const { query, shelf, favouritesOnly } = filter;
+    const own = useAppSelector(state => state.ownSongs);
+    const favourites = useAppSelector(state =>
+      favouritesOnly ? state.favourites : null,
+    );
+    const entries = useMemo(() => [...[...own].reverse(), ...SONGS], [own]);
+    const starred =
+      favourites && new Set(favourites.map(({ songId }) => songId));
+    const shown = searchSongs(entries, query).filter(
+      entry => isOnShelf(entry, shelf) && (starred?.has(entry.id) ?? true),
+    );
+    const unmatched = shelf === 'own' && own.length === 0 ? 'noOwn' : 'noMatch';
+    const empty = starred?.size === 0 ? 'noFavourites' : unmatched;
+    return (
+      <List
+        data={shown}
+        subject={JSON.stringify([filter, own.length])}
+        renderItem={({ item }) => <SongRow entry={item} names={names} />}
+        drawDistance={80}
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={
+          <EmptyState
+            icon={EMPTY_ICONS[empty]}
+            title={t(`songs.${empty}.title`)}
+            detail={t(`songs.${empty}.detail`)}
+            action={{
+              label: t('songs.showAll'),
+              onPress: () => onChange(NO_FILTER),
+            }}
+          />
+        }
+      />
+    );
+  },
 );
 
-export function SongListScreen(): ReactElement {
+export function SongListScreen({
+  navigation,
+}: ScreenProps<'SongList'>): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [filter, setFilter] = useState(NO_FILTER);
-  const { query, genre, favouritesOnly } = useDeferredValue(filter);
-  const favourites = useAppSelector(state =>
-    favouritesOnly ? state.favourites : null,
-  );
-  const songs = useMemo(
-    () =>
-      searchSongs(query).filter(
-        song =>
-          (genre === null || song.genre === genre) &&
-          (favourites?.some(({ songId }) => songId === song.id) ?? true),
-      ),
-    [query, genre, favourites],
-  );
-  const empty = favourites?.length === 0 ? 'noFavourites' : 'noMatch';
-
   return (
     <Fill>
       <SongFilters filter={filter} onChange={setFilter} />
       <Column>
-        <FlashList
-          data={songs}
-          renderItem={renderRow}
-          drawDistance={100}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListEmptyComponent={
-            <EmptyState
-              icon={empty === 'noMatch' ? 'magnify' : 'star-outline'}
-              title={t(`songs.${empty}.title`)}
-              detail={t(`songs.${empty}.detail`)}
-              action={{
-                label: t('songs.showAll'),
-                onPress: () => setFilter(NO_FILTER),
-              }}
-            />
-          }
-        />
+        <Results filter={useDeferredValue(filter)} onChange={setFilter} />
+        <Foot>
+          <Button
+            main
+            icon="plus"
+            label={t('songs.new')}
+            onPress={() =>
+              dispatch(ownSongs.hasRoom()) &&
+              navigation.navigate('SongEditor', {})
+            }
+          />
+        </Foot>
       </Column>
     </Fill>
   );

@@ -1,174 +1,227 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   useCallback,
+  useLayoutEffect,
   useMemo,
-  useRef,
   useState,
   type ReactElement,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
-import { byId } from '../../content/byId';
-import { RHYTHMS } from '../../content/rhythmList';
-import { SONGS } from '../../content/songs';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
-import { usePlayback, usePreparedNotes } from '../../hooks/usePlayback';
-import { usePlayingTuning, useTuningCaption } from '../../hooks/useTuning';
-import { signed } from '../../formatters/numbers';
-import { chordPerformance } from '../../model/playback/performance';
-import { gridOf } from '../../model/playback/rhythm';
-import { arrange, songPerformance } from '../../model/playback/song';
-import {
-  AS_WRITTEN,
-  TEMPO_RANGE,
-  TRANSPOSE_RANGE,
-  type SongPrefs,
-} from '../../model/records/songs';
-import { transposeChord } from '../../model/theory/chords';
+import styled from 'styled-components/native';
+import { isOwn, readSong, songOf, type Entry } from '../../content/songbook';
+import { chordName } from '../../formatters/songs';
+import { useHandler } from '../../hooks/useLatest';
+import { useLoop } from '../../hooks/useLoop';
+import { usePlayAlong } from '../../hooks/usePlayAlong';
+import { useEntry, useOpenSong } from '../../hooks/useSong';
+import { AS_WRITTEN, type SongSettings } from '../../model/records/songs';
+import { Caption, Column, Group } from '../../Primitives';
+import { Button } from '../../widgets/Button';
+import { Dialog } from '../../widgets/Dialog';
 import type { ScreenProps } from '../routes';
-import { Caption, Group, Heading, Strong } from '../../Primitives';
-import { songPrefs } from '../../slices/lists';
-import { CapoStepper } from '../../widgets/CapoStepper';
-import { ChordDialog } from '../../widgets/ChordDialog';
-import { NumberSlider } from '../../widgets/NumberSlider';
-import { PlayButton } from '../../widgets/PlayButton';
-import { Screen } from '../../widgets/Screen';
-import { Stepper } from '../../widgets/Stepper';
-import { StrumGrid } from '../../widgets/StrumGrid';
-import { useLatest } from '../../hooks/useLatest';
-import { useNames } from '../../hooks/useNames';
-import { Chart } from './Chart';
-import { SongHead } from './SongHead';
+import { BarDialog } from './BarDialog';
+import { Chart } from './chart/Chart';
+import { USUAL_TYPE_SIZE } from './chart/measure';
+import { FavouriteButton } from './FavouriteButton';
+import { GripChoice } from './GripChoice';
+import { GripStrip } from './GripStrip';
+import { NoSong } from './NoSong';
+import { SettingControl } from './SettingControl';
+import { SongActions } from './SongActions';
+import { SongFoot } from './SongFoot';
+import { SongHead, type Setting } from './SongHead';
+import { ChartProblems, NearestGrips, SongSource } from './SongNotes';
 
-/** Leaves the row before in view. */
-const ROOM_ABOVE_BAR = 80;
+type Fold = Setting | 'actions';
 
-export function SongScreen({
-  route: {
-    params: { songId, ...suggested },
-  },
-}: ScreenProps<'Song'>): ReactElement {
+const Unfolded = styled(Group)`
+  padding: 8px 16px;
+  border-bottom-width: 2px;
+  border-color: ${({ theme }) => theme.accent};
+`;
+
+const Notes = styled(Group)`
+  padding: 8px 0 16px;
+`;
+
+function headerButtons(
+  entry: Entry,
+  label: string,
+  onActions: () => void,
+): () => ReactElement {
+  return () => (
+    <>
+      <FavouriteButton song={entry} />
+      <Button
+        bare
+        iconOnly
+        icon="dots-vertical"
+        label={label}
+        onPress={onActions}
+      />
+    </>
+  );
+}
+
+function OpenedSong({
+  entry,
+  fromLesson,
+}: {
+  entry: Entry;
+  fromLesson?: SongSettings;
+}): ReactElement {
   const { t } = useTranslation();
-  const names = useNames();
-  const dispatch = useAppDispatch();
-  const tuning = usePlayingTuning();
-  const tuningCaption = useTuningCaption();
-  const song = byId(SONGS, songId);
-  const rhythm = byId(RHYTHMS, song.rhythmId);
-  const stored = useAppSelector(state =>
-    state.songPrefs.find(each => each.songId === songId),
+  const navigation = useNavigation();
+  const open = useOpenSong(songOf(entry), fromLesson);
+  const { song, settings, shapes, shapeKey, chordNames, voicings } = open;
+  const choice = useLoop(null);
+  const along = usePlayAlong(open, choice);
+  const [unfolded, setUnfolded] = useState<Fold | null>(null);
+  const [shownBar, showBar] = useState<number | null>(null);
+  const [shownChord, showChord] = useState<string | null>(null);
+  const toggle = useCallback(
+    (fold: Fold) => setUnfolded(now => (now === fold ? null : fold)),
+    [],
   );
-  const prefs = stored ?? { ...AS_WRITTEN, ...suggested };
-  const { transpose, capo, tempoPct } = prefs;
-  const change = (changed: Partial<SongPrefs>): unknown =>
-    dispatch(songPrefs.saved({ ...prefs, songId, ...changed }));
+  const onBar = useHandler((bar: number) =>
+    choice.awaited ? choice.pick(bar) : showBar(bar),
+  );
 
-  const { soundingKey, shapeKey, grips } = useMemo(
-    () => arrange(song, { transpose, capo }, tuning),
-    [song, transpose, capo, tuning],
-  );
-  const chordNames = useMemo(
+  useLayoutEffect(
     () =>
-      Object.fromEntries(
-        Object.entries(grips).map(([symbol, { shape }]) => [
-          symbol,
-          names.chord(shape, shapeKey),
-        ]),
-      ),
-    [grips, shapeKey, names],
+      navigation.setOptions({
+        title: entry.title,
+        headerRight: headerButtons(entry, t('songs.actions'), () =>
+          toggle('actions'),
+        ),
+      }),
+    [navigation, entry, t, toggle],
   );
-  const bpm = (song.bpm * tempoPct) / 100;
-  const current = useLatest({ bpm, grips });
-  const along = usePlayback();
-  const chordSound = usePlayback();
-  const [opened, setOpened] = useState<string | null>(null);
-  usePreparedNotes(Object.values(grips).flatMap(grip => grip.notes));
 
-  const scroll = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const animated = !useReducedMotion();
-  const keepInView = useCallback(
-    (bar: View) => {
-      if (content.current) {
-        bar.measureLayout(content.current, (_, y) =>
-          scroll.current?.scrollTo({ y: y - ROOM_ABOVE_BAR, animated }),
-        );
-      }
-    },
-    [animated],
+  const inLesson = Boolean(fromLesson);
+  const above = useMemo(
+    () => (
+      <>
+        {inLesson && <Caption>{t('songs.fromLesson')}</Caption>}
+        {isOwn(entry) && (
+          <ChartProblems problems={readSong(entry).reading.problems} />
+        )}
+      </>
+    ),
+    [entry, inLesson, t],
+  );
+  const below = useMemo(
+    () => (
+      <Notes>
+        <NearestGrips
+          shapes={shapes}
+          shapeKey={shapeKey}
+          chordNames={chordNames}
+        />
+        <SongSource entry={entry} />
+      </Notes>
+    ),
+    [entry, shapes, shapeKey, chordNames],
   );
 
   return (
-    <Screen
-      scrollRef={scroll}
-      foot={
-        <>
-          <NumberSlider
-            label={t('music.tempo')}
-            valueText={t('songs.percent', { percent: tempoPct })}
-            value={tempoPct}
-            range={TEMPO_RANGE}
-            step={5}
-            onChange={value => change({ tempoPct: value })}
-          />
-          <PlayButton
-            label={t('songs.playAlong')}
-            playing={along.playing}
-            onStop={along.stop}
-            onPlay={() =>
-              along.play(songPerformance(song, gridOf(rhythm), current))
-            }
-          />
-        </>
-      }
-    >
-      <Group ref={content} collapsable={false}>
-        <SongHead song={song} soundingKey={soundingKey} bpm={bpm} />
-        <Stepper
-          label={t('songs.transpose')}
-          value={transpose}
-          range={TRANSPOSE_RANGE}
-          onChange={value => change({ transpose: value })}
-        >
-          <Strong $centred>
-            {t('songs.transpose')} {signed(transpose)}
-          </Strong>
-        </Stepper>
-        <CapoStepper capo={capo} onChange={value => change({ capo: value })} />
-        <Caption $centred>
-          {capo > 0
-            ? `${t('songs.shapesOf', { key: names.key(shapeKey) })} · ${tuningCaption}`
-            : tuningCaption}
-        </Caption>
-        <Heading>{t('songs.strum', { name: rhythm.name })}</Heading>
-        <StrumGrid grid={gridOf(rhythm)} />
-        <Chart
-          song={song}
-          playing={along.playing}
+    <Column>
+      <SongHead
+        open={open}
+        playing={along.playing}
+        unfolded={unfolded}
+        onToggle={toggle}
+      />
+      {unfolded && (
+        <Unfolded>
+          {unfolded === 'actions' ? (
+            <SongActions
+              entry={entry}
+              open={open}
+              onDone={() => setUnfolded(null)}
+            />
+          ) : (
+            <SettingControl setting={unfolded} open={open} />
+          )}
+        </Unfolded>
+      )}
+      {unfolded !== 'actions' && (
+        <GripStrip
+          shapes={shapes}
+          voicings={voicings}
           chordNames={chordNames}
-          onChord={setOpened}
-          onReach={keepInView}
-        />
-      </Group>
-      {opened && (
-        <ChordDialog
-          name={chordNames[opened]}
-          fingering={grips[opened].fingering}
-          caption={
-            capo > 0
-              ? t('songs.soundsWithCapo', {
-                  capo,
-                  chord: names.chord(
-                    transposeChord(grips[opened].shape, capo),
-                    soundingKey,
-                  ),
-                })
-              : tuningCaption
-          }
-          onPlay={() => chordSound.play(chordPerformance(grips[opened].notes))}
-          onClose={() => setOpened(null)}
+          onChord={showChord}
         />
       )}
-    </Screen>
+      <Chart
+        song={song}
+        chordNames={chordNames}
+        typeSize={USUAL_TYPE_SIZE}
+        playing={along.playing}
+        place={along.place}
+        looped={choice.marked}
+        above={above}
+        below={below}
+        onBar={onBar}
+      />
+      {song.bars.length > 0 && (
+        <SongFoot
+          open={open}
+          along={along}
+          choice={choice}
+          onStand={() =>
+            navigation.navigate('Stand', {
+              songId: song.id,
+              loop: choice.loop,
+              fromLesson: fromLesson && settings,
+            })
+          }
+        />
+      )}
+      {shownBar !== null && (
+        <BarDialog
+          bar={shownBar}
+          open={open}
+          playing={along.playing}
+          onPlay={() => along.start(shownBar)}
+          onLoop={() => choice.begin(shownBar)}
+          onClose={() => showBar(null)}
+        />
+      )}
+      {shownChord && (
+        <Dialog
+          title={chordName(shownChord, chordNames)}
+          onClose={() => showChord(null)}
+        >
+          <GripChoice symbol={shownChord} open={open} silent={along.playing} />
+        </Dialog>
+      )}
+    </Column>
+  );
+}
+
+export function SongScreen({
+  route: {
+    params: { songId, transpose, tempoPct },
+  },
+}: ScreenProps<'Song'>): ReactElement {
+  const entry = useEntry(songId);
+  const fromLesson =
+    (transpose ?? tempoPct) === undefined
+      ? undefined
+      : {
+          ...AS_WRITTEN,
+          transpose: transpose ?? 0,
+          tempoPct: tempoPct ?? AS_WRITTEN.tempoPct,
+        };
+  return entry ? (
+    // A loop or an open bar would not fit another song, or this one once edited.
+    <OpenedSong
+      key={[songId, transpose, tempoPct, isOwn(entry) && entry.chart].join()}
+      entry={entry}
+      fromLesson={fromLesson}
+    />
+  ) : (
+    <NoSong />
   );
 }

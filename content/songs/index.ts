@@ -1,4 +1,4 @@
-import type { Song } from '../../model/playback/song';
+import type { Song } from '../../model/songs/song';
 import adiosPuebloDeMiWaychu from './adios-pueblo-de-mi-waychu.json';
 import alturasDeWallpacayu from './alturas-de-wallpacayu.json';
 import cacharpayaDeYotala from './cacharpaya-de-yotala.json';

@@ -1,7 +1,7 @@
 import { drillResults, lessonProgress } from './progress';
 import type { ListType, RecordType } from './RecordType';
 import { settings } from './settings';
-import { favourites, songPrefs } from './songs';
+import { favourites, ownSongs, songPrefs } from './songs';
 import { recordings, stringChanges } from './tools';
 import { customTunings, tunerSession } from './tuner';
 
@@ -13,6 +13,7 @@ const TYPES = {
   drillResults,
   favourites,
   songPrefs,
+  ownSongs,
   recordings,
   stringChanges,
 };

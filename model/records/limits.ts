@@ -10,6 +10,7 @@ export const LIST_LIMITS: Record<ListName, number> = {
   drillResults: 1000,
   favourites: 1000,
   songPrefs: 1000,
+  ownSongs: 200,
   recordings: 2000,
   stringChanges: 2000,
 };

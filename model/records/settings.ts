@@ -8,6 +8,7 @@ import { singleRecord } from './RecordType';
 
 export const A4_RANGE = { min: 430, max: 450 };
 export const TAP_DELAY_RANGE = { min: -150, max: 500 };
+export const STAND_TYPE_RANGE = { min: 22, max: 70 };
 export const THEMES = ['light', 'dark', 'system'] as const;
 export const NOTATIONS = ['letter', 'solfege'] as const;
 export type Notation = (typeof NOTATIONS)[number];
@@ -26,6 +27,7 @@ const schema = v.object({
   followPluck: v.boolean(),
   tickSound: v.boolean(),
   pitchTrace: v.boolean(),
+  standTypeSize: wholeNumber(STAND_TYPE_RANGE),
   tapDelayMs: wholeNumber(TAP_DELAY_RANGE),
   metronome: v.object({
     bpm: wholeNumber(METRONOME_RANGE),
@@ -49,6 +51,7 @@ export const settings = singleRecord(schema, {
   followPluck: false,
   tickSound: true,
   pitchTrace: false,
+  standTypeSize: 34,
   tapDelayMs: 0,
   metronome: { bpm: 90, meter: '2/4', accent: true, subdivision: 1 },
 });

@@ -7,7 +7,6 @@ import { SONGS } from '../../content/songs';
 import { TUNINGS } from '../../content/tuningList';
 import { QUESTIONS } from '../../model/drills';
 import chords from '../../model/theory/grips/chords.json';
-import type { Song } from '../../model/songs/song';
 import { checkSongs } from './checkSongs';
 import { CHORDS_FILE, chordTable } from './chordTable';
 import { checkLessons } from './lessons/checkLessons';
@@ -42,7 +41,7 @@ assert.deepEqual(
     course.lessonIds.map((id, i) => [course.id, i + 1, id]),
   ),
 );
-checkSongs(SONGS as Song[]);
+checkSongs(SONGS);
 checkLessons(LESSONS);
 assert(
   readFileSync(CHORDS_FILE, 'utf8') === chordTable(),
