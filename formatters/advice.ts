@@ -125,6 +125,11 @@ export function adviceWording(advice: Advice, setting: Setting): Wording {
             : 'advice.slackOther',
         ),
       ];
+    case 'slipped':
+      return [
+        t('advice.slipped.headline', { note, string }),
+        t('advice.slipped.detail'),
+      ];
     case 'thickOrThin':
       return [t('advice.thickOrThin', { note })];
     case 'overTight':

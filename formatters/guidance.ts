@@ -47,9 +47,26 @@ function banner(detail: string, setting: Setting, now: Date): GuidanceLine {
   };
 }
 
+function nextString(setting: Setting): Wording {
+  const {
+    t,
+    tuning,
+    session: { selected, tuned },
+  } = setting;
+  const wording = adviceWording(PLUCK, setting);
+  if (tuned[selected] || !tuned[partnerOf(selected)]) {
+    return wording;
+  }
+  return gaugeOf(tuning.midi, selected)
+    ? [wording[0], t('advice.dampTuned')]
+    : [
+        t('advice.pluckOther'),
+        `${selectedString(setting)}. ${t('advice.dampTuned')}`,
+      ];
+}
+
 function invitation(setting: Setting, now: Date): GuidanceLine {
-  const { t, tuning, session } = setting;
-  const { selected, tuned } = session;
+  const { t, session } = setting;
   const string = selectedString(setting);
   switch (standing(session)) {
     case 'allInTune':
@@ -63,17 +80,11 @@ function invitation(setting: Setting, now: Date): GuidanceLine {
         ],
       };
     case 'tuning': {
-      const [pluck, alone] = adviceWording(PLUCK, setting);
+      const [headline, detail] = nextString(setting);
       const doubt = doubtAboutTicks(setting, now);
-      const second = tuned[partnerOf(selected)] && !tuned[selected];
       return {
         frame: 'plain',
-        wording: [
-          second && !gaugeOf(tuning.midi, selected)
-            ? t('advice.pluckOther')
-            : pluck,
-          doubt ?? (second ? t('advice.dampTuned', { string }) : alone),
-        ],
+        wording: [headline, doubt ?? detail],
         warning: doubt !== undefined,
       };
     }

@@ -1,3 +1,4 @@
+import { isInBand } from './SettleTimer';
 import { NEAR_SEMITONES } from './strings';
 
 /** How far a peg takes a string between two plucks, in semitones. */
@@ -54,7 +55,8 @@ export class Trail {
       (step > 0 || last > target || this.first - last >= MOVED_SEMITONES);
     return (
       Math.abs(step) <= (slack ? REACH.whileSlack : REACH.likely) &&
-      (underWay || !this.isAnotherNote(midi))
+      (underWay ||
+        !(this.isAnotherNote(midi) || isInBand(100 * (last - target))))
     );
   }
 

@@ -108,6 +108,7 @@ export class Tuner {
     this.inHand.chosen = true;
     this.inHand.answers.add(answer);
     this.inHand.trail.add(midi);
+    this.inHand.lastCents = null;
     this.guide.show(read(midi, null, null, this.situation).advice);
   }
 
@@ -242,6 +243,7 @@ export class Tuner {
     if (isOnTrail(reading, this.situation)) {
       this.inHand.trail.add(pitch.midi);
     }
+    this.inHand.lastCents = ownCents ?? this.inHand.lastCents;
     if (this.inHand.measure.holds(ownCents, atMs) && ownCents !== null) {
       this.session = withMeasure(this.session, ownCents);
     }
@@ -277,7 +279,8 @@ export class Tuner {
       ),
     );
     const finished = isAllTuned(this.session) && !isAllTuned(session);
-    this.inHand.chosen = false;
+    this.inHand = new StringInHand(setup.midi, this.session.selected);
+    this.pluck.movedSelection = false;
     this.lastTick = { string: session.selected, finished };
     this.run = new PluckRun(session.selected, note, this.pluck, atMs);
     this.chimeFilter = new ChimeFilter();

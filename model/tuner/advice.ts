@@ -36,6 +36,7 @@ export type Advice = { turn?: Turn; stuck?: boolean } & (
   | (Heard & {
       kind:
         | 'slack'
+        | 'slipped'
         | 'thickOrThin'
         | 'betweenOctaves'
         | 'octaveUnder'
@@ -53,7 +54,7 @@ export type Advice = { turn?: Turn; stuck?: boolean } & (
 export const PLUCK: Advice = { kind: 'pluck' };
 
 export function isQuestion({ kind }: Advice): boolean {
-  return kind === 'otherCourse' || kind === 'slack' || kind === 'thickOrThin';
+  return ['otherCourse', 'slack', 'slipped', 'thickOrThin'].includes(kind);
 }
 
 export function turnFor(cents: number): Turn | undefined {
@@ -171,9 +172,13 @@ export function advise(
     return adviseOnPartner(pitch, situation);
   }
   const other = otherCourseAt(midi, situation);
+  const fallen = low && inHand.wouldHaveFallen(pitch.cents);
   // The other courses' notes all lie on a slack thin string's way up.
   const slackThin =
-    low && gaugeOf(tuning, selected) === 'thin' && !session.tuned[selected];
+    low &&
+    !fallen &&
+    gaugeOf(tuning, selected) === 'thin' &&
+    !session.tuned[selected];
   if (
     other !== null &&
     !slackThin &&
@@ -182,6 +187,9 @@ export function advise(
     !inHand.trail.leadsTo(midi)
   ) {
     return { kind: 'otherCourse', string: other };
+  }
+  if (fallen) {
+    return { kind: 'slipped', ...heard(midi, situation) };
   }
   return low
     ? adviseFarLow(midi, other, situation)

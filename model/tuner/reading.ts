@@ -50,6 +50,7 @@ export function read(
 function mayBeAnotherCourse(advice: Advice): boolean {
   return (
     advice.kind === 'otherCourse' ||
+    advice.kind === 'slipped' ||
     (advice.kind === 'far' && advice.orString !== null)
   );
 }

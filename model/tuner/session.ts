@@ -125,6 +125,7 @@ export function unheardString(
     const partner = partnerOf(each);
     return (
       gaugeOf(midi, each) !== null &&
+      session.cents[each] === null &&
       session.heardMidi[each] === midi[partner] &&
       session.heardMidi[partner] === midi[partner]
     );

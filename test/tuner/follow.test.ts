@@ -121,3 +121,22 @@ test('and one further out is asked about, with no arrow on the wrong peg', () =>
     'Did you pluck string 3, A4?',
   ]);
 });
+
+test('the last string tuned, even from far above, does not claim the next note’s plucks', () => {
+  const finish = () =>
+    new Player(10, { ticked: ALL.slice(0, 9) })
+      .pluck(G4, 110)
+      .settle(G4)
+      .wait(3)
+      .forget();
+  expect(finish().pluck(A4).selected).toBe(3);
+  expect([...finish().pluck(A4, -70).turns]).toEqual([]);
+});
+
+test('a followed string that settles hands the selection back to a marked one, with no question as it rings on', () => {
+  const player = new Player(1, { ticked: ALL })
+    .strum({ [A4]: [-20] })
+    .pluck(C5, 0, { seconds: 3 });
+  expect(player.selected).toBe(3);
+  expect(player.said).not.toMatch('Did you');
+});

@@ -178,6 +178,7 @@ describe('either octave', () => {
     const player = new Player(5).settle(E5).settle(E5);
     expect(player.ticked).toEqual([5, 6]);
     expect(player.says()).toMatch('Both ticks came from E5. Check string 5.');
+    expect(player.strum().wait(15).says()).not.toMatch('Both ticks');
   });
 
   test.each([
