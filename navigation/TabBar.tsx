@@ -7,6 +7,7 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import styled from 'styled-components/native';
+import { RunningBar } from '../components/tools/RunningBar';
 import { Touchable } from '../widgets/Touchable';
 
 const HEIGHT = 53;
@@ -46,10 +47,17 @@ function TabBar(props: BottomTabBarProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const screen = getFocusedRouteNameFromRoute(state.routes[state.index]);
   const sideways = width > height && height < ROOMY_HEIGHT;
-  return screen === 'Stand' || (screen === 'Simulation' && sideways) ? (
-    <View style={{ height: insets.bottom }} />
-  ) : (
-    <BottomTabBar {...props} style={{ height: HEIGHT + insets.bottom }} />
+  const fullScreen =
+    screen === 'Stand' || (screen === 'Simulation' && sideways);
+  return (
+    <>
+      {!(fullScreen && sideways) && <RunningBar />}
+      {fullScreen ? (
+        <View style={{ height: insets.bottom }} />
+      ) : (
+        <BottomTabBar {...props} style={{ height: HEIGHT + insets.bottom }} />
+      )}
+    </>
   );
 }
 
