@@ -4,6 +4,10 @@ import { useLanguage, useNames } from '../../hooks/useNames';
 import type { Localised } from '../../model/language';
 import { Body } from '../../Primitives';
 
+const Prose = styled(Body)`
+  line-height: 28px;
+`;
+
 const Name = styled.Text`
   font-weight: 700;
 `;
@@ -13,12 +17,12 @@ export function Paragraph({ text }: { text: Localised }): ReactElement {
   const language = useLanguage();
   const names = useNames();
   return (
-    <Body>
+    <Prose>
       {text[language]
         .split(/(\{.+?\})/)
         .map((part, i) =>
           i % 2 ? <Name key={i}>{names.prose(part)}</Name> : part,
         )}
-    </Body>
+    </Prose>
   );
 }

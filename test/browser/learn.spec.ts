@@ -51,3 +51,14 @@ test('the strum trainer scores real taps against the browser’s audio clock', a
   });
   await expect(text(page, /^[45] of 10 bars right$/)).toBeVisible();
 });
+
+test('a new install in Spanish names the chord in solfège, in the title and over its diagram', async ({
+  open,
+}) => {
+  const page = await open({ locale: 'es-BO' });
+  await tab(page, 'Aprender').click();
+  await button(page, /Primeros pasos/).click();
+  await button(page, /^Mi7 y la vuelta/).click();
+  await expect(button(page, /^Tocar Mi7/)).toBeVisible();
+  await expect(page.getByText('E7')).toHaveCount(0);
+});

@@ -53,11 +53,6 @@ export function AudioExample({
           {t('music.bpm', { bpm: Math.round(speed * example.bpm) })}
         </Caption>
       </Row>
-      {'tab' in example ? (
-        <NotesScore example={example} playing={playing} width={width} />
-      ) : (
-        <StrumScore example={example} playing={playing} />
-      )}
       <Wrap>
         <PlayButton
           grow
@@ -71,7 +66,6 @@ export function AudioExample({
           grow
           compact
           role="switch"
-          icon="repeat"
           label={t('learn.loop')}
           checked={loop}
           onPress={() => setLoop(!loop)}
@@ -89,6 +83,11 @@ export function AudioExample({
           }
         />
       </Wrap>
+      {'tab' in example ? (
+        <NotesScore example={example} playing={playing} width={width} />
+      ) : (
+        <StrumScore example={example} playing={playing} />
+      )}
     </Group>
   );
 }

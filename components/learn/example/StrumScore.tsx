@@ -10,20 +10,22 @@ import {
   type StrumExample,
 } from '../../../model/lessons/lesson';
 import { beatsOf } from '../../../model/playback/rhythm';
-import { Lettering } from '../../../Primitives';
+import { Caption, Lettering } from '../../../Primitives';
 import { StrumGrid } from '../../../widgets/StrumGrid';
 
 const Bars = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
-  row-gap: 4px;
+  gap: 4px;
 `;
 
+/** Four to a row, as phrases go, and narrow enough not to line up with the strokes above. */
 const Bar = styled.View<{ $current: boolean }>`
-  width: 25%;
+  width: 22%;
+  justify-content: center;
   padding: 2px 0;
-  border-left-width: 2px;
-  border-color: ${({ theme }) => theme.outline};
+  border: 1px solid ${({ theme }) => theme.outline};
+  border-radius: 4px;
   background-color: ${({ theme, $current }) => ($current ? theme.accent : theme.page)};
 `;
 
@@ -45,14 +47,15 @@ export function StrumScore({
         grid={grid}
         beat={beat === null ? null : beat % beatsOf(grid)}
       />
+      <Caption>{t('learn.oncePerBox')}</Caption>
       <Bars>
         {parseChordList(example.bars).map(({ chord, number: beats }, i) => (
           <Bar key={i} $current={i === bar}>
-            <Lettering $size={20} $tone={i === bar ? 'page' : 'text'}>
+            <Lettering $size={18} $tone={i === bar ? 'page' : 'text'}>
               {isOpenStrings(chord) ? t('learn.open') : names.chord(chord)}
             </Lettering>
             {beats && (
-              <Lettering $size={14} $tone={i === bar ? 'page' : 'dim'}>
+              <Lettering $size={13} $tone={i === bar ? 'page' : 'dim'}>
                 {t('learn.beats', { count: beats })}
               </Lettering>
             )}

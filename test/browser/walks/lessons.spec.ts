@@ -1,24 +1,25 @@
 import { LESSONS } from '../../../content/lessons';
 import { button, expect, tab, test } from '../fixtures';
 
-test('all 46 lessons open, play their example and lead to their exercise', async ({
+test('all 46 lessons open, play their example and lead to their exercises', async ({
   open,
 }) => {
   const page = await open();
   await tab(page, 'Learn').click();
-  await button(page, /First steps/).click();
-  await button(page, /^Hold it and strum/).click();
+  await button(page, /^Continue/).click();
   for (const [i, { title }] of LESSONS.entries()) {
+    const name = title.en.replace(/[{}]/g, '');
     await expect(
-      page.getByRole('heading', { name: title.en, exact: true }),
+      page.getByRole('heading', { name, exact: true }),
     ).toBeVisible();
-    await button(page, /^Listen/)
-      .first()
-      .click();
+    await button(page, 'Listen').first().click();
     await expect(button(page, 'Stop')).toBeVisible();
-    await page.getByTestId('exercise').click();
-    await expect(button(page, 'Mark complete')).toBeHidden();
-    await button(page, 'Back').click();
+    for (const exercise of await page.getByTestId('exercise').all()) {
+      const leavesTab = (await exercise.getAttribute('aria-label')) === 'Tuner';
+      await exercise.click();
+      await expect(button(page, 'Mark complete')).toBeHidden();
+      await (leavesTab ? tab(page, 'Learn') : button(page, 'Back')).click();
+    }
     if (i < 45) {
       await button(page, 'Next').click();
     }
