@@ -4,6 +4,7 @@ import type { OwnSong, SongSettings } from '../model/records/songs';
 import type { Chord } from '../model/theory/chords';
 import type { Meter } from '../model/theory/meter';
 import type { ScaleType } from '../model/theory/scales';
+import type { Fingering } from '../model/theory/neck';
 
 export type Routes = {
   Tuner: undefined;
@@ -24,6 +25,7 @@ export type Routes = {
   SongEditor: { songId?: string; copied?: Omit<OwnSong, 'id'> };
   Menu: undefined;
   Chords: Chord | undefined;
+  ChordCheck: { chord: Chord; fingering: Fingering };
   Fingering: Chord & { shape: number };
   ShapeDrill: Chord;
   Simulation: undefined;

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { ChordCheckScreen } from '../components/chords/ChordCheckScreen';
 import { ChordsScreen } from '../components/chords/ChordsScreen';
 import { FingeringScreen } from '../components/chords/FingeringScreen';
 import { ShapeDrillScreen } from '../components/chords/ShapeDrillScreen';
@@ -53,6 +54,7 @@ export const SCREENS: {
   SongEditor: () => SongEditorScreen,
   Menu: () => MoreScreen,
   Chords: () => ChordsScreen,
+  ChordCheck: () => ChordCheckScreen,
   Fingering: () => FingeringScreen,
   ShapeDrill: () => ShapeDrillScreen,
   Simulation: () => SimulationScreen,

@@ -1,32 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFingering } from '../formatters/fingering';
-import { COURSES, type Fingering } from '../model/theory/neck';
+import type { Chord } from '../model/theory/chords';
+import type { Fingering } from '../model/theory/neck';
+import { Group } from '../Primitives';
+import { fitBoard } from './boardLayout';
+import { CheckChordButton } from './CheckChordButton';
 import { Fretboard } from './Fretboard';
+import { gripBoard } from './marks';
 import { Touchable } from './Touchable';
-
-const FRETS_SHOWN = 5;
-
-/** The stretch of neck that holds a shape. */
-export function fretWindow({ frets }: Fingering): {
-  firstFret: number;
-  fretCount: number;
-} {
-  return {
-    firstFret:
-      Math.max(...frets) <= FRETS_SHOWN
-        ? 1
-        : Math.min(...frets.filter(fret => fret > 0)),
-    fretCount: FRETS_SHOWN,
-  };
-}
 
 interface Props {
   name: string;
   fingering: Fingering;
   width: number;
+  /** The most that it may take. */
+  height?: number;
   /** Each course's note, to show in place of its finger. */
   noteNames?: string[];
+  /** Offers "Check my chord", under this chord's name. */
+  checkAs?: Chord;
   onPlay(): void;
 }
 
@@ -34,21 +27,16 @@ export function ChordDiagram({
   name,
   fingering,
   width,
+  height = Math.min(1.45 * width, 214),
   noteNames,
+  checkAs,
   onPlay,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { frets, fingers, barre } = fingering;
-  const marks = COURSES.map(course => ({
-    course,
-    fret: frets[course],
-    hollow: frets[course] === 0,
-    label:
-      noteNames?.[course] ??
-      (frets[course] > 0 ? String(fingers[course]) : undefined),
-  }));
-  return (
+  const board = gripBoard(fingering);
+  const diagram = (
     <Touchable
+      rapid
       testID="diagram"
       aria-label={t('music.diagram', {
         name,
@@ -58,12 +46,25 @@ export function ChordDiagram({
       onPress={onPlay}
     >
       <Fretboard
-        {...fretWindow(fingering)}
-        width={width}
-        rowHeight={Math.min(width / 4.6, 32)}
-        marks={marks}
-        barre={barre}
+        {...board}
+        {...fitBoard({ width, height }, board.fretCount)}
+        marks={board.marks.map((mark, course) =>
+          noteNames ? { ...mark, label: noteNames[course] } : mark,
+        )}
       />
     </Touchable>
+  );
+  return checkAs ? (
+    <Group>
+      {diagram}
+      <CheckChordButton
+        tone="outline"
+        aria-label={`${t('screens.ChordCheck')}: ${name}`}
+        chord={checkAs}
+        fingering={fingering}
+      />
+    </Group>
+  ) : (
+    diagram
   );
 }

@@ -1,21 +1,19 @@
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { describePosition } from '../formatters/fingering';
+import { useHandler } from '../hooks/useLatest';
 import { sequence } from '../model/range';
 import {
   COURSES,
   MUTED,
-  positionsWithin,
   type Fingering,
   type Position,
 } from '../model/theory/neck';
 import type { Tone } from '../Palettes';
+import { boardLayout, NAMES_HEIGHT, type BoardSize } from './boardLayout';
 import { DrawingLabel } from './DrawingLabel';
-import { Touchable } from './Touchable';
-import { useHandler } from '../hooks/useLatest';
+import { FretCells } from './FretCells';
 
 export interface Mark extends Position {
   label?: string;
@@ -23,98 +21,66 @@ export interface Mark extends Position {
   hollow?: boolean;
 }
 
-interface Grid {
-  width: number;
-  rowHeight: number;
-  fretCount: number;
-}
-
-interface Props extends Grid {
+export interface BoardContent {
   marks: Mark[];
   barre?: Fingering['barre'];
-  firstFret?: number;
-  /** Written under the courses, from course 1. */
-  courseNames?: string[];
+  /** A course to draw brighter than the rest. */
+  litCourse?: number | null;
   onPress?(position: Position): void;
 }
 
-/** Five courses and a margin either side, one of which holds the fret numbers. */
-const COLUMNS = 6.2;
-const styles = StyleSheet.create({
-  board: { alignSelf: 'center' },
-  cell: { position: 'absolute' },
-});
-
-function useCourseX(width: number): (course: number) => number {
-  const { leftHanded } = useTheme();
-  return course =>
-    width / 2 + ((leftHanded ? 1 : -1) * (course - 2) * width) / COLUMNS;
+interface Props extends Omit<BoardSize, 'firstFret'>, BoardContent {
+  firstFret?: number;
+  /** Written after the courses' numbers, from course 1. */
+  openNotes?: string[];
 }
 
-const TouchCells = memo(
-  ({
-    width,
-    rowHeight,
-    fretCount,
-    firstFret,
-    handler,
-  }: Grid & { firstFret: number; handler(position: Position): void }) => {
-    const { t } = useTranslation();
-    const xOf = useCourseX(width);
-    const gap = width / COLUMNS;
-    return positionsWithin(fretCount, firstFret).map(({ course, fret }) => (
-      <Touchable
-        key={`${course} ${fret}`}
-        testID="fret"
-        aria-label={describePosition({ course, fret }, t)}
-        style={[
-          styles.cell,
-          {
-            left: xOf(course) - gap / 2,
-            top: Math.max(0, fret - firstFret + 1) * rowHeight,
-            width: gap,
-            height: rowHeight,
-          },
-        ]}
-        onPress={() => handler({ course, fret })}
-      />
-    ));
-  },
-);
+/** An open course's ring, against a finger's dot. */
+const RING = 0.65;
+
+const styles = StyleSheet.create({ board: { alignSelf: 'center' } });
 
 /** The neck held upright, with open courses above the nut. Left-handed mode mirrors all but the text. */
 export function Fretboard({
+  width,
+  rowHeight,
+  firstFret = 1,
+  fretCount,
   marks,
   barre,
-  firstFret = 1,
-  courseNames,
+  litCourse = null,
+  openNotes,
   onPress,
-  ...grid
 }: Props): ReactElement {
-  const { width, rowHeight, fretCount } = grid;
   const theme = useTheme();
-  const xOf = useCourseX(width);
-  // The cells are many, so they keep one handler and are drawn once.
-  const handler = useHandler((position: Position) => onPress?.(position));
-
-  const gap = width / COLUMNS;
-  const radius = 0.46 * Math.min(gap, rowHeight);
-  const bottom = (fretCount + 1) * rowHeight;
-  const height = bottom + (courseNames ? 26 : 2);
-  const yOf = (fret: number): number =>
-    (fret <= 0 ? 0.45 : fret - firstFret + 1.5) * rowHeight;
-  const across = (y: number): string => `M${xOf(-0.2)} ${y}H${xOf(4.2)}`;
-  const pairs = COURSES.flatMap(course => [course - 0.07, course + 0.07]).map(
-    course => `M${xOf(course)} ${rowHeight}V${bottom}`,
+  const { leftHanded } = theme;
+  const layout = useMemo(
+    () => boardLayout({ width, rowHeight, firstFret, fretCount }, leftHanded),
+    [width, rowHeight, firstFret, fretCount, leftHanded],
   );
-  const dots = marks.filter(({ fret }) => fret !== MUTED);
-  const crosses = marks
-    .filter(({ fret }) => fret === MUTED)
-    .map(
-      ({ course }) =>
-        `M${xOf(course) - radius / 2} ${yOf(0) - radius / 2}l${radius} ${radius}m0 ${-radius}l${-radius} ${radius}`,
-    );
-  const numbered = courseNames
+  const press = useHandler((position: Position) => onPress?.(position));
+
+  const { gap, radius, bottom, xOf, yOf } = layout;
+  const height = bottom + NAMES_HEIGHT;
+  const across = (row: number): string =>
+    `M${xOf(-0.2)} ${row * rowHeight}H${xOf(4.2)}`;
+  const pair = (course: number): string =>
+    [course - 0.07, course + 0.07]
+      .map(string => `M${xOf(string)} ${rowHeight}V${bottom}`)
+      .join('');
+  const cross = ({ course }: Mark): string =>
+    `M${xOf(course) - radius / 2} ${yOf(0) - radius / 2}l${radius} ${radius}m0 ${-radius}l${-radius} ${radius}`;
+  const openTargets = (onPress ? COURSES : []).map((course): Mark => ({
+    course,
+    fret: 0,
+    hollow: true,
+    tone: 'outline',
+  }));
+  const muted = marks.filter(({ fret }) => fret === MUTED);
+  const dots = [...openTargets, ...marks].filter(
+    ({ course }) => !muted.some(each => each.course === course),
+  );
+  const numbered = openNotes
     ? sequence(fretCount, firstFret)
     : [firstFret].filter(fret => fret > 1);
 
@@ -123,26 +89,18 @@ export function Fretboard({
       <Svg width={width} height={height}>
         <Path
           d={sequence(fretCount + 1, 1)
-            .map(row => across(row * rowHeight))
+            .map(across)
             .join('')}
           stroke={theme.outline}
           strokeWidth={2}
         />
-        <Path d={pairs.join('')} stroke={theme.outline} />
-        {firstFret === 1 && (
-          <Path d={across(rowHeight)} stroke={theme.text} strokeWidth={4} />
+        <Path d={COURSES.map(pair).join('')} stroke={theme.outline} />
+        {litCourse !== null && (
+          <Path d={pair(litCourse)} stroke={theme.text} strokeWidth={3} />
         )}
-        {onPress &&
-          COURSES.map(course => (
-            <Circle
-              key={course}
-              cx={xOf(course)}
-              cy={yOf(0)}
-              r={0.65 * radius - 1}
-              stroke={theme.outline}
-              fill="none"
-            />
-          ))}
+        {firstFret === 1 && (
+          <Path d={across(1)} stroke={theme.text} strokeWidth={4} />
+        )}
         {barre && (
           <Path
             d={`M${xOf(barre.fromCourse - 1)} ${yOf(barre.fret)}H${xOf(barre.toCourse - 1)}`}
@@ -157,14 +115,19 @@ export function Fretboard({
             key={i}
             cx={xOf(course)}
             cy={yOf(fret)}
-            r={(hollow && !label ? 0.65 : 1) * radius - 1}
+            r={(hollow && !label ? RING : 1) * radius - 1}
             strokeWidth={2}
             stroke={theme[tone]}
             fill={theme[hollow ? 'page' : tone]}
           />
         ))}
-        {crosses.length > 0 && (
-          <Path d={crosses.join('')} stroke={theme.text} strokeWidth={2} />
+        {muted.length > 0 && (
+          <Path
+            d={muted.map(cross).join('')}
+            testID="muted"
+            stroke={theme.text}
+            strokeWidth={2}
+          />
         )}
       </Svg>
       {dots.map(({ course, fret, label, hollow }, i) =>
@@ -173,7 +136,10 @@ export function Fretboard({
             key={i}
             at={[xOf(course), yOf(fret)]}
             text={label}
-            size={Math.min(22, (4.5 * radius) / (label.length + 1.7))}
+            size={Math.min(
+              10 + 0.6 * radius,
+              (4.5 * radius) / (label.length + 1.7),
+            )}
             tone={hollow ? 'text' : 'page'}
           />
         ) : null,
@@ -181,24 +147,24 @@ export function Fretboard({
       {numbered.map(fret => (
         <DrawingLabel
           key={fret}
-          at={[xOf(4.8), yOf(fret)]}
+          at={[xOf(4.85), yOf(fret)]}
           text={fret}
-          size={Math.min(15, 0.7 * gap)}
-          tone="dim"
+          size={Math.min(15, 0.75 * gap)}
+          tone={openNotes ? 'dim' : 'text'}
         />
       ))}
-      {courseNames?.map((name, course) => (
+      {COURSES.map(course => (
         <DrawingLabel
           key={course}
-          at={[xOf(course), bottom + 14]}
-          text={name}
-          size={15}
-          tone="dim"
+          at={[xOf(course), bottom + NAMES_HEIGHT / 2 + 1]}
+          text={
+            openNotes ? `${course + 1}\u00A0${openNotes[course]}` : course + 1
+          }
+          size={Math.min(15, (openNotes ? 0.3 : 0.8) * gap)}
+          tone={course === litCourse ? 'text' : 'dim'}
         />
       ))}
-      {onPress && (
-        <TouchCells {...grid} firstFret={firstFret} handler={handler} />
-      )}
+      {onPress && <FretCells layout={layout} onPress={press} />}
     </View>
   );
 }

@@ -1,25 +1,48 @@
 import type { ReactElement } from 'react';
-import type { Position } from '../model/theory/neck';
-import type { Tuning } from '../model/theory/tuning';
-import { Fretboard, type Mark } from './Fretboard';
+import { StyleSheet, View } from 'react-native';
 import { useNames } from '../hooks/useNames';
+import { useSize } from '../hooks/useSize';
+import type { Strings } from '../model/theory/tuning';
+import { fitBoard, NAMES_HEIGHT } from './boardLayout';
+import { Fretboard, type BoardContent } from './Fretboard';
 
-interface Props {
-  tuning: Tuning;
+/** A neck whose rows would be lower than this makes its page scroll. */
+export const LOWEST_ROW = 36;
+
+const styles = StyleSheet.create({
+  space: { flexGrow: 1 },
+  // Out of the flow, or the board would prop its space open when the space should shrink.
+  board: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    justifyContent: 'center',
+  },
+});
+
+interface Props extends BoardContent {
+  tuning: Strings;
   firstFret?: number;
   fretCount: number;
-  marks: Mark[];
-  onPress?(position: Position): void;
 }
 
-/** The full-size fretboard of the drills and tools. It fits the narrowest phone. */
-export function Neck({ tuning, ...props }: Props): ReactElement {
+/** The full-size fretboard of the drills and tools. It grows into the page's spare room. */
+export function Neck({ tuning, firstFret = 1, ...board }: Props): ReactElement {
+  const names = useNames();
+  const [size, onLayout] = useSize();
+  const minHeight = (board.fretCount + 1) * LOWEST_ROW + NAMES_HEIGHT;
   return (
-    <Fretboard
-      width={288}
-      rowHeight={props.fretCount > 7 ? 36 : 40}
-      courseNames={useNames().openCourses(tuning)}
-      {...props}
-    />
+    <View style={[styles.space, { minHeight }]} onLayout={onLayout}>
+      {size && (
+        <View style={styles.board}>
+          <Fretboard
+            {...board}
+            {...fitBoard(size, board.fretCount)}
+            firstFret={firstFret}
+            openNotes={names.openCourses(tuning)}
+          />
+        </View>
+      )}
+    </View>
   );
 }

@@ -1,66 +1,68 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
 import { usePlayback, usePreparedNotes } from '../../hooks/usePlayback';
-import { usePlayingTuning } from '../../hooks/useTuning';
-import { chordPerformance } from '../../model/playback/performance';
-import type { Chord } from '../../model/theory/chords';
-import { Body, Group, Row, Title } from '../../Primitives';
-import { Button } from '../../widgets/Button';
-import { ChordDiagram } from '../../widgets/ChordDiagram';
-import { useNames } from '../../hooks/useNames';
 import { useSize } from '../../hooks/useSize';
-import { gripsOf } from '../../model/theory/grips';
+import { chordPerformance } from '../../model/playback/performance';
+import type { Grip } from '../../model/theory/grips';
+import { Body } from '../../Primitives';
+import { ChordDiagram } from '../../widgets/ChordDiagram';
 
-const Block = styled.View`
-  padding: 8px 16px;
-  border-bottom-width: 1px;
-  border-color: ${({ theme }) => theme.divider};
-`;
+/** The chosen diagram's width, against each of the others'. */
+const ENLARGEMENT = 1.7;
 
-const Shapes = styled(Row)`
-  justify-content: center;
-  margin-top: 4px;
-`;
+const styles = StyleSheet.create({
+  shapes: {
+    flex: 1,
+    minHeight: 170,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    marginHorizontal: 8,
+  },
+});
 
-export function ChordShapes({ chord }: { chord: Chord }): ReactElement {
+interface Props {
+  name: string;
+  grips: Grip[];
+  chosen: number;
+  onChoose(shape: number): void;
+}
+
+/** A chord's diagrams side by side. A tap plays one and makes it the large one. */
+export function ChordShapes({
+  name,
+  grips,
+  chosen,
+  onChoose,
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const name = useNames().chord(chord);
-  const tuning = usePlayingTuning();
   const { play } = usePlayback();
   const [size, onLayout] = useSize();
-  const grips = gripsOf(chord, tuning);
   usePreparedNotes(grips.flatMap(grip => grip.notes));
+  const shares = grips.length - 1 + ENLARGEMENT;
 
   return (
-    <Block>
-      <Title>{name}</Title>
+    <View style={styles.shapes} onLayout={onLayout}>
       {grips.length === 0 && (
-        <Body $centred>{t('music.noGrip', { chord: name })}</Body>
+        <Body $centred>
+          {t('music.noGrip', { chord: name })} {t('chords.tryAnother')}
+        </Body>
       )}
-      <Shapes onLayout={onLayout}>
-        {size &&
-          grips.map((grip, shape) => (
-            <Group key={shape}>
-              <ChordDiagram
-                name={name}
-                fingering={grip}
-                width={Math.min(190, (size.width - 16) / 3)}
-                onPlay={() => play(chordPerformance(grip.notes))}
-              />
-              <Button
-                compact
-                label={t('chords.fingers')}
-                aria-label={t('chords.fingersOf', { shape: shape + 1 })}
-                onPress={() =>
-                  navigation.navigate('Fingering', { ...chord, shape })
-                }
-              />
-            </Group>
-          ))}
-      </Shapes>
-    </Block>
+      {size &&
+        grips.map((grip, shape) => (
+          <ChordDiagram
+            key={shape}
+            name={name}
+            fingering={grip}
+            width={(size.width * (shape === chosen ? ENLARGEMENT : 1)) / shares}
+            height={size.height}
+            onPlay={() => {
+              onChoose(shape);
+              play(chordPerformance(grip.notes));
+            }}
+          />
+        ))}
+    </View>
   );
 }

@@ -1,116 +1,93 @@
-import { FlashList } from '@shopify/flash-list';
-import {
-  memo,
-  useState,
-  type Dispatch,
-  type ReactElement,
-  type SetStateAction,
-} from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import styled from 'styled-components/native';
-import { useTuningCaption } from '../../hooks/useTuning';
-import { sequence } from '../../model/range';
-import {
-  CHORD_TYPES,
-  type Chord,
-  type ChordType,
-} from '../../model/theory/chords';
-import { spellPlainly } from '../../model/theory/spelling';
-import type { ScreenProps } from '../routes';
-import { Caption, Column, Heading } from '../../Primitives';
-import { Button, OptionButton } from '../../widgets/Button';
+import { StyleSheet, View } from 'react-native';
 import { useNames } from '../../hooks/useNames';
+import { useTitle } from '../../hooks/useTitle';
+import { usePlayingTuning, useTuningCaption } from '../../hooks/useTuning';
+import {
+  chordPitches,
+  spellInChord,
+  type Chord,
+} from '../../model/theory/chords';
+import { gripsOf } from '../../model/theory/grips';
+import { Caption, Column } from '../../Primitives';
+import { Button } from '../../widgets/Button';
+import { CheckChordButton } from '../../widgets/CheckChordButton';
+import type { ScreenProps } from '../routes';
+import { ChordPickers } from './ChordPickers';
 import { ChordShapes } from './ChordShapes';
 
-type Item =
-  { heading: 'root' | 'type' } | { root: number } | { type: ChordType };
+const FIRST_CHORD: Chord = { root: 0, type: 'major' };
 
-const COLUMNS = 4;
-const ITEMS: Item[] = [
-  { heading: 'root' },
-  ...sequence(12).map(root => ({ root })),
-  { heading: 'type' },
-  ...CHORD_TYPES.map(type => ({ type })),
-];
-
-const Cell = styled.View`
-  padding: 4px;
-`;
-
-const styles = StyleSheet.create({ list: { padding: 12 } });
-
-function spanHeadings(layout: { span?: number }, item: Item): void {
-  layout.span = 'heading' in item ? COLUMNS : 1;
-}
-
-interface PickerProps {
-  item: Item;
-  checked: boolean;
-  setChord: Dispatch<SetStateAction<Chord>>;
-}
-
-const PickerItem = memo(({ item, checked, setChord }: PickerProps) => {
-  const { t } = useTranslation();
-  const names = useNames();
-  const choice = {
-    checked,
-    onPress: () => setChord(chord => ({ ...chord, ...item })),
-  };
-  return (
-    <Cell>
-      {'heading' in item && <Heading>{t(`music.${item.heading}`)}</Heading>}
-      {'root' in item && (
-        <OptionButton {...choice} label={names.note(spellPlainly(item.root))} />
-      )}
-      {'type' in item && (
-        <OptionButton
-          {...choice}
-          compact
-          label={t(`music.types.${item.type}.short`)}
-          aria-label={t(`music.types.${item.type}.name`)}
-        />
-      )}
-    </Cell>
-  );
+const styles = StyleSheet.create({
+  facts: { paddingHorizontal: 8, paddingTop: 4 },
+  actions: { flexDirection: 'row', gap: 8, padding: 8 },
+  action: { flex: 1 },
 });
 
 export function ChordsScreen({
+  route,
   navigation,
 }: ScreenProps<'Chords'>): ReactElement {
   const { t } = useTranslation();
-  const [chord, setChord] = useState<Chord>({ root: 0, type: 'major' });
-  const tuningCaption = useTuningCaption();
+  const names = useNames();
+  const [{ chord, shape }, setShown] = useState({
+    chord: route.params ?? FIRST_CHORD,
+    shape: 0,
+  });
+  const pick = useCallback(
+    (part: Partial<Chord>) =>
+      setShown(shown => ({ chord: { ...shown.chord, ...part }, shape: 0 })),
+    [],
+  );
+  const name = names.chord(chord);
+  useTitle(name);
+  const grips = gripsOf(chord, usePlayingTuning());
+  // Another tuning may have fewer shapes for this chord.
+  const chosen = shape < grips.length ? shape : 0;
+  const notes = chordPitches(chord).map(pitch =>
+    names.note(spellInChord(pitch, chord)),
+  );
+
   return (
     <Column>
-      <ChordShapes chord={chord} />
-      <FlashList
-        data={ITEMS}
-        numColumns={COLUMNS}
-        overrideItemLayout={spanHeadings}
-        contentContainerStyle={styles.list}
-        maintainVisibleContentPosition={{ disabled: true }}
-        renderItem={({ item }) => (
-          <PickerItem
-            item={item}
-            setChord={setChord}
-            checked={
-              ('root' in item && item.root === chord.root) ||
-              ('type' in item && item.type === chord.type)
+      <View style={styles.facts}>
+        <Caption $centred maxFontSizeMultiplier={1.3}>
+          {notes.join(' ')} · {useTuningCaption()}
+        </Caption>
+      </View>
+      <ChordShapes
+        name={name}
+        grips={grips}
+        chosen={chosen}
+        onChoose={other => setShown({ chord, shape: other })}
+      />
+      {grips.length > 0 && (
+        <View style={styles.actions}>
+          <Button
+            compact
+            style={styles.action}
+            label={t('chords.fingers')}
+            aria-label={t('chords.fingersOf', { shape: chosen + 1 })}
+            onPress={() =>
+              navigation.navigate('Fingering', { ...chord, shape: chosen })
             }
           />
-        )}
-        ListHeaderComponent={<Caption $centred>{tuningCaption}</Caption>}
-        ListFooterComponent={
-          <Cell>
-            <Button
-              icon="gesture-tap"
-              label={t('screens.ShapeDrill')}
-              onPress={() => navigation.navigate('ShapeDrill', chord)}
-            />
-          </Cell>
-        }
-      />
+          <Button
+            compact
+            style={styles.action}
+            label={t('screens.ShapeDrill')}
+            onPress={() => navigation.navigate('ShapeDrill', chord)}
+          />
+          <CheckChordButton
+            main
+            style={styles.action}
+            chord={chord}
+            fingering={grips[chosen]}
+          />
+        </View>
+      )}
+      <ChordPickers chord={chord} onPick={pick} />
     </Column>
   );
 }

@@ -1,95 +1,102 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeFinger, describeMutes } from '../../formatters/fingering';
+import { useNames } from '../../hooks/useNames';
 import { usePlayback } from '../../hooks/usePlayback';
+import { useTitle } from '../../hooks/useTitle';
 import { usePlayingTuning } from '../../hooks/useTuning';
-import { describeFinger } from '../../formatters/fingering';
 import { chordPerformance } from '../../model/playback/performance';
+import { gripsOf } from '../../model/theory/grips';
 import { COURSES, FINGERS } from '../../model/theory/neck';
-import type { ScreenProps } from '../routes';
-import { Body, Row, Title } from '../../Primitives';
+import { Caption, Row, Strong } from '../../Primitives';
 import { Announcement } from '../../widgets/Announcement';
 import { Button } from '../../widgets/Button';
-import { fretWindow } from '../../widgets/ChordDiagram';
-import { Fretboard, type Mark } from '../../widgets/Fretboard';
+import { gripBoard } from '../../widgets/marks';
+import { Neck } from '../../widgets/Neck';
 import { Screen } from '../../widgets/Screen';
-import { useNames } from '../../hooks/useNames';
-import { gripsOf } from '../../model/theory/grips';
+import { VerdictSpace } from '../../widgets/Verdict';
+import type { ScreenProps } from '../routes';
+import { NoGrip } from './NoGrip';
 
 export function FingeringScreen({
   route: { params },
 }: ScreenProps<'Fingering'>): ReactElement {
   const { t } = useTranslation();
-  const names = useNames();
+  const name = useNames().chord(params);
   const tuning = usePlayingTuning();
   const { play } = usePlayback();
   const [step, setStep] = useState(0);
-  const shapes = gripsOf(params, tuning);
-  // Another tuning may have fewer shapes for this chord.
-  const fingering = shapes[params.shape] ?? shapes[0];
-  if (!fingering) {
-    return (
-      <Body $centred>{t('music.noGrip', { chord: names.chord(params) })}</Body>
-    );
-  }
-  const { frets, fingers, barre, notes } = fingering;
   const finger = FINGERS[step];
-  const placed = COURSES.filter(
-    course => fingers[course] > 0 && fingers[course] <= finger,
-  );
-  const marks = placed.map((course): Mark => ({
-    course,
-    fret: frets[course],
-    label: String(fingers[course]),
-    hollow: fingers[course] < finger,
-  }));
-  const instruction = describeFinger(fingering, finger, t);
+  useTitle(t('chords.fingerStep', { chord: name, finger }));
+  const grips = gripsOf(params, tuning);
+  // Another tuning may have fewer shapes for this chord.
+  const grip = grips.at(params.shape) ?? grips.at(0);
+  if (!grip) {
+    return <NoGrip name={name} />;
+  }
+
+  const { frets, fingers, barre, notes } = grip;
+  const board = gripBoard(grip);
+  const open = COURSES.filter(course => frets[course] === 0);
+  const unfingered = [
+    ...(open.length > 0
+      ? [
+          t('chords.openCourses', {
+            count: open.length,
+            courses: open.map(course => course + 1).join(', '),
+          }),
+        ]
+      : []),
+    ...describeMutes(grip, t),
+  ];
+  const instruction = describeFinger(grip, finger, t);
+  const last = step === FINGERS.length - 1;
 
   return (
     <Screen
       foot={
         <>
-          <Announcement text={instruction}>
-            <Body $centred>{instruction}</Body>
-          </Announcement>
+          <VerdictSpace>
+            <Announcement text={instruction}>
+              <Strong $centred>{instruction}</Strong>
+            </Announcement>
+          </VerdictSpace>
           <Row>
             <Button
+              rapid
               iconOnly
               icon="chevron-left"
               label={t('chords.previousFinger')}
               disabled={step === 0}
               onPress={() => setStep(step - 1)}
             />
-            {finger < 4 ? (
-              <Button
-                grow
-                label={t('chords.nextFinger')}
-                onPress={() => setStep(step + 1)}
-              />
-            ) : (
-              <Button
-                grow
-                icon="play"
-                label={t('common.play')}
-                onPress={() => play(chordPerformance(notes))}
-              />
-            )}
+            <Button
+              main
+              rapid
+              grow
+              icon={last ? 'play' : undefined}
+              label={t(last ? 'common.play' : 'chords.nextFinger')}
+              onPress={() =>
+                last ? play(chordPerformance(notes)) : setStep(step + 1)
+              }
+            />
           </Row>
         </>
       }
     >
-      <Title>
-        {t('chords.fingerStep', { chord: names.chord(params), finger })}
-      </Title>
-      <Fretboard
-        {...fretWindow(fingering)}
-        width={260}
-        rowHeight={36}
-        marks={marks}
+      <Neck
+        {...board}
+        tuning={tuning}
+        marks={board.marks
+          .filter(({ course }) => fingers[course] <= finger)
+          .map(mark => ({ ...mark, hollow: fingers[mark.course] < finger }))}
         barre={
-          barre && placed.includes(barre.fromCourse - 1) ? barre : undefined
+          barre && fingers[barre.fromCourse - 1] <= finger ? barre : undefined
         }
-        courseNames={names.openCourses(tuning)}
       />
+      {unfingered.length > 0 && (
+        <Caption $centred>{unfingered.join(' ')}</Caption>
+      )}
     </Screen>
   );
 }

@@ -1,24 +1,31 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlayback } from '../../hooks/usePlayback';
-import { usePlayingTuning } from '../../hooks/useTuning';
-import { chordPerformance } from '../../model/playback/performance';
-import { pick } from '../../model/random';
-import {
-  spellInChord,
-  voicingFaults,
-  type Chord,
-} from '../../model/theory/chords';
-import { OPEN_FRETS, stringNotes } from '../../model/theory/neck';
-import type { ScreenProps } from '../routes';
-import { Caption, Title, Wrap } from '../../Primitives';
-import { Button } from '../../widgets/Button';
-import { MessageBox } from '../../widgets/MessageBox';
-import { Screen } from '../../widgets/Screen';
-import { ShapeNeck } from '../../widgets/ShapeNeck';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { describeShape } from '../../formatters/answers';
 import { useNames } from '../../hooks/useNames';
+import { usePlayback } from '../../hooks/usePlayback';
+import { useTitle } from '../../hooks/useTitle';
+import { usePlayingTuning } from '../../hooks/useTuning';
+import { anotherChord, shapeFaults, tapShape } from '../../model/drills/shapes';
+import { chordPerformance } from '../../model/playback/performance';
 import { gripsOf } from '../../model/theory/grips';
-import { everydayChords } from '../../model/theory/grips/everyday';
+import { MUTED, OPEN_FRETS, stringNotes } from '../../model/theory/neck';
+import { Caption } from '../../Primitives';
+import { Button } from '../../widgets/Button';
+import { shapeMarks, WRONG_MARK } from '../../widgets/marks';
+import { LOWEST_ROW, Neck } from '../../widgets/Neck';
+import { Screen } from '../../widgets/Screen';
+import { Verdict, VerdictSpace } from '../../widgets/Verdict';
+import type { ScreenProps } from '../routes';
+import { NoGrip } from './NoGrip';
+
+/** The smallest phone shows this many frets before it must scroll. */
+const FRETS_IN_VIEW = 7;
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: 8 },
+  action: { flex: 1 },
+});
 
 export function ShapeDrillScreen({
   route,
@@ -27,77 +34,109 @@ export function ShapeDrillScreen({
   const names = useNames();
   const tuning = usePlayingTuning();
   const { play } = usePlayback();
-  const [chord, setChord] = useState<Chord>(route.params);
-  const [{ frets, checked }, setAttempt] = useState({
+  const scroll = useRef<ScrollView>(null);
+  const [shape, setShape] = useState({
+    chord: route.params,
     frets: OPEN_FRETS,
     checked: false,
   });
-  const notes = stringNotes(tuning.midi, frets);
-  const faults = voicingFaults(chord, notes);
-  const answer = gripsOf(chord, tuning).at(0);
+  const { chord, frets, checked } = shape;
+  const name = names.chord(chord);
+  useTitle(t('chords.form', { chord: name }));
+  const [answer] = gripsOf(chord, tuning);
+  if (!answer) {
+    return <NoGrip name={name} />;
+  }
+  const faults = shapeFaults(shape, tuning);
+  const solved = checked && !faults;
+
+  function bringIntoView(held: number[]): void {
+    const y = Math.max(0, Math.max(...held) - FRETS_IN_VIEW) * LOWEST_ROW;
+    scroll.current?.scrollTo({ y, animated: false });
+  }
 
   function check(): void {
-    setAttempt({ frets, checked: true });
-    play(chordPerformance(notes));
+    setShape({ ...shape, checked: true });
+    play(chordPerformance(stringNotes(tuning.midi, frets)));
+    if (faults?.wrongCourses.length) {
+      bringIntoView([frets[faults.wrongCourses[0]]]);
+    }
+  }
+
+  function showAnswer(): void {
+    setShape({ chord, frets: answer.frets, checked: false });
+    bringIntoView(answer.frets);
   }
 
   function next(): void {
-    setChord(
-      pick(
-        everydayChords(tuning).filter(other => other.root !== chord.root),
-        Math.random,
-      ) ?? chord,
-    );
-    setAttempt({ frets: OPEN_FRETS, checked: false });
+    setShape({
+      chord: anotherChord(chord, tuning, Math.random),
+      frets: OPEN_FRETS,
+      checked: false,
+    });
+    bringIntoView(OPEN_FRETS);
   }
-
-  const listed = (pitches: number[]): string =>
-    pitches.map(pitch => names.note(spellInChord(pitch, chord))).join(', ');
-  const faultText = (['missing', 'foreign'] as const)
-    .flatMap(kind =>
-      faults?.[kind].length
-        ? t(`chords.${kind}`, { notes: listed(faults[kind]) })
-        : [],
-    )
-    .join(' ');
 
   return (
     <Screen
+      scrollRef={scroll}
       foot={
         <>
-          {checked && (
-            <MessageBox
-              tone={faults ? 'bad' : 'good'}
-              title={t(faults ? 'common.notQuite' : 'common.correct')}
-              detail={faultText || undefined}
-            />
-          )}
-          <Wrap>
-            <Button grow label={t('common.check')} onPress={check} />
+          <VerdictSpace>
+            {checked ? (
+              <Verdict
+                right={solved}
+                detail={describeShape(chord, faults, t, names)}
+              />
+            ) : (
+              <Caption $centred>
+                {t(
+                  answer.frets.includes(MUTED)
+                    ? 'chords.muteHint'
+                    : 'chords.formHint',
+                )}
+              </Caption>
+            )}
+          </VerdictSpace>
+          <View style={styles.actions}>
             <Button
-              grow
-              tone={checked && !faults ? 'accent' : 'outline'}
+              compact
+              style={styles.action}
+              label={t('chords.showShape')}
+              onPress={showAnswer}
+            />
+            <Button
+              compact
+              main={!solved}
+              style={styles.action}
+              label={t('common.check')}
+              onPress={check}
+            />
+            <Button
+              compact
+              main={solved}
+              style={styles.action}
               label={t('common.next')}
               onPress={next}
             />
-          </Wrap>
+          </View>
         </>
       }
     >
-      <Title>{t('chords.form', { chord: names.chord(chord) })}</Title>
-      <Caption $centred>{t('chords.formHint')}</Caption>
-      <ShapeNeck
+      <Neck
         tuning={tuning}
         fretCount={12}
-        frets={frets}
-        onChange={changed => setAttempt({ frets: changed, checked: false })}
-      />
-      <Button
-        tone="outline"
-        label={t('chords.showShape')}
-        disabled={!answer}
-        onPress={() =>
-          answer && setAttempt({ frets: answer.frets, checked: false })
+        marks={shapeMarks(frets).map(mark =>
+          checked && faults?.wrongCourses.includes(mark.course)
+            ? { ...mark, ...WRONG_MARK }
+            : { ...mark, tone: solved ? 'good' : 'accent' },
+        )}
+        onPress={position =>
+          setShape({
+            chord,
+            frets: tapShape(shape, position, tuning),
+            checked: false,
+          })
         }
       />
     </Screen>

@@ -1,32 +1,58 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { useAppSelector } from '../../hooks/store';
+import { changesAMinute } from '../../model/drills/changeAttempt';
+import { GOOD_SHARE, scoresOf } from '../../model/drills/history';
+import { scoreOf, type Round } from '../../model/drills/round';
 import { QUESTION_COUNT, type Level } from '../../model/records/progress';
-import { Wrap } from '../../Primitives';
+import { Caption, Headline, Lettering, Row, Wrap } from '../../Primitives';
 import { Button } from '../../widgets/Button';
-import { EmptyState } from '../../widgets/EmptyState';
 import { Facts } from '../../widgets/Facts';
-import { ProgressBar } from '../../widgets/ProgressBar';
+import { Icon } from '../../widgets/Icon';
 import { Screen } from '../../widgets/Screen';
+import { RecentScores } from './RecentScores';
 
-const GOOD_SCORE = 8;
+const Outcome = styled.View`
+  flex-grow: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 4px;
+`;
 
 interface Props {
+  drillId: string;
   level: Level;
-  score: number;
-  best: number;
+  round: Round;
   onAgain(): void;
   onDone(): void;
 }
 
 export function DrillResults({
+  drillId,
   level,
-  score,
-  best,
+  round,
   onAgain,
   onDone,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const outcome = score >= GOOD_SCORE ? 'good' : 'keepGoing';
+  const history = useAppSelector(state => state.drillResults);
+  const scores = scoresOf(history, drillId, level);
+  const score = scoreOf(round) ?? 0;
+  const outcome = score >= GOOD_SHARE * QUESTION_COUNT ? 'good' : 'keepGoing';
+  const pace = changesAMinute(
+    round.done.filter(attempt => attempt.kind === 'change'),
+  );
+  const facts: [string, string][] = [
+    [
+      t('practice.best'),
+      t('practice.outOfTen', { score: Math.max(score, ...scores) }),
+    ],
+    [t('practice.difficulty'), String(level)],
+  ];
+  if (pace !== null) {
+    facts.unshift([t('practice.changesAMinute'), String(pace)]);
+  }
   return (
     <Screen
       foot={
@@ -37,23 +63,23 @@ export function DrillResults({
             label={t('practice.again')}
             onPress={onAgain}
           />
-          <Button grow label={t('practice.done')} onPress={onDone} />
+          <Button main grow label={t('practice.done')} onPress={onDone} />
         </Wrap>
       }
     >
-      <EmptyState
-        icon={outcome === 'good' ? 'trophy-outline' : 'flag-checkered'}
-        title={t(`practice.${outcome}.title`)}
-        detail={t(`practice.${outcome}.detail`)}
-      />
-      <ProgressBar share={score / QUESTION_COUNT} />
-      <Facts
-        facts={[
-          [t('practice.score'), t('practice.outOfTen', { score })],
-          [t('practice.best'), t('practice.outOfTen', { score: best })],
-          [t('practice.difficulty'), String(level)],
-        ]}
-      />
+      <Outcome>
+        <Lettering $size={80}>{t('practice.outOfTen', { score })}</Lettering>
+        <Row>
+          <Icon
+            name={outcome === 'good' ? 'trophy-outline' : 'flag-checkered'}
+            tone="accent"
+          />
+          <Headline>{t(`practice.${outcome}.title`)}</Headline>
+        </Row>
+        <Caption $centred>{t(`practice.${outcome}.detail`)}</Caption>
+      </Outcome>
+      <Facts facts={facts} />
+      <RecentScores scores={scores} />
     </Screen>
   );
 }

@@ -1,106 +1,75 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Question } from '../../model/drills/question';
-import { sum } from '../../model/statistics';
-import type { Tuning } from '../../model/theory/tuning';
-import { Caption, Heading } from '../../Primitives';
+import { useDrillMicrophone } from '../../hooks/useDrillMicrophone';
+import { usePause } from '../../hooks/usePause';
+import type { Attempt, Move, Round } from '../../model/drills/round';
 import { Button } from '../../widgets/Button';
-import { MessageBox } from '../../widgets/MessageBox';
-import { MicrophoneHelp } from '../../widgets/MicrophoneHelp';
+import { EmptyState } from '../../widgets/EmptyState';
 import { Screen } from '../../widgets/Screen';
-import type { Answer } from './answer';
+import { QuestionFrame } from './QuestionFrame';
 import { ChangeView } from './questions/ChangeView';
 import { ChoiceView } from './questions/ChoiceView';
 import { NotesView } from './questions/NotesView';
 import { TimedView } from './questions/TimedView';
-import { useDrillMicrophone } from '../../hooks/useDrillMicrophone';
 
-export interface Run {
-  questions: Question[];
-  /** The one that the questions were made for. */
-  tuning: Tuning;
+interface Props {
+  round: Round;
+  attempt: Attempt;
   microphone: boolean;
-}
-
-function Feedback({ correct, outOf, detail }: Answer): ReactElement {
-  const { t } = useTranslation();
-  const allRight = correct === outOf;
-  const verdict = t(allRight ? 'common.correct' : 'common.notQuite');
-  const wrongTone = correct > 0 ? 'waiting' : 'bad';
-  return (
-    <MessageBox
-      tone={allRight ? 'good' : wrongTone}
-      title={outOf > 1 ? t('practice.barsRight', { correct, outOf }) : verdict}
-      detail={detail}
-    />
-  );
+  onMove(move: Move): void;
 }
 
 export function DrillRun({
-  questions,
-  tuning,
+  round,
+  attempt,
   microphone,
-  onFinish,
-}: Run & { onFinish(score: number): void }): ReactElement {
+  onMove,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { ear, trouble } = useDrillMicrophone(microphone);
-  const [index, setIndex] = useState(0);
-  const [answers, setAnswers] = useState<Answer[]>([]);
-  const question = questions[index];
-  const answered = answers.length > index;
-  const last = index === questions.length - 1;
-  const shared = {
-    tuning,
-    answered,
-    onAnswer: (answer: Answer) =>
-      setAnswers(given => (given.length > index ? given : [...given, answer])),
-  };
+  const { paused, resume } = usePause();
 
-  return (
-    <Screen
-      key={index}
-      foot={
-        // The button keeps its place, so a double tap on it cannot answer the next question.
-        (answered || question.kind !== 'timed') && (
-          <>
-            {answered && <Feedback {...answers[index]} />}
-            <Button
-              disabled={!answered}
-              label={t(last ? 'practice.seeResults' : 'common.next')}
-              onPress={() =>
-                last
-                  ? onFinish(sum(answers.map(({ correct }) => correct)))
-                  : setIndex(index + 1)
-              }
-            />
-          </>
-        )
+  // The question leaves the screen, and its clock and sound go with it.
+  if (paused) {
+    const goOn = (): void => {
+      resume();
+      if (trouble?.problem === 'interrupted') {
+        trouble.onRetry();
       }
-    >
-      {questions.length > 1 && (
-        <Heading $centred>
-          {t('practice.questionNumber', { number: index + 1 })}
-        </Heading>
+    };
+    return (
+      <Screen
+        foot={
+          <Button
+            main
+            icon="play"
+            label={t('practice.paused.resume')}
+            onPress={goOn}
+          />
+        }
+      >
+        <EmptyState
+          icon="pause"
+          title={t('practice.paused.title')}
+          detail={t('practice.paused.detail')}
+        />
+      </Screen>
+    );
+  }
+
+  const frame = { round, trouble, onNext: () => onMove({ type: 'next' }) };
+  const shared = { tuning: round.tuning, ear, onMove };
+  return attempt.kind === 'timed' ? (
+    <TimedView {...shared} attempt={attempt} frame={frame} />
+  ) : (
+    <QuestionFrame {...frame}>
+      {attempt.kind === 'choice' && (
+        <ChoiceView {...shared} attempt={attempt} />
       )}
-      {trouble && (
-        <Caption $centred $tone="waiting">
-          {t(`common.microphone.${trouble.problem}.title`)}.{' '}
-          {t('practice.tapInstead')}
-        </Caption>
+      {attempt.kind === 'notes' && <NotesView {...shared} attempt={attempt} />}
+      {attempt.kind === 'change' && (
+        <ChangeView {...shared} attempt={attempt} />
       )}
-      {question.kind === 'choice' && (
-        <ChoiceView {...shared} question={question} />
-      )}
-      {question.kind === 'notes' && (
-        <NotesView {...shared} question={question} ear={ear} />
-      )}
-      {question.kind === 'change' && (
-        <ChangeView {...shared} question={question} />
-      )}
-      {question.kind === 'timed' && (
-        <TimedView {...shared} question={question} ear={ear} />
-      )}
-      {trouble && <MicrophoneHelp {...trouble} />}
-    </Screen>
+    </QuestionFrame>
   );
 }

@@ -1,34 +1,32 @@
-import { useLayoutEffect, useState, type ReactElement } from 'react';
-import uuid from 'react-native-uuid';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { byId } from '../../content/byId';
 import { DRILLS } from '../../content/drillList';
 import { RHYTHMS } from '../../content/rhythmList';
-import { useAppDispatch, useAppSelector } from '../../hooks/store';
+import { useLanguage } from '../../hooks/useNames';
+import { useRound } from '../../hooks/useRound';
+import { useTitle } from '../../hooks/useTitle';
 import { usePlayingTuning } from '../../hooks/useTuning';
 import { QUESTIONS } from '../../model/drills';
-import { bestScore } from '../../model/drills/history';
-import { TRAINER_RHYTHMS } from '../../model/drills/timedQuestions';
+import { startRound } from '../../model/drills/round';
 import { gridOf } from '../../model/playback/rhythm';
-import { QUESTION_COUNT } from '../../model/records/progress';
+import { EmptyState } from '../../widgets/EmptyState';
 import type { ScreenProps } from '../routes';
-import { drillFinished } from '../../slices/drillResults';
-import { useLanguage } from '../../hooks/useNames';
 import { DrillResults } from './DrillResults';
-import { DrillRun, type Run } from './DrillRun';
+import { DrillRun } from './DrillRun';
 import { DrillSetupForm, type DrillOptions } from './DrillSetupForm';
 
 export function DrillScreen({
   route: { params },
   navigation,
 }: ScreenProps<'Drill'>): ReactElement {
-  const dispatch = useAppDispatch();
+  const { t } = useTranslation();
   const tuning = usePlayingTuning();
   const drill = byId(DRILLS, params.drillId);
-  const title = drill.title[useLanguage()];
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
-
   const [options, setOptions] = useState((): DrillOptions => {
-    const rhythm = byId(RHYTHMS, params.rhythmId ?? TRAINER_RHYTHMS[0]);
+    const rhythm = params.rhythmId
+      ? byId(RHYTHMS, params.rhythmId)
+      : RHYTHMS[0];
     return {
       level: 1,
       rhythm,
@@ -36,12 +34,10 @@ export function DrillScreen({
       microphone: false,
     };
   });
-  const [run, setRun] = useState<Run | null>(null);
-  const [score, setScore] = useState<number | null>(null);
   const { level, rhythm, bpm, microphone } = options;
-  const best = useAppSelector(state =>
-    bestScore(state.drillResults, drill.id, level),
-  );
+  const { round, setRound, move } = useRound(drill.id, level);
+  const title = drill.title[useLanguage()];
+  useTitle(round && drill.kind === 'strum' ? rhythm.name : title);
 
   function start(): void {
     const questions = QUESTIONS[drill.kind]({
@@ -49,45 +45,45 @@ export function DrillScreen({
       tuning,
       random: Math.random,
       strum: { grid: gridOf(rhythm), bpm },
+      chords: params.chords,
     });
-    setScore(null);
-    setRun({ questions, tuning, microphone });
+    setRound(startRound(questions, tuning));
   }
 
-  function finish(correct: number): void {
-    dispatch(
-      drillFinished({
-        id: uuid.v4(),
-        drillId: drill.id,
-        difficulty: level,
-        score: correct,
-        total: QUESTION_COUNT,
-        at: new Date().toISOString(),
-      }),
-    );
-    setScore(correct);
-  }
-
-  if (score !== null) {
+  if (!round) {
     return (
-      <DrillResults
-        level={level}
-        score={score}
-        best={best ?? score}
-        onAgain={start}
-        onDone={() => navigation.goBack()}
+      <DrillSetupForm
+        drill={drill}
+        chords={params.chords}
+        options={options}
+        onChange={setOptions}
+        onStart={start}
       />
     );
   }
-  return run ? (
-    <DrillRun {...run} onFinish={finish} />
+  if (round.questions.length === 0) {
+    return (
+      <EmptyState
+        icon="hand-back-right-outline"
+        title={t('practice.noChords.title')}
+        detail={t('practice.noChords.detail')}
+      />
+    );
+  }
+  return round.current ? (
+    <DrillRun
+      round={round}
+      attempt={round.current}
+      microphone={microphone}
+      onMove={move}
+    />
   ) : (
-    <DrillSetupForm
-      drill={drill}
-      best={best}
-      options={options}
-      onChange={setOptions}
-      onStart={start}
+    <DrillResults
+      drillId={drill.id}
+      level={level}
+      round={round}
+      onAgain={start}
+      onDone={() => navigation.goBack()}
     />
   );
 }

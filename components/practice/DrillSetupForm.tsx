@@ -1,49 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { byId } from '../../content/byId';
+import styled from 'styled-components/native';
 import type { Drill } from '../../content/drillList';
-import { RHYTHMS } from '../../content/rhythmList';
 import { useSetting } from '../../hooks/store';
-import {
-  STRUM_BPM_RANGE,
-  TRAINER_RHYTHMS,
-} from '../../model/drills/timedQuestions';
-import { gridOf, type Rhythm } from '../../model/playback/rhythm';
-import { LEVELS, type Level } from '../../model/records/progress';
-import { Body, Caption, Group } from '../../Primitives';
+import { useLanguage, useNames } from '../../hooks/useNames';
+import type { DrillKind } from '../../model/drills';
+import type { Level } from '../../model/records/progress';
+import type { Chord } from '../../model/theory/chords';
+import { Body, Headline, Row } from '../../Primitives';
 import { Button } from '../../widgets/Button';
-import { Choice } from '../../widgets/Choice';
-import { NumberSlider } from '../../widgets/NumberSlider';
+import { Icon } from '../../widgets/Icon';
 import { Screen } from '../../widgets/Screen';
-import { StrumGrid } from '../../widgets/StrumGrid';
 import { Toggle } from '../../widgets/Toggle';
-import { useLanguage } from '../../hooks/useNames';
+import { DRILL_ICONS } from './icons';
+import { LevelCards } from './LevelCards';
+import { RhythmChoice, type Strumming } from './RhythmChoice';
 
-export interface DrillOptions {
+const LISTENING: DrillKind[] = ['strum', 'reading', 'changes'];
+const TIMED: DrillKind[] = ['timing', 'rhythm', 'strum'];
+
+const Summary = styled(Row)`
+  flex-grow: 0.3;
+  gap: 16px;
+`;
+
+export interface DrillOptions extends Strumming {
   level: Level;
-  rhythm: Rhythm;
-  bpm: number;
   microphone: boolean;
 }
 
 interface Props {
   drill: Drill;
-  best: number | null;
+  /** A lesson's, for Chord changes. */
+  chords?: Chord[];
   options: DrillOptions;
   onChange(options: DrillOptions): void;
   onStart(): void;
 }
 
 export function DrillSetupForm({
-  drill: { kind, summary, levels },
-  best,
+  drill: { id, kind, summary, levels },
+  chords,
   options,
   onChange,
   onStart,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const names = useNames();
   const navigation = useNavigation();
   const [delayMs] = useSetting('tapDelayMs');
   const change = (changed: Partial<DrillOptions>): void =>
@@ -51,44 +56,30 @@ export function DrillSetupForm({
 
   return (
     <Screen
-      foot={<Button icon="play" label={t('common.start')} onPress={onStart} />}
+      foot={
+        <Button main icon="play" label={t('common.start')} onPress={onStart} />
+      }
     >
-      <Body>{summary[language]}</Body>
-      <Group>
-        <Choice
-          label={t('practice.difficulty')}
-          options={LEVELS}
-          value={options.level}
-          nameOf={String}
-          onChange={level => change({ level })}
-        />
-        <Caption>{levels[options.level - 1][language]}</Caption>
-        {best !== null && (
-          <Caption $tone="text">
-            {t('practice.best')}: {t('practice.outOfTen', { score: best })}
-          </Caption>
-        )}
-      </Group>
-      {kind === 'strum' && (
-        <>
-          <Choice
-            label={t('practice.rhythm')}
-            options={TRAINER_RHYTHMS.map(id => byId(RHYTHMS, id))}
-            value={options.rhythm}
-            nameOf={({ name }) => name}
-            onChange={rhythm => change({ rhythm, bpm: rhythm.bpm })}
-          />
-          <StrumGrid grid={gridOf(options.rhythm)} />
-          <NumberSlider
-            label={t('music.tempo')}
-            valueText={t('music.bpm', { bpm: options.bpm })}
-            value={options.bpm}
-            range={STRUM_BPM_RANGE}
-            onChange={bpm => change({ bpm })}
-          />
-        </>
+      <Summary>
+        <Icon name={DRILL_ICONS[kind]} tone="accent" size={56} />
+        <Body>{summary[language]}</Body>
+      </Summary>
+      {chords && (
+        <Headline $centred>
+          {chords.map(chord => names.chord(chord)).join(' · ')}
+        </Headline>
       )}
-      {(kind === 'strum' || kind === 'reading') && (
+      <LevelCards
+        drillId={id}
+        value={options.level}
+        describe={level =>
+          chords
+            ? t(`practice.lessonChanges.${level}`)
+            : levels[level - 1][language]
+        }
+        onChange={level => change({ level })}
+      />
+      {LISTENING.includes(kind) && (
         <Toggle
           label={t('practice.useMicrophone')}
           detail={t('practice.useMicrophoneDetail')}
@@ -96,7 +87,14 @@ export function DrillSetupForm({
           onChange={microphone => change({ microphone })}
         />
       )}
-      {['timing', 'rhythm', 'strum'].includes(kind) && (
+      {kind === 'strum' && (
+        <RhythmChoice
+          rhythm={options.rhythm}
+          bpm={options.bpm}
+          onChange={change}
+        />
+      )}
+      {TIMED.includes(kind) && (
         <Button
           tone="outline"
           icon="timer-cog-outline"

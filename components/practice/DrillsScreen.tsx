@@ -10,20 +10,8 @@ import { Caption, Strong, Wrap } from '../../Primitives';
 import { Card } from '../../widgets/Card';
 import { Icon } from '../../widgets/Icon';
 import { Screen } from '../../widgets/Screen';
+import { DRILL_ICONS } from './icons';
 import { useLanguage } from '../../hooks/useNames';
-
-const ICONS = {
-  ear: 'ear-hearing',
-  dictation: 'playlist-music',
-  fretboard: 'grid',
-  intervals: 'arrow-expand-vertical',
-  changes: 'swap-horizontal',
-  timing: 'metronome',
-  rhythm: 'gesture-double-tap',
-  scales: 'stairs',
-  reading: 'music-clef-treble',
-  strum: 'hand-wave-outline',
-} as const;
 
 const Tile = styled(Card)`
   flex-grow: 1;
@@ -56,7 +44,7 @@ export function DrillsScreen({
             key={id}
             onPress={() => navigation.navigate('Drill', { drillId: id })}
           >
-            <Icon name={ICONS[kind]} tone="accent" size={36} />
+            <Icon name={DRILL_ICONS[kind]} tone="accent" size={36} />
             <Strong $centred maxFontSizeMultiplier={1.3}>
               {title[language]}
             </Strong>

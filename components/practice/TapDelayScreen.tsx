@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSetting } from '../../hooks/store';
 import { usePlayback } from '../../hooks/usePlayback';
 import { StrokeLog } from '../../model/drills/StrokeLog';
-import { TAP_ALONG, measureDelayMs } from '../../model/drills/timedScore';
+import { TAP_ALONG, measureDelayMs } from '../../model/drills/tapDelay';
 import { fixedPerformance } from '../../model/playback/performance';
 import { clickBar } from '../../model/playback/rhythm';
 import { sequence } from '../../model/range';
@@ -44,6 +44,7 @@ export function TapDelayScreen(): ReactElement {
     <Screen
       foot={
         <PlayButton
+          main
           label={t('common.start')}
           playing={playing}
           onPlay={start}

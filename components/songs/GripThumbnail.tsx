@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { sequence } from '../../model/range';
 import { COURSES, MUTED, type Fingering } from '../../model/theory/neck';
-import { fretWindow } from '../../widgets/ChordDiagram';
+import { gripBoard } from '../../widgets/marks';
 
 const WIDTH = 62;
 const HEIGHT = 58;
@@ -32,7 +32,7 @@ export function GripThumbnail({
 }): ReactElement {
   const theme = useTheme();
   const { frets, barre } = fingering;
-  const { firstFret, fretCount } = fretWindow(fingering);
+  const { firstFret, fretCount } = gripBoard(fingering);
   const xOf = (course: number): number =>
     WIDTH / 2 + (theme.leftHanded ? 1 : -1) * (course - 2) * GAP;
   const yOf = (fret: number): number => NUT + (fret - firstFret + 0.5) * FRET;

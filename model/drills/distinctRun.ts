@@ -1,14 +1,20 @@
 import { QUESTION_COUNT, type Level } from '../records/progress';
 
+/** A player's own tuning may leave only one value to draw. */
+const MOST_REDRAWS = 1000;
+
 /** Draws values until it has enough, none the same as the one before. */
 export function distinctRun<Value>(
   draw: () => Value,
   count: number = QUESTION_COUNT,
 ): Value[] {
   const values: Value[] = [];
-  while (values.length < count) {
+  for (let draws = 0; values.length < count; draws++) {
     const next = draw();
-    if (JSON.stringify(next) !== JSON.stringify(values.at(-1))) {
+    if (
+      draws > MOST_REDRAWS ||
+      JSON.stringify(next) !== JSON.stringify(values.at(-1))
+    ) {
       values.push(next);
     }
   }

@@ -3,8 +3,9 @@ import { pick, type Random } from '../random';
 import { sequence } from '../range';
 import { chordPitches, type ChordType } from '../theory/chords';
 import { scaleNotes } from '../theory/scales';
-import { STRING_COUNT, courseOf, type Tuning } from '../theory/tuning';
+import { STRING_COUNT, courseOf, type Strings } from '../theory/tuning';
 import { byLevel, distinctRun } from './distinctRun';
+import { withEnoughFrets } from './notePlaces';
 import {
   INTERVALS,
   type ChoiceQuestion,
@@ -12,7 +13,7 @@ import {
   type NotesQuestion,
 } from './question';
 
-function anyLowNote({ midi }: Tuning, random: Random): number {
+function anyLowNote({ midi }: Strings, random: Random): number {
   return Math.min(...midi) + pick(sequence(12), random);
 }
 
@@ -104,11 +105,17 @@ export function dictationQuestions({
     return degrees.map(degree => scale[degree]);
   }
 
-  return distinctRun(phrase).map(([firstNote, ...notes]) => ({
-    kind: 'notes',
-    prompt: 'phrase',
-    firstNote,
-    notes,
-    fretCount: 5,
-  }));
+  return distinctRun(phrase).map(([firstNote, ...notes]) =>
+    withEnoughFrets(
+      {
+        kind: 'notes',
+        prompt: 'phrase',
+        firstNote,
+        sound: melodyPerformance([firstNote, ...notes], 0.7),
+        notes,
+        fretCount: 5,
+      },
+      tuning.midi,
+    ),
+  );
 }

@@ -1,6 +1,8 @@
 import type { DrillResult, Level } from '../records/progress';
 
 export const RECENT_RESULTS = 500;
+/** A round with this much of it right earns praise. */
+export const GOOD_SHARE = 0.8;
 
 /** Keeps the most recent results, and the best of each drill and level however old. */
 export function withResult(
@@ -21,13 +23,23 @@ export function withResult(
   );
 }
 
+/** Oldest first. A restored backup's results are stored after this phone's, whatever their dates. */
+export function scoresOf(
+  history: DrillResult[],
+  drillId: string,
+  level: Level,
+): number[] {
+  return history
+    .filter(each => each.drillId === drillId && each.difficulty === level)
+    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
+    .map(each => each.score);
+}
+
 export function bestScore(
   history: DrillResult[],
   drillId: string,
   level: Level,
 ): number | null {
-  const scores = history
-    .filter(each => each.drillId === drillId && each.difficulty === level)
-    .map(each => each.score);
+  const scores = scoresOf(history, drillId, level);
   return scores.length > 0 ? Math.max(...scores) : null;
 }

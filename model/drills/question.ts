@@ -3,8 +3,9 @@ import type { Grid } from '../playback/rhythm';
 import type { Random } from '../random';
 import type { Level } from '../records/progress';
 import type { Chord, ChordType } from '../theory/chords';
+import type { Grip } from '../theory/grips';
 import type { ScaleType } from '../theory/scales';
-import type { Tuning } from '../theory/tuning';
+import type { Strings } from '../theory/tuning';
 
 // prettier-ignore
 export const INTERVALS = [
@@ -31,14 +32,20 @@ export type NotesQuestion = {
   fretCount: number;
 } & (
   | { prompt: 'name' | 'staff' }
-  | { prompt: 'phrase'; firstNote: number }
+  | { prompt: 'phrase'; firstNote: number; sound: Performance }
   | { prompt: 'scale'; scale: ScaleType; descending: boolean }
 );
 
+export interface HeldChord {
+  chord: Chord;
+  grip: Grip;
+}
+
 export interface ChangeQuestion {
   kind: 'change';
-  from: Chord;
-  to: Chord;
+  from: HeldChord;
+  to: HeldChord;
+  fretCount: number;
   seconds: number;
   showShape: boolean;
 }
@@ -59,10 +66,17 @@ export interface TimedQuestion {
 export type Question =
   ChoiceQuestion | NotesQuestion | ChangeQuestion | TimedQuestion;
 
+export interface Marked {
+  /** Given with the answer: right or wrong, for each point that the question is worth. */
+  marks?: boolean[];
+}
+
 export interface DrillSetup {
   level: Level;
-  tuning: Tuning;
+  tuning: Strings;
   random: Random;
   /** The strum trainer's. */
   strum: { grid: Grid; bpm: number };
+  /** The chords to change between, when a lesson names them. */
+  chords?: Chord[];
 }

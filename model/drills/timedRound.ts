@@ -24,10 +24,11 @@ export function leadSeconds(question: TimedQuestion): number {
   return (DEMONSTRATION_BARS[question.prompt] + 1) * barSeconds(question);
 }
 
-/** A demonstration, a bar of count-in, then the player's bars. */
+/** A demonstration, a bar of count-in, then the player's bars: silent ones for the microphone, which would hear the app as strokes. */
 export function roundPerformance(
   { prompt, grid, bpm, bars }: TimedQuestion,
   notes: readonly number[],
+  byMicrophone: boolean = false,
 ): Performance {
   const beats = beatsOf(grid);
   const play = (backing: TimedQuestion['bars'][number], bar: number): Step[] =>
@@ -46,7 +47,9 @@ export function roundPerformance(
       play('pattern', DEMONSTRATION),
     ),
     ...clickBar(COUNT_IN, beats, bpm).map(step => ({ ...step, damp: true })),
-    ...bars.flatMap(play),
+    ...bars.flatMap((backing, bar) =>
+      play(byMicrophone ? 'nothing' : backing, bar),
+    ),
     { seconds: TAIL_SECONDS },
   ]);
 }
@@ -63,7 +66,7 @@ export function strokeSeconds(question: TimedQuestion, bars: number): number[] {
  * The delay from speaker to microphone, read off the demonstration. Null if the
  * microphone did not hear most of it, as with headphones.
  */
-export function echoSeconds(
+function echoSeconds(
   question: TimedQuestion,
   heard: readonly number[],
 ): number | null {
@@ -78,4 +81,15 @@ export function echoSeconds(
   return best !== undefined && heardAfter(best) >= 0.75 * played.length
     ? best
     : null;
+}
+
+/** Strokes timed from the round's start, as ms from the player's first bar, less the device's delay. */
+export function playedMs(
+  question: TimedQuestion,
+  strokes: readonly number[],
+  { byMicrophone, tapDelayMs }: { byMicrophone: boolean; tapDelayMs: number },
+): number[] {
+  const echo = byMicrophone ? echoSeconds(question, strokes) : null;
+  const start = leadSeconds(question) + (echo ?? tapDelayMs / 1000);
+  return strokes.map(seconds => 1000 * (seconds - start));
 }

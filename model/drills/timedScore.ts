@@ -1,19 +1,24 @@
-import { clamp, sequence } from '../range';
+import { sequence } from '../range';
 import { median } from '../statistics';
-import { TAP_DELAY_RANGE } from '../records/settings';
+import { GOOD_SHARE } from './history';
 import type { TimedQuestion } from './question';
+import { CLOSE_MS, matchTaps, ON_TIME_MS, steadyLag } from './strokeMatch';
 import { barSeconds, strokeSeconds } from './timedRound';
 
-const ON_TIME_MS = 50;
-const CLOSE_MS = 100;
 /** A median error within this is no tendency. */
 const STEADY_MS = 20;
-const WIDEST_LEAN_MS = 300;
+/** In a shorter bar, one stroke is too much of the pattern to forgive. */
+const FEWEST_STROKES_TO_FORGIVE = 4;
+
+export interface Playing {
+  /** From the start of the player's first bar. Those on the count-in, or after the end, are no fault. */
+  tapsMs: readonly number[];
+  byMicrophone: boolean;
+}
 
 export interface JudgedStroke {
-  slot: number;
   verdict: 'onTime' | 'close' | 'miss';
-  /** Negative is early. */
+  /** Negative is early. Null if nothing answered the stroke. */
   errorMs: number | null;
 }
 
@@ -21,125 +26,121 @@ export interface JudgedBar {
   strokes: JudgedStroke[];
   extraTaps: number;
   correct: boolean;
+  /** Correct only because the microphone may have misheard. */
+  forgiven: boolean;
 }
 
-/**
- * The tap, if any, that answers each target. Quick strokes' windows overlap, so
- * taps are matched in order: as many as can be, with the least error in all.
- */
-function match(targets: number[], taps: number[]): (number | null)[] {
-  const worth = (target: number, tap: number): number => {
-    const error = Math.round(Math.abs(taps[tap] - targets[target]));
-    return error <= CLOSE_MS ? 1e6 - error : -Infinity;
+interface Tendency {
+  lean:
+    | 'unheard'
+    | 'sparse'
+    | 'strokeEarly'
+    | 'strokeLate'
+    | 'early'
+    | 'late'
+    | 'veryLate'
+    | 'uneven'
+    | 'steady';
+  ms?: number;
+}
+
+export interface Judgement extends Tendency {
+  bars: JudgedBar[];
+}
+
+/** The shortest stretch that the pattern repeats. A lag of that much cannot be told from none. */
+function periodOf(question: TimedQuestion): { ms: number; strokes: number } {
+  const struck = question.grid.slots.map(Boolean);
+  const { length } = struck;
+  const slots =
+    sequence(length, 1).find(shift =>
+      struck.every((stroke, i) => stroke === struck[(i + shift) % length]),
+    ) ?? length;
+  return {
+    ms: (1000 * barSeconds(question) * slots) / length,
+    strokes: struck.slice(0, slots).filter(Boolean).length,
   };
-  const best = sequence(targets.length + 1).map(
-    () => new Float64Array(taps.length + 1),
-  );
-  for (let target = targets.length - 1; target >= 0; target--) {
-    for (let tap = taps.length - 1; tap >= 0; tap--) {
-      best[target][tap] = Math.max(
-        worth(target, tap) + best[target + 1][tap + 1],
-        best[target + 1][tap],
-        best[target][tap + 1],
-      );
-    }
-  }
-  let tap = 0;
-  return targets.map((_, target) => {
-    while (tap < taps.length && best[target][tap] !== best[target + 1][tap]) {
-      if (
-        best[target][tap] ===
-        worth(target, tap) + best[target + 1][tap + 1]
-      ) {
-        return tap++;
-      }
-      tap++;
-    }
-    return null;
-  });
 }
 
-/** `tapsMs` count from the start of the player's first bar. Taps on the count-in, or after the end, are no fault. */
-export function judgeRound(
+function judgeStroke(errorMs: number | null): JudgedStroke {
+  const size = Math.abs(errorMs ?? Infinity);
+  if (size > CLOSE_MS) {
+    return { verdict: 'miss', errorMs };
+  }
+  return { verdict: size <= ON_TIME_MS ? 'onTime' : 'close', errorMs };
+}
+
+/** Read from the marks, so that the two agree. `strokesLate` is how far the whole run was displaced. */
+function tendencyOf(bars: JudgedBar[], strokesLate: number): Tendency {
+  const strokes = bars.flatMap(bar => bar.strokes);
+  const errors = strokes.flatMap(({ errorMs }) => errorMs ?? []);
+  if (errors.length < strokes.length / 2) {
+    return { lean: errors.length === 0 ? 'unheard' : 'sparse' };
+  }
+  if (strokesLate !== 0) {
+    return { lean: strokesLate > 0 ? 'strokeLate' : 'strokeEarly' };
+  }
+  const ms = median(errors);
+  if (ms < -STEADY_MS) {
+    return { lean: 'early', ms: -ms };
+  }
+  if (ms > STEADY_MS) {
+    return { lean: ms > CLOSE_MS ? 'veryLate' : 'late', ms };
+  }
+  const right = bars.filter(bar => bar.correct).length;
+  return { lean: right >= GOOD_SHARE * bars.length ? 'steady' : 'uneven' };
+}
+
+export function judgeStrokes(
   question: TimedQuestion,
-  tapsMs: readonly number[],
-): JudgedBar[] {
-  const { grid, bars, closeCounts } = question;
-  const barMs = 1000 * barSeconds(question);
-  const slots = grid.slots.flatMap((stroke, slot) => (stroke ? [slot] : []));
-  const targets = strokeSeconds(question, bars.length).map(
+  { tapsMs, byMicrophone }: Playing,
+): Judgement {
+  const targets = strokeSeconds(question, question.bars.length).map(
     seconds => 1000 * seconds,
   );
   const taps = [...tapsMs].sort((a, b) => a - b);
-  const matched = match(targets, taps);
-  const extraBars = taps
-    .filter((_, tap) => !matched.includes(tap))
-    .map(at => Math.floor((at + CLOSE_MS) / barMs));
+  const period = periodOf(question);
+  const lag = steadyLag(targets, taps, period.ms);
+  const fromNearest = lag - period.ms * Math.round(lag / period.ms);
+  const answersOtherStroke =
+    Math.abs(lag) > CLOSE_MS && Math.abs(fromNearest) <= CLOSE_MS;
+  const matched = matchTaps(
+    targets,
+    taps,
+    answersOtherStroke ? fromNearest : lag,
+  );
 
-  return bars.map((_, bar) => {
-    const strokes = slots.map((slot, i): JudgedStroke => {
-      const target = bar * slots.length + i;
-      const tap = matched[target];
-      if (tap === null) {
-        return { slot, verdict: 'miss', errorMs: null };
-      }
-      const errorMs = Math.round(taps[tap] - targets[target]);
-      return {
-        slot,
-        verdict: Math.abs(errorMs) <= ON_TIME_MS ? 'onTime' : 'close',
-        errorMs,
-      };
-    });
-    const extraTaps = extraBars.filter(each => each === bar).length;
-    const allCount = strokes.every(
+  const strokes = matched.map((tap, target) =>
+    judgeStroke(tap === null ? null : Math.round(taps[tap] - targets[target])),
+  );
+  const spare = taps.filter((_, tap) => !matched.includes(tap));
+  const barMs = 1000 * barSeconds(question);
+  const perBar = targets.length / question.bars.length;
+  const allowance = byMicrophone && perBar >= FEWEST_STROKES_TO_FORGIVE ? 1 : 0;
+  const bars = question.bars.map((_, bar): JudgedBar => {
+    const own = strokes.slice(bar * perBar, (bar + 1) * perBar);
+    const failed = own.filter(
       ({ verdict }) =>
-        verdict === 'onTime' || (closeCounts && verdict === 'close'),
-    );
-    return { strokes, extraTaps, correct: allCount && extraTaps === 0 };
+        verdict === 'miss' || (verdict === 'close' && !question.closeCounts),
+    ).length;
+    const extraTaps = spare.filter(
+      at => Math.floor((at + CLOSE_MS) / barMs) === bar,
+    ).length;
+    const correct = Math.max(failed, extraTaps) <= allowance;
+    const forgiven = correct && failed + extraTaps > 0;
+    return { strokes: own, extraTaps, correct, forgiven };
   });
-}
 
-/**
- * The one shift that best lays all the taps over the pattern. Matched taps would not
- * do: far enough behind, each answers the next stroke and looks early.
- */
-export function tendencyOf(
-  question: TimedQuestion,
-  tapsMs: readonly number[],
-): { lean: 'early' | 'late' | 'veryLate' | 'steady' | 'unheard'; ms: number } {
-  const errors = strokeSeconds(question, question.bars.length)
-    .flatMap(seconds => tapsMs.map(at => at - 1000 * seconds))
-    .filter(error => Math.abs(error) <= WIDEST_LEAN_MS)
-    .sort((a, b) => Math.abs(a) - Math.abs(b));
-  if (errors.length === 0) {
-    return { lean: 'unheard', ms: 0 };
-  }
-  const cluster = errors
-    .map(shift =>
-      errors.filter(error => Math.abs(error - shift) <= 2 * STEADY_MS),
-    )
-    .reduce((best, next) => (next.length > best.length ? next : best));
-  const ms = Math.round(median(cluster));
-  if (Math.abs(ms) <= STEADY_MS) {
-    return { lean: 'steady', ms: Math.abs(ms) };
-  }
-  return ms < 0
-    ? { lean: 'early', ms: -ms }
-    : { lean: ms > CLOSE_MS ? 'veryLate' : 'late', ms };
-}
-
-export const TAP_ALONG = { bpm: 80, beats: 4, bars: 4 };
-
-/** The device's delay, from taps along with the click, or null if they were too few or too scattered. */
-export function measureDelayMs(tapsMs: readonly number[]): number | null {
-  const beatMs = 60_000 / TAP_ALONG.bpm;
-  const { min } = TAP_DELAY_RANGE;
-  const offsets = tapsMs.map(at => ((at - min) % beatMs) + min);
-  const middle = median(offsets);
-  const agreeing = offsets.filter(
-    offset => Math.abs(offset - middle) <= ON_TIME_MS,
-  ).length;
-  return agreeing >= Math.max(8, 0.6 * offsets.length)
-    ? clamp(Math.round(middle), TAP_DELAY_RANGE)
-    : null;
+  // A displaced run leaves a stroke unanswered at one end, and a tap to spare beyond the other.
+  const displaced = (unanswered: number, end: number, side: number): number =>
+    Number(
+      period.strokes === 1 &&
+        matched[unanswered] === null &&
+        spare.some(
+          at => Math.abs(at - targets[end] - side * period.ms) <= CLOSE_MS,
+        ),
+    );
+  const last = targets.length - 1;
+  const strokesLate = displaced(0, last, 1) - displaced(last, 0, -1);
+  return { bars, ...tendencyOf(bars, strokesLate) };
 }

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { openFromMore, press, settle, shows, startApp } from '../support/app';
 import { fakePorts } from '../support/fakePorts';
+import { Scene } from '../support/signals';
 
 function withOwnTuning(midi) {
   return fakePorts({
@@ -21,10 +22,20 @@ test('a tuning of the player’s own has its own grips, and a tap plays one', as
   expect(sound.played()).toHaveLength(10);
 });
 
+test('a course that cannot join the chord is crossed out, and the fingering view says so', async () => {
+  await startApp(withOwnTuning([76, 76, 69, 69, 64, 76, 72, 72, 67, 68]));
+  await openFromMore('Chords');
+  expect(screen.getAllByTestId('muted')).toHaveLength(
+    screen.getAllByTestId('diagram').length,
+  );
+  await press('Fingers for shape 1');
+  shows('Courses 1, 4 ring open. Course 5: muted.');
+});
+
 test('a chord that the strings cannot sound says so', async () => {
   await startApp(withOwnTuning([60, 61, 60, 61, 60, 61, 60, 61, 60, 61]));
   await openFromMore('Chords');
-  shows('This tuning has no grip for C.');
+  shows(/^This tuning has no grip for C\./);
 });
 
 test('left-handed mode mirrors barre and dots together', async () => {
@@ -35,9 +46,9 @@ test('left-handed mode mirrors barre and dots together', async () => {
     await press('B', 'radio');
     const diagram = within(screen.getAllByTestId('diagram')[0]);
     const [from] = diagram.getByTestId('barre').props.d.match(/[\d.]+/);
-    const { left, width } = diagram.getByText('3', {
+    const { left, width } = diagram.getAllByText('3', {
       includeHiddenElements: true,
-    }).props.style[1];
+    })[0].props.style[1];
     sides.push(from - left - width / 2);
   }
   expect(sides[0]).toBeGreaterThan(50);
@@ -66,10 +77,44 @@ test('the shape drill names missing and foreign notes, and takes any correct voi
   await press('Course 5, fret 2');
   await press('Check');
   shows('Missing: G. Not in the chord: A.');
+  expect(
+    screen.getAllByText('×', { includeHiddenElements: true }),
+  ).toHaveLength(1);
   await press('Course 5, fret 9');
   await press('Course 2, fret 10');
   await press('Check');
   shows('Correct');
   await press('Next');
   expect(screen.queryByText('Form C')).toBeNull();
+});
+
+test('a chord is checked a course at a time, and its faults can be mended', async () => {
+  const { hear, microphone } = await startApp();
+  await openFromMore('Chords', 'Check my chord');
+  shows('Pluck course 5');
+  await hear(
+    new Scene(7)
+      .pluck(1, 67)
+      .noise(2.2, 0.03, -25)
+      .pluck(3.4, 64)
+      .pluck(3.41, 76)
+      .pluck(4.6, 71)
+      .pluck(5.8, 76),
+  );
+  shows(/^Course 4 is dead\. Course 2 sounds at fret 2, not at fret 3\. Press/);
+  await hear(new Scene(3).pluck(0.5, 72).pluck(1.8, 72));
+  shows('Every course rings true');
+  await press('Start again');
+  shows('Pluck course 5');
+  await press('Back');
+  expect(microphone.onFrame).toBeNull();
+});
+
+test('without the microphone, the check says how to go on', async () => {
+  const ports = fakePorts();
+  ports.microphone.access = 'denied';
+  await startApp(ports);
+  await openFromMore('Chords', 'Check my chord');
+  shows('Microphone access is off');
+  expect(screen.queryByText('Pluck course 5')).toBeNull();
 });

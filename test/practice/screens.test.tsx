@@ -3,12 +3,11 @@ import { DRILLS } from '../../content/drillList';
 import { QUESTIONS } from '../../model/drills';
 import { leadSeconds } from '../../model/drills/timedRound';
 import { sequence } from '../../model/range';
-import { naturalShapes } from '../../model/theory/grips';
 import { TEMPLE_NATURAL } from '../../model/theory/tuning';
 import { press, settle, shows, startApp } from '../support/app';
 import { fakePorts } from '../support/fakePorts';
 import { Scene } from '../support/signals';
-import { placeOf, strokeTimesMs } from './player';
+import { movesFor, strokeTimesMs } from './player';
 
 const SCHEDULER_LEAD_MS = 60;
 
@@ -57,21 +56,16 @@ async function tapAt(timesMs) {
   await settle(4000);
 }
 
+const tapAnswer = (question, slip) =>
+  movesFor(question, TEMPLE_NATURAL, slip).forEach(
+    ({ position }) => position && tapFret(position),
+  );
+
 const PLAYERS = {
   choice: ({ answer }) =>
     fireEvent.press(screen.getAllByTestId('option')[answer]),
-  notes: question =>
-    question.notes.forEach(note =>
-      tapFret(placeOf(note, question, TEMPLE_NATURAL)),
-    ),
-  change({ from, to }) {
-    const [before, after] = [from, to].map(
-      chord => naturalShapes(chord)[0].frets,
-    );
-    after.forEach(
-      (fret, course) => fret !== before[course] && tapFret({ course, fret }),
-    );
-  },
+  notes: tapAnswer,
+  change: tapAnswer,
   async timed(question, lateMs = 0) {
     await press('Go');
     await tapAt(
@@ -116,6 +110,84 @@ test('a wrong choice shows the right one and cannot be changed; leaving halfway 
   shows(`Answer: ${['Major', 'Minor'][answer]}.`);
   await press('Back');
   expect(storage.record('drillResults')).toBeNull();
+});
+
+test('a wrong tap on the neck does not score', async () => {
+  const { questions } = await startDrill('fretboard');
+  tapAnswer(questions[0], 1);
+  shows('Not quite');
+});
+
+test('a score is saved with the tenth answer, and the results show the last ten', async () => {
+  const drillResults = sequence(10).map(score => ({
+    id: `old-${score}`,
+    drillId: 'ear',
+    difficulty: 1,
+    score,
+    total: 10,
+    at: `2020-01-1${score}T10:00:00.000Z`,
+  }));
+  const { storage } = await startDrill('ear', {
+    ports: fakePorts({ drillResults }),
+  });
+  const answerAll = () =>
+    QUESTIONS.ear.mock.results.at(-1).value.forEach((question, i) => {
+      if (i > 0) {
+        fireEvent.press(screen.getByText('Next'));
+      }
+      PLAYERS.choice(question);
+    });
+  answerAll();
+  await press('See results');
+  expect(
+    screen.getByLabelText('Last ten scores: 1, 2, 3, 4, 5, 6, 7, 8, 9, 10'),
+  ).toBeOnTheScreen();
+  await press('Play again');
+  answerAll();
+  await press('Back');
+  expect(storage.record('drillResults').slice(10)).toMatchObject([
+    { score: 10 },
+    { score: 10 },
+  ]);
+});
+
+test('a call stops the clock of a chord change', async () => {
+  const { system } = await startDrill('changes');
+  await settle(3000);
+  await act(() => system.emit('interrupted'));
+  await settle(60_000);
+  await press('Resume');
+  shows('12 s left');
+  await settle(1000);
+  shows('11 s left');
+});
+
+test('a call as a question starts holds its notes until the call ends', async () => {
+  const { system, sound } = await startDrill('intervals');
+  await act(() => system.emit('interrupted'));
+  await settle(3000);
+  shows('Paused');
+  expect(sound.played()).toEqual([]);
+  await act(() => system.emit('interruptionEnded'));
+  await settle(3000);
+  expect(sound.played()).toHaveLength(2);
+});
+
+test('the strum trainer offers 16 rhythms, and choosing one again keeps its tempo', async () => {
+  await startApp();
+  await press('Practice', 'tab');
+  await press(/^Strum trainer/);
+  const rhythms = screen
+    .getAllByRole('radio')
+    .flatMap(({ props }) => props.accessibilityLabel ?? []);
+  expect(rhythms).toHaveLength(16);
+  expect(rhythms.slice(0, 6).join()).toBe(
+    'Huayno,Saya,Cachimbo,Rin chilote,Repique,Chasquido',
+  );
+  await press('Vals', 'radio');
+  await press('Increase Tempo');
+  await press('Vals', 'radio');
+  shows('145 BPM');
 });
 
 test('a chord change fails when the clock runs out', async () => {

@@ -35,7 +35,7 @@ export function NamedNotes({
         width={260}
         rowHeight={38}
         fretCount={Math.max(...notes.map(({ fret }) => fret))}
-        courseNames={names.openCourses({ midi: TEMPLE_NATURAL })}
+        openNotes={names.openCourses({ midi: TEMPLE_NATURAL })}
         marks={marks}
       />
     </View>

@@ -21,8 +21,10 @@ const LOOKS = {
 } as const;
 type Look = keyof typeof LOOKS;
 
-const BarNumber = styled(Lettering)`
+const BarNumber = styled(Lettering)<{ $right: boolean }>`
   width: 28px;
+  border-radius: 4px;
+  background-color: ${({ theme, $right }) => ($right ? theme.good : theme.page)};
 `;
 
 function lookOf({ verdict, errorMs }: JudgedStroke): Look {
@@ -45,7 +47,7 @@ export function BarMarks({ bars }: { bars: JudgedBar[] }): ReactElement {
           </Row>
         ))}
       </Wrap>
-      {bars.map(({ strokes, extraTaps }, bar) => {
+      {bars.map(({ strokes, extraTaps, correct }, bar) => {
         const looks = [
           ...strokes.map(lookOf),
           extraTaps > 0 ? ('extra' as const) : null,
@@ -60,7 +62,11 @@ export function BarMarks({ bars }: { bars: JudgedBar[] }): ReactElement {
             role="img"
             aria-label={t('practice.barMarks', { bar: bar + 1, marks: spoken })}
           >
-            <BarNumber $size={16} $tone="dim">
+            <BarNumber
+              $size={16}
+              $tone={correct ? 'page' : 'dim'}
+              $right={correct}
+            >
               {bar + 1}
             </BarNumber>
             {looks.map((look, i) => (

@@ -1,100 +1,68 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlayback } from '../../../hooks/usePlayback';
-import type { ChangeQuestion } from '../../../model/drills/question';
-import { chordPerformance } from '../../../model/playback/performance';
-import { voicingFaults } from '../../../model/theory/chords';
-import { stringNotes } from '../../../model/theory/neck';
-import { Body, Fill, Headline, Row } from '../../../Primitives';
-import { ChordDiagram } from '../../../widgets/ChordDiagram';
-import { ShapeNeck } from '../../../widgets/ShapeNeck';
-import { useHandler } from '../../../hooks/useLatest';
 import { useNames } from '../../../hooks/useNames';
-import { gripsOf } from '../../../model/theory/grips';
-import type { QuestionProps } from '../answer';
+import { usePlayback } from '../../../hooks/usePlayback';
+import { useStopwatch } from '../../../hooks/useStopwatch';
+import type { ChangeAttempt } from '../../../model/drills/changeAttempt';
+import { chordPerformance } from '../../../model/playback/performance';
+import { MUTED, stringNotes } from '../../../model/theory/neck';
+import { Caption, Fill, Headline, Row } from '../../../Primitives';
+import { ChordDiagram } from '../../../widgets/ChordDiagram';
+import { shapeMarks } from '../../../widgets/marks';
+import { Neck } from '../../../widgets/Neck';
+import type { QuestionProps } from './props';
+import { TimeLeft } from './TimeLeft';
 
 export function ChangeView({
-  question: { from, to, seconds, showShape },
+  attempt,
   tuning,
-  answered,
-  onAnswer,
-}: QuestionProps<ChangeQuestion>): ReactElement {
+  onMove,
+}: QuestionProps<ChangeAttempt>): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
   const { play } = usePlayback();
-  const [target] = gripsOf(to, tuning);
-  const [frets, setFrets] = useState(gripsOf(from, tuning)[0].frets);
-  const [secondsLeft, setSecondsLeft] = useState(seconds);
-  const chord = names.chord(to);
-  const sound = (held: number[]): void =>
-    play(chordPerformance(stringNotes(tuning.midi, held)));
-
-  useFocusEffect(
-    useCallback(() => {
-      const clock = answered
-        ? undefined
-        : setInterval(
-            () => setSecondsLeft(left => Math.max(0, left - 1)),
-            1000,
-          );
-      return () => clearInterval(clock);
-    }, [answered]),
-  );
-  const giveUp = useHandler(() =>
-    onAnswer({ correct: 0, outOf: 1, detail: t('practice.timeUp', { chord }) }),
-  );
+  const { from, to, frets, fretCount, showShape, marks } = attempt;
+  const name = names.chord(to.chord);
+  useStopwatch(marks ? null : to, seconds => onMove({ type: 'wait', seconds }));
   useEffect(() => {
-    if (secondsLeft === 0) {
-      giveUp();
+    if (marks?.[0]) {
+      play(chordPerformance(stringNotes(tuning.midi, frets)));
     }
-  }, [secondsLeft, giveUp]);
-
-  function change(held: number[]): void {
-    if (answered) {
-      return;
-    }
-    setFrets(held);
-    if (!voicingFaults(to, stringNotes(tuning.midi, held))) {
-      sound(held);
-      onAnswer({
-        correct: 1,
-        outOf: 1,
-        detail: t('practice.inTime', { chord, seconds: secondsLeft }),
-      });
-    }
-  }
+  }, [marks, frets, tuning, play]);
 
   return (
     <>
       <Row>
         <Fill>
           <Headline $centred>
-            {t('practice.changeTo', { from: names.chord(from), to: chord })}
+            {t('practice.changeTo', {
+              from: names.chord(from.chord),
+              to: name,
+            })}
           </Headline>
-          <Body
-            role="timer"
-            $centred
-            $tone={secondsLeft <= 3 ? 'waiting' : 'dim'}
-          >
-            {t('practice.secondsLeft', { seconds: secondsLeft })}
-          </Body>
+          <TimeLeft attempt={attempt} />
         </Fill>
         {showShape && (
           <ChordDiagram
-            name={chord}
-            fingering={target}
-            width={96}
-            onPlay={() => sound(target.frets)}
+            name={name}
+            fingering={to.grip}
+            width={116}
+            height={140}
+            onPlay={() => play(chordPerformance(to.grip.notes))}
           />
         )}
       </Row>
-      <ShapeNeck
+      {to.grip.frets.includes(MUTED) && (
+        <Caption $centred>{t('chords.muteHint')}</Caption>
+      )}
+      <Neck
         tuning={tuning}
-        fretCount={5}
-        frets={secondsLeft === 0 ? target.frets : frets}
-        tone={answered ? 'good' : 'accent'}
-        onChange={change}
+        fretCount={fretCount}
+        marks={shapeMarks(frets).map(mark => ({
+          ...mark,
+          tone: marks ? 'good' : 'accent',
+        }))}
+        onPress={position => onMove({ type: 'tap', position })}
       />
     </>
   );

@@ -1,41 +1,33 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
-import type { ChoiceQuestion } from '../../../model/drills/question';
-import { Headline, Wrap } from '../../../Primitives';
+import { StyleSheet, View } from 'react-native';
+import { describeOption } from '../../../formatters/answers';
+import type { ChoiceAttempt } from '../../../model/drills/round';
+import { Headline } from '../../../Primitives';
 import { Button } from '../../../widgets/Button';
-import type { QuestionProps } from '../answer';
 import { HearAgain } from './HearAgain';
+import type { QuestionProps } from './props';
 
-const Option = styled(Button)`
-  min-width: 45%;
-`;
-
-const RIGHT = { tone: 'good', icon: 'check' } as const;
+const RIGHT = { tone: 'good', filled: true, icon: 'check' } as const;
 const WRONG = { tone: 'bad', icon: 'close' } as const;
 
+const styles = StyleSheet.create({
+  options: {
+    flexGrow: 0.6,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: 8,
+  },
+  wide: { width: '100%' },
+  half: { flexGrow: 1, width: '45%', gap: 0, paddingHorizontal: 2 },
+});
+
 export function ChoiceView({
-  question: { sound, options, answer },
-  answered,
-  onAnswer,
-}: QuestionProps<ChoiceQuestion>): ReactElement {
+  attempt: { sound, options, answer, chosen, marks },
+  onMove,
+}: QuestionProps<ChoiceAttempt>): ReactElement {
   const { t } = useTranslation();
-  const [chosen, setChosen] = useState<number | null>(null);
-  const labels = options.map(option =>
-    'chord' in option
-      ? t(`music.types.${option.chord}.name`)
-      : t(`music.intervals.${option.interval}`),
-  );
-
-  function choose(option: number): void {
-    setChosen(chosen ?? option);
-    onAnswer({
-      correct: Number(option === answer),
-      outOf: 1,
-      detail: t('practice.answerWas', { answer: labels[answer] }),
-    });
-  }
-
   return (
     <>
       <Headline $centred>
@@ -45,21 +37,21 @@ export function ChoiceView({
             : 'practice.whichInterval',
         )}
       </Headline>
-      <HearAgain sound={sound} />
-      <Wrap>
-        {labels.map((label, i) => (
-          <Option
-            key={label}
+      <HearAgain large sound={sound} />
+      <View style={styles.options}>
+        {options.map((each, option) => (
+          <Button
+            key={option}
             testID="option"
-            grow
             tone="outline"
-            {...(i === chosen && WRONG)}
-            {...(answered && i === answer && RIGHT)}
-            label={label}
-            onPress={() => choose(i)}
+            style={options.length % 2 === 0 ? styles.half : styles.wide}
+            {...(option === chosen && WRONG)}
+            {...(marks && option === answer && RIGHT)}
+            label={describeOption(each, t)}
+            onPress={() => onMove({ type: 'choose', option })}
           />
         ))}
-      </Wrap>
+      </View>
     </>
   );
 }

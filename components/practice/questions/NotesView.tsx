@@ -1,60 +1,26 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, type ReactElement } from 'react';
+import { useNames } from '../../../hooks/useNames';
 import { usePlayback } from '../../../hooks/usePlayback';
-import {
-  isRightNote,
-  rightPositions,
-  spellAnswer,
-} from '../../../model/drills/neckAnswers';
-import type { NotesQuestion } from '../../../model/drills/question';
-import {
-  fixedPerformance,
-  melodyPerformance,
-} from '../../../model/playback/performance';
+import { rightPositions, spellAnswer } from '../../../model/drills/notePlaces';
+import type { NotesAttempt } from '../../../model/drills/notesAttempt';
+import { fixedPerformance } from '../../../model/playback/performance';
 import { pluckCourses } from '../../../model/synthesis/strokes';
 import type { Position } from '../../../model/theory/neck';
-import { Caption, Group, Headline } from '../../../Primitives';
 import type { Mark } from '../../../widgets/Fretboard';
+import { WRONG_MARK } from '../../../widgets/marks';
 import { Neck } from '../../../widgets/Neck';
-import { Staff } from '../../../widgets/Staff';
-import { useHandler } from '../../../hooks/useLatest';
-import { useNames } from '../../../hooks/useNames';
-import type { QuestionProps } from '../answer';
-import type { DrillEar } from '../../../hooks/useDrillMicrophone';
-import { HearAgain } from './HearAgain';
+import { NotesPrompt } from './NotesPrompt';
+import type { QuestionProps } from './props';
 
 export function NotesView({
-  question,
+  attempt,
   tuning,
-  answered,
   ear,
-  onAnswer,
-}: QuestionProps<NotesQuestion> & { ear: DrillEar | null }): ReactElement {
-  const { t } = useTranslation();
+  onMove,
+}: QuestionProps<NotesAttempt>): ReactElement {
   const names = useNames();
   const { play } = usePlayback();
-  const [tapped, setTapped] = useState<Mark[]>([]);
-  const { notes, prompt, firstFret, fretCount } = question;
-  const nameOf = (note: number): string =>
-    prompt === 'staff'
-      ? names.pitch(note)
-      : names.note(spellAnswer(question, note));
-  const placesOf = (note: number): Mark[] =>
-    rightPositions(question, note, tuning.midi).map(position => ({
-      ...position,
-      label: names.note(spellAnswer(question, note)),
-    }));
-  const markAt = (note: number, { course, fret }: Position): Mark | undefined =>
-    placesOf(note).find(each => each.course === course && each.fret === fret);
-
-  function conclude(correct: boolean, heard: string = ''): void {
-    onAnswer({
-      correct: Number(correct),
-      outOf: 1,
-      detail:
-        `${t('practice.answerWas', { answer: notes.map(nameOf).join(' ') })} ${heard}`.trim(),
-    });
-  }
+  const { notes, found, wrongPlace, marks } = attempt;
 
   function tap(position: Position): void {
     // The microphone must not hear the app's own notes.
@@ -65,82 +31,43 @@ export function NotesView({
         ]),
       );
     }
-    const replaysGivenNote =
-      prompt === 'phrase' &&
-      tapped.length === 0 &&
-      markAt(question.firstNote, position);
-    if (answered || replaysGivenNote) {
-      return;
-    }
-    const right = markAt(notes[tapped.length], position);
-    setTapped([...tapped, right ?? { ...position, tone: 'bad', label: '×' }]);
-    if (!right || tapped.length + 1 === notes.length) {
-      conclude(Boolean(right));
-    }
+    onMove({ type: 'tap', position });
   }
 
-  const onHeard = useHandler((note: number) =>
-    conclude(
-      isRightNote(question, notes[0], note),
-      t('practice.heard', { note: names.pitch(note) }),
-    ),
-  );
   useEffect(
     () =>
       ear?.frames.subscribe(frame => {
         const note = frame && ear.notes.hear(frame);
         if (note !== null) {
-          onHeard(note);
+          onMove({ type: 'pluck', note });
         }
       }),
-    [ear, onHeard],
+    [ear, onMove],
   );
 
-  const given =
-    prompt === 'phrase' ? placesOf(question.firstNote).slice(0, 1) : [];
-  const solution = answered
-    ? notes.flatMap(note =>
-        placesOf(note).slice(0, notes.length > 1 ? 1 : undefined),
-      )
-    : [];
+  const named = (note: number, position: Position): Mark => ({
+    ...position,
+    label: names.note(spellAnswer(attempt, note)),
+  });
+  // A single note shows all of its places, and a run of them one each.
+  const placesOf = (note: number): Mark[] =>
+    rightPositions(attempt, note, tuning.midi)
+      .slice(0, notes.length > 1 ? 1 : undefined)
+      .map(position => named(note, position));
   return (
     <>
-      <Group>
-        <Headline $centred>
-          {prompt === 'scale'
-            ? names.scale(notes[0], question.scale)
-            : t(`practice.prompts.${prompt}`, {
-                note: nameOf(
-                  prompt === 'phrase' ? question.firstNote : notes[0],
-                ),
-                count: notes.length,
-              })}
-        </Headline>
-        {prompt === 'scale' && (
-          <Caption $centred>
-            {t(question.descending ? 'practice.scaleDown' : 'practice.scaleUp')}
-          </Caption>
-        )}
-        {prompt === 'staff' && <Staff midi={notes[0]} />}
-        {prompt === 'phrase' && (
-          <HearAgain
-            sound={melodyPerformance([question.firstNote, ...notes], 0.7)}
-          />
-        )}
-        {ear && <Caption $centred>{t('practice.playToMicrophone')}</Caption>}
-      </Group>
+      <NotesPrompt question={attempt} listening={ear !== null} />
       <Neck
         tuning={tuning}
-        firstFret={firstFret}
-        fretCount={fretCount}
+        firstFret={attempt.firstFret}
+        fretCount={attempt.fretCount}
         marks={[
-          ...given,
-          ...solution.map((mark): Mark => ({
-            ...mark,
-            tone: 'good',
-            hollow: true,
-          })),
-          ...tapped,
+          ...(attempt.prompt === 'phrase' ? placesOf(attempt.firstNote) : []),
+          ...(marks ? notes : [])
+            .flatMap(placesOf)
+            .map((mark): Mark => ({ ...mark, tone: 'good', hollow: true })),
+          ...found.map((position, i) => named(notes[i], position)),
+          ...(wrongPlace ? [{ ...wrongPlace, ...WRONG_MARK }] : []),
         ]}
         onPress={tap}
       />

@@ -1,4 +1,4 @@
-import { COURSES, type Fingering } from '../neck';
+import { COURSES, FINGERS, type Fingering } from '../neck';
 
 /** The most frets that a hand covers, at a stretch. */
 export const WIDEST_REACH = 5;
@@ -25,6 +25,14 @@ export function withBarre(frets: number[], fingers: number[]): Fingering {
 export function reachOf(frets: readonly number[]): number {
   const held = frets.filter(fret => fret > 0);
   return held.length === 0 ? 0 : Math.max(...held) - Math.min(...held) + 1;
+}
+
+/** Looser than the search for grips, since players also barre with other fingers than the index. */
+export function isWithinReach(frets: readonly number[]): boolean {
+  return (
+    reachOf(frets) <= WIDEST_REACH &&
+    new Set(frets.filter(fret => fret > 0)).size <= FINGERS.length
+  );
 }
 
 /** How awkward two pressed courses are together, or Infinity if a hand cannot hold both. */
@@ -85,7 +93,7 @@ export function easiestHold(frets: number[]): Hold | null {
       return;
     }
     const course = held[count];
-    for (let finger = 1; finger <= 4; finger++) {
+    for (const finger of FINGERS) {
       trial.fingers[course] = finger;
       // Each finger is most at home on its own fret, counted from the index's.
       let strain =

@@ -15,8 +15,8 @@ import {
 import table from './chords.json';
 import { searchGrips } from './search';
 
-/** The shortest necks end here. */
-const LAST_FRET = 15;
+/** A full-size charango has no more. */
+const LAST_FRET = 18;
 
 export interface Grip extends Fingering {
   /** What a strum of the ten strings sounds. */

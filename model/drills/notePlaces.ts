@@ -4,15 +4,9 @@ import { spellScale } from '../theory/scales';
 import { pitchOf, spellPlainly, type Spelling } from '../theory/spelling';
 import type { NotesQuestion } from './question';
 
-/** Only a written note has to be in its own octave. */
-export function isRightNote(
-  { prompt }: NotesQuestion,
-  wanted: number,
-  sounded: number,
-): boolean {
-  return prompt === 'staff'
-    ? sounded === wanted
-    : pitchClass(sounded - wanted) === 0;
+/** A note that was written or heard must be found in its own octave. */
+export function octaveCounts({ prompt }: NotesQuestion): boolean {
+  return prompt === 'staff' || prompt === 'phrase';
 }
 
 /** Every place that counts for a note, those in its own octave first. Either string of a course will do. */
@@ -21,15 +15,38 @@ export function rightPositions(
   wanted: number,
   midi: readonly number[],
 ): Position[] {
+  const anyOctave = !octaveCounts(question);
   const distance = (position: Position): number =>
     Math.abs(noteAt(midi, position) - wanted);
   return positionsWithin(question.fretCount, question.firstFret)
     .filter(({ course, fret }) =>
       midi
         .slice(2 * course, 2 * course + 2)
-        .some(open => isRightNote(question, wanted, open + fret)),
+        .map(open => open + fret - wanted)
+        .some(away => (anyOctave ? pitchClass(away) : away) === 0),
     )
     .sort((a, b) => distance(a) - distance(b) || a.fret - b.fret);
+}
+
+/** Whether the stretch of neck on show has all of the question's notes. */
+export function isAnswerable(
+  question: NotesQuestion,
+  midi: readonly number[],
+): boolean {
+  const given = question.prompt === 'phrase' ? [question.firstNote] : [];
+  return [...given, ...question.notes].every(
+    note => rightPositions(question, note, midi).length > 0,
+  );
+}
+
+/** Shows more frets where a player's own tuning needs them. */
+export function withEnoughFrets(
+  question: NotesQuestion,
+  midi: readonly number[],
+): NotesQuestion {
+  return isAnswerable(question, midi)
+    ? question
+    : withEnoughFrets({ ...question, fretCount: question.fretCount + 1 }, midi);
 }
 
 export function spellAnswer(question: NotesQuestion, note: number): Spelling {

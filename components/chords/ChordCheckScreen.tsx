@@ -1,0 +1,109 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { describeCourse } from '../../formatters/answers';
+import { useChordCheck } from '../../hooks/useChordCheck';
+import { useNames } from '../../hooks/useNames';
+import { useTitle } from '../../hooks/useTitle';
+import { usePlayingTuning } from '../../hooks/useTuning';
+import { coursesToPluck, faultyCourses } from '../../model/drills/chordCheck';
+import { Caption, Headline } from '../../Primitives';
+import { Announcement } from '../../widgets/Announcement';
+import { Button } from '../../widgets/Button';
+import type { Mark } from '../../widgets/Fretboard';
+import { gripBoard, WRONG_MARK } from '../../widgets/marks';
+import { MicrophoneHelp } from '../../widgets/MicrophoneHelp';
+import { Neck } from '../../widgets/Neck';
+import { Screen } from '../../widgets/Screen';
+import { VerdictSpace } from '../../widgets/Verdict';
+import type { ScreenProps } from '../routes';
+import { CourseVerdicts } from './CourseVerdicts';
+
+export function ChordCheckScreen({
+  route: {
+    params: { chord, fingering },
+  },
+}: ScreenProps<'ChordCheck'>): ReactElement {
+  const { t } = useTranslation();
+  const names = useNames();
+  const tuning = usePlayingTuning();
+  const { check, trouble, turnTo, restart } = useChordCheck(
+    fingering.frets,
+    tuning,
+  );
+  useTitle(t('chords.check.title', { chord: names.chord(chord) }));
+
+  const { due, verdicts } = check;
+  const faulty = faultyCourses(check);
+  const allRight = coursesToPluck(check.frets).every(
+    course => verdicts[course]?.is === 'right',
+  );
+  const headline =
+    due === null
+      ? t(allRight ? 'chords.check.clean' : 'chords.check.mend')
+      : t('chords.check.pluck', { course: due + 1 });
+  const detail =
+    [
+      ...faulty.map(course => describeCourse(check, course, t, names)),
+      ...(['dead', 'otherNote'] as const)
+        .filter(fault => verdicts.some(verdict => verdict?.is === fault))
+        .map(fault => t(`chords.check.cures.${fault}`)),
+    ].join(' ') || t(allRight ? 'chords.check.strum' : 'chords.check.how');
+
+  const board = gripBoard(fingering);
+  const isShown = (fret: number): boolean =>
+    fret === 0 ||
+    (fret >= board.firstFret && fret < board.firstFret + board.fretCount);
+  const marks = board.marks.flatMap((mark, course): Mark[] => {
+    const verdict = verdicts[course];
+    if (verdict?.is === 'wrongFret' && isShown(verdict.fret)) {
+      return [mark, { course, fret: verdict.fret, ...WRONG_MARK }];
+    }
+    return [
+      verdict
+        ? { ...mark, tone: verdict.is === 'right' ? 'good' : 'bad' }
+        : mark,
+    ];
+  });
+
+  return (
+    <Screen
+      foot={
+        !trouble && (
+          <>
+            <CourseVerdicts check={check} onChoose={turnTo} />
+            <Button
+              main={due === null}
+              icon="restore"
+              label={t('chords.check.restart')}
+              onPress={restart}
+            />
+          </>
+        )
+      }
+    >
+      {trouble ? (
+        <MicrophoneHelp {...trouble} meanwhile={t('chords.check.byEar')} />
+      ) : (
+        <VerdictSpace>
+          <Announcement text={`${headline}. ${detail}`}>
+            <Headline
+              $centred
+              $tone={allRight && due === null ? 'good' : 'text'}
+            >
+              {headline}
+            </Headline>
+            <Caption $centred $tone={faulty.length > 0 ? 'text' : 'dim'}>
+              {detail}
+            </Caption>
+          </Announcement>
+        </VerdictSpace>
+      )}
+      <Neck
+        {...board}
+        tuning={tuning}
+        marks={marks}
+        litCourse={trouble ? null : due}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { COURSES, MUTED } from '../theory/neck';
+import { pitchClass } from '../theory/pitch';
+import type { HeardPluck } from './PluckListener';
+
+/** A note farther off than this came from another course, not from a misplaced finger. */
+const FARTHEST_SLIP = 4;
+
+type CourseVerdict =
+  | { is: 'right' | 'dead' }
+  | { is: 'otherNote'; note: number }
+  | { is: 'wrongFret'; fret: number };
+
+/** A held chord, plucked a course at a time. Its lists run from course 1. */
+export interface ChordCheck {
+  frets: readonly number[];
+  verdicts: (CourseVerdict | null)[];
+  /** The course to pluck now, or null once each has had its turn. */
+  due: number | null;
+  lastPluck: HeardPluck | null;
+}
+
+/** In the order of a downstroke. */
+export function coursesToPluck(frets: readonly number[]): number[] {
+  return COURSES.filter(course => frets[course] !== MUTED).reverse();
+}
+
+export function startCheck(frets: readonly number[]): ChordCheck {
+  return {
+    frets,
+    verdicts: frets.map(() => null),
+    due: coursesToPluck(frets)[0],
+    lastPluck: null,
+  };
+}
+
+export function faultyCourses({ frets, verdicts }: ChordCheck): number[] {
+  return coursesToPluck(frets).filter(
+    course => verdicts[course] && verdicts[course].is !== 'right',
+  );
+}
+
+function judgeCourse(
+  pluck: HeardPluck,
+  openNotes: number[],
+  wanted: number,
+): CourseVerdict {
+  if (pluck === 'dead') {
+    return { is: 'dead' };
+  }
+  const slips = openNotes.map(open => pluck - open - wanted);
+  if (slips.some(slip => pitchClass(slip) === 0)) {
+    return { is: 'right' };
+  }
+  const slip = slips.find(
+    each =>
+      each === -wanted || (each > -wanted && Math.abs(each) <= FARTHEST_SLIP),
+  );
+  return slip === undefined
+    ? { is: 'otherNote', note: pluck }
+    : { is: 'wrongFret', fret: wanted + slip };
+}
+
+/**
+ * A pluck is taken for the course that is due, unless it mends an earlier fault
+ * or repeats the last note. So a second try, or a knock, does not put the rest out of step.
+ */
+export function afterPluck(
+  check: ChordCheck,
+  pluck: HeardPluck,
+  midi: readonly number[],
+): ChordCheck {
+  const { frets, due, lastPluck } = check;
+  const order = coursesToPluck(frets);
+  const verdictOn = (course: number): CourseVerdict =>
+    judgeCourse(pluck, midi.slice(2 * course, 2 * course + 2), frets[course]);
+  const repeats = pluck !== 'dead' && pluck === lastPluck;
+  const plucked =
+    [due, ...faultyCourses(check)].find(
+      course => course !== null && verdictOn(course).is === 'right',
+    ) ?? (repeats ? null : due);
+  if (plucked === null) {
+    return check;
+  }
+  const verdicts = check.verdicts.map((verdict, course) =>
+    course === plucked ? verdictOn(course) : verdict,
+  );
+  const next =
+    order.find(
+      course => course < plucked && verdicts[course]?.is !== 'right',
+    ) ?? order.find(course => !verdicts[course]);
+  return { frets, verdicts, due: next ?? null, lastPluck: pluck };
+}

@@ -1,0 +1,31 @@
+import type { Fingering } from '../model/theory/neck';
+import type { Mark } from './Fretboard';
+
+const FRETS_SHOWN = 5;
+
+export const WRONG_MARK = { tone: 'bad', label: '×', hollow: false } as const;
+
+/** A dot on each pressed course, and a ring on each open one. */
+export function shapeMarks(frets: readonly number[]): Mark[] {
+  return frets.map((fret, course) => ({ course, fret, hollow: fret === 0 }));
+}
+
+/** The stretch of neck that holds a grip, with its fingers numbered. */
+export function gripBoard({ frets, fingers, barre }: Fingering): {
+  firstFret: number;
+  fretCount: number;
+  marks: Mark[];
+  barre: Fingering['barre'];
+} {
+  return {
+    firstFret:
+      Math.max(...frets) <= FRETS_SHOWN
+        ? 1
+        : Math.min(...frets.filter(fret => fret > 0)),
+    fretCount: FRETS_SHOWN,
+    marks: shapeMarks(frets).map((mark, course) =>
+      mark.fret > 0 ? { ...mark, label: String(fingers[course]) } : mark,
+    ),
+    barre,
+  };
+}
