@@ -1,3 +1,4 @@
+import { keepRetiredCharts } from '../content/songs/keepRetiredCharts';
 import type { Records } from '../model/records';
 
 /**
@@ -6,7 +7,7 @@ import type { Records } from '../model/records';
  */
 type Migration = (records: Records) => Partial<Records>;
 
-const MIGRATIONS: Migration[] = [];
+const MIGRATIONS: Migration[] = [keepRetiredCharts];
 
 export function migrate(records: Records): Records {
   return MIGRATIONS.reduce(
