@@ -7,10 +7,8 @@ import { LESSONS } from '../../content/lessons';
 import { useProse } from '../../hooks/useProse';
 import { useSize } from '../../hooks/useSize';
 import { useTitle } from '../../hooks/useTitle';
-import { useLessonTuning, useTuningCaption } from '../../hooks/useTuning';
 import type { Block } from '../../model/lessons/lesson';
 import { Caption } from '../../Primitives';
-import { MessageBox } from '../../widgets/MessageBox';
 import { Screen } from '../../widgets/Screen';
 import type { ScreenProps } from '../routes';
 import { AudioExample } from './example/AudioExample';
@@ -19,6 +17,7 @@ import { Figure } from './Figure';
 import { LessonChords } from './LessonChords';
 import { LessonFoot } from './LessonFoot';
 import { Paragraph } from './Paragraph';
+import { TuningNote } from './TuningNote';
 
 const LessonBlock = memo(
   ({ block, width }: { block: Block; width: number }) => {
@@ -36,26 +35,6 @@ const LessonBlock = memo(
     }
   },
 );
-
-function TuningNote(): ReactElement | null {
-  const { t } = useTranslation();
-  const { transposition, suits } = useLessonTuning();
-  const tuning = useTuningCaption();
-  if (!suits) {
-    return (
-      <MessageBox
-        tone="waiting"
-        title={tuning}
-        detail={t('learn.unsuitedTuning')}
-      />
-    );
-  }
-  return transposition === 0 ? null : (
-    <Caption $centred>
-      {tuning}. {t('learn.otherTuning')}
-    </Caption>
-  );
-}
 
 export function LessonScreen({
   route,

@@ -72,6 +72,17 @@ test('in a tuning with other intervals a lesson keeps its shape, and says that i
   ).toBeOnTheScreen();
 });
 
+test('a ronroco in its own tuning is not sent to a charango’s pitches', async () => {
+  const [own] = fixture['clavija.customTunings.v1'];
+  const ronroco = {
+    ...own,
+    baseId: 'ronroco-argentine',
+    midi: own.midi.map(note => note - 5),
+  };
+  await openLesson('e7', { tuningId: own.id }, { customTunings: [ronroco] });
+  shows(/retune to “Ronroco, Argentine”/);
+});
+
 test.each([
   ['es', null, 'Mi7 y la vuelta a la tónica', /^Mi7 es .* y La menor/],
   ['es', 'letter', 'E7 y la vuelta a la tónica', /^E7 es .* y A menor/],
