@@ -70,7 +70,7 @@ export function LoopPanel({
           {sections.map(section => (
             <Chip
               key={section.from}
-              label={headingOf(song.bars[section.from], t)!}
+              label={`${headingOf(song.bars[section.from], t)} · ${section.from + 1}–${section.to + 1}`}
               checked={false}
               onPress={() => choice.set(section)}
             />

@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 16,
+    paddingTop: 4,
     paddingBottom: 8,
   },
   search: { flex: 1, minWidth: 0, minHeight: TOUCH_SIZE, fontSize: 20 },

@@ -6,13 +6,12 @@ import { hasMelody } from '../../content/songbook';
 import type { LoopChoice } from '../../hooks/useLoop';
 import type { PlayAlong } from '../../hooks/usePlayAlong';
 import type { OpenSong } from '../../hooks/useSong';
-import { PARTS, USUAL_PARTS } from '../../model/records/songs';
-import { Choice } from '../../widgets/Choice';
+import { USUAL_PARTS } from '../../model/records/songs';
 import { Icon, type IconName } from '../../widgets/Icon';
 import { PlayButton } from '../../widgets/PlayButton';
-import { Foot } from '../../widgets/Screen';
 import { Touchable, type TouchableProps } from '../../widgets/Touchable';
 import { LoopPanel } from './LoopPanel';
+import { PartsDialog } from './PartsDialog';
 
 /** Below this, three tools leave the main button too little room for its full lettering. */
 const ROOMY_WIDTH = 380;
@@ -83,15 +82,11 @@ export function SongFoot({
     <>
       {looping && <LoopPanel song={song} choice={choice} />}
       {choosingParts && (
-        <Foot>
-          <Choice
-            label={t('songs.parts.label')}
-            options={PARTS}
-            value={parts}
-            nameOf={each => t(`songs.parts.${each}`)}
-            onChange={each => change({ parts: each })}
-          />
-        </Foot>
+        <PartsDialog
+          parts={parts}
+          onChange={chosen => change({ parts: chosen })}
+          onClose={() => setChoosingParts(false)}
+        />
       )}
       <View style={[styles.foot, { borderColor: theme.divider }]}>
         <Tool
@@ -104,11 +99,9 @@ export function SongFoot({
         />
         {hasMelody(song) && (
           <Tool
-            aria-expanded={choosingParts}
-            on={choosingParts}
             icon={parts === 'strum' ? 'music-note-off' : 'music-note'}
             label={t('songs.melody')}
-            onPress={() => setChoosingParts(!choosingParts)}
+            onPress={() => setChoosingParts(true)}
           />
         )}
         <Tool icon="fullscreen" label={t('screens.Stand')} onPress={onStand} />
@@ -118,10 +111,7 @@ export function SongFoot({
           style={styles.play}
           label={t('songs.playAlong')}
           playing={along.playing}
-          onPlay={() => {
-            setChoosingParts(false);
-            along.start();
-          }}
+          onPlay={along.start}
           onStop={along.stop}
         />
       </View>

@@ -85,7 +85,7 @@ export function SongSource({ entry }: { entry: Entry }): ReactElement {
         ? t('songs.origin', {
             place: origin.place[language],
             credit: origin.credit[language],
-            source: origin.source?.[language],
+            source: origin.source[language],
           })
         : t(isOwn(entry) ? 'songs.yourOwn' : 'songs.study')}
       {`\n${useTuningCaption()}`}

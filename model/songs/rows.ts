@@ -69,8 +69,13 @@ function spread(needs: number[], width: number, columns: number): number[] {
   return needs.map(need => Math.max(need, share));
 }
 
-/** The fewest rows of equal length that a phrase fits in. */
-function phraseRows(from: number, needs: number[], width: number): BarRow[] {
+/** The fewest rows of equal length that a phrase fits in. Words get all the width there is. */
+function phraseRows(
+  from: number,
+  needs: number[],
+  width: number,
+  sung: boolean,
+): BarRow[] {
   const split = (length: number): number[][] =>
     sequence(Math.ceil(needs.length / length)).map(row =>
       needs.slice(row * length, (row + 1) * length),
@@ -83,7 +88,7 @@ function phraseRows(from: number, needs: number[], width: number): BarRow[] {
   }
   const roomFor = Math.floor(width / needs.reduce((a, b) => Math.max(a, b)));
   const columns =
-    length < needs.length
+    sung || length < needs.length
       ? length
       : Math.max(length, Math.min(USUAL_BARS_IN_A_ROW, roomFor));
   return split(length).map((row, i) => ({
@@ -104,10 +109,10 @@ export function chartRows(
     while (passages[passage]?.beforeBar <= from) {
       rows.push(passages[passage++]);
     }
-    const needs = bars
-      .slice(from, to + 1)
-      .map(bar => Math.min(width, widthNeeded(bar)));
-    phraseRows(from, needs, width).forEach(row => rows.push(row));
+    const phrase = bars.slice(from, to + 1);
+    const needs = phrase.map(bar => Math.min(width, widthNeeded(bar)));
+    const sung = phrase.some(bar => bar.words);
+    phraseRows(from, needs, width, sung).forEach(row => rows.push(row));
   }
   return rows.concat(passages.slice(passage));
 }

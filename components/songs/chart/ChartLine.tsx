@@ -20,6 +20,8 @@ import { Heading } from '../../../Primitives';
 import { Touchable } from '../../../widgets/Touchable';
 import { BAR_PADDING, BARLINE, chordGap, cueSize } from './measure';
 
+const LOOP_LINE = 4;
+
 const styles = StyleSheet.create({
   heading: { paddingTop: 6, paddingBottom: 4 },
   bars: { flexDirection: 'row', paddingBottom: 6 },
@@ -29,8 +31,8 @@ const styles = StyleSheet.create({
     alignContent: 'flex-start',
     paddingHorizontal: BAR_PADDING,
     borderLeftWidth: BARLINE,
-    borderBottomWidth: 4,
   },
+  looped: { borderBottomWidth: LOOP_LINE },
   chord: { fontWeight: '500', fontVariant: ['lining-nums'] },
   cue: { width: '100%' },
   corner: {
@@ -97,14 +99,14 @@ const BarCell = memo(
         })}
         style={[
           styles.bar,
+          looped && styles.looped,
           {
             width,
             columnGap: chordGap(typeSize),
             paddingTop: cornerSize(typeSize) + 3,
-            paddingBottom: 0.2 * typeSize,
+            paddingBottom: 0.2 * typeSize + (looped ? 0 : LOOP_LINE),
             backgroundColor: current ? theme.accent : theme.panel,
-            borderLeftColor: looped ? theme.accent : theme.outline,
-            borderBottomColor: looped || current ? theme.accent : theme.panel,
+            borderColor: looped ? theme.accent : theme.outline,
           },
         ]}
       >

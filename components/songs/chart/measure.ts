@@ -20,7 +20,8 @@ export function chordGap(typeSize: number): number {
 function ems(text: string): number {
   const wide = text.replace(/[^mwM♯♭]/g, '').length;
   const narrow = text.replace(/[^ijl .,/()]/g, '').length;
-  return 0.62 * text.length + 0.3 * (wide - narrow);
+  const capitals = text.replace(/[^A-LN-Z]/g, '').length;
+  return 0.6 * text.length + 0.3 * (wide - narrow) + 0.14 * capitals;
 }
 
 export function rowsOf(

@@ -2,8 +2,9 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import styled from 'styled-components/native';
-import { Caption, Panel } from '../../../Primitives';
+import { Caption } from '../../../Primitives';
 import { Button } from '../../../widgets/Button';
+import { Dialog } from '../../../widgets/Dialog';
 
 /** Chords stay above their words only where every letter is as wide as the next. */
 export const CHART_FONT = Platform.select({
@@ -34,18 +35,17 @@ export const ChartHelp = memo(() => {
         tone="outline"
         icon="information-outline"
         label={t('songs.help.title')}
-        aria-expanded={shown}
-        onPress={() => setShown(!shown)}
+        onPress={() => setShown(true)}
       />
       {shown && (
-        <Panel>
+        <Dialog title={t('songs.help.title')} onClose={() => setShown(false)}>
           {TOPICS.map(topic => (
             <View key={topic}>
               <Example>{t(`songs.help.${topic}.example`)}</Example>
               <Caption>{t(`songs.help.${topic}.meaning`)}</Caption>
             </View>
           ))}
-        </Panel>
+        </Dialog>
       )}
     </>
   );

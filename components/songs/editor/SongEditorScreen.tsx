@@ -1,6 +1,6 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import uuid from 'react-native-uuid';
 import { shallowEqual } from 'react-redux';
 import { RHYTHMS } from '../../../content/rhythmList';
@@ -30,11 +30,13 @@ import { CHART_FONT, ChartHelp } from './ChartHelp';
 import { Preview } from './Preview';
 import { StrumField } from './StrumField';
 
+/** Of the window's height: the whole field stays in view above a keyboard. */
+const CHART_SHARE = 0.21;
+
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: 8 },
   tempo: { width: 84 },
   chart: {
-    height: 152,
     fontFamily: CHART_FONT,
     fontSize: 16,
     textAlignVertical: 'top',
@@ -49,6 +51,7 @@ export function SongEditorScreen({
 }: ScreenProps<'SongEditor'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { height } = useWindowDimensions();
   const stored = useAppSelector(state => selectOwnSong(state, songId));
   const [initial] = useState(() =>
     draftOf(stored ?? { ...(copied ?? NEW_SONG), id: uuid.v4() }, RHYTHMS),
@@ -144,7 +147,7 @@ export function SongEditorScreen({
           autoCapitalize="none"
           autoCorrect={false}
           spellCheck={false}
-          style={styles.chart}
+          style={[styles.chart, { height: CHART_SHARE * height }]}
           value={fields.chart}
           error={chartError()}
           onChangeText={chart => edit({ chart })}
