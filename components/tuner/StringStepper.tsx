@@ -2,21 +2,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { STRING_RANGE } from '../../model/theory/tuning';
-import { Caption, Headline, Row } from '../../Primitives';
+import { Body, Caption, Fill, Lettering, Row } from '../../Primitives';
 import { Stepper } from '../../widgets/Stepper';
 import { FieldError } from '../../widgets/TextField';
 
-const Reading = styled(Row)`
-  justify-content: space-between;
-  padding: 0 4px;
-`;
-
-const Captions = styled.View`
-  flex-shrink: 1;
-`;
-
-const Note = styled(Headline)`
-  flex-shrink: 0;
+const Buttons = styled.View`
+  width: 188px;
 `;
 
 interface Props {
@@ -35,22 +26,24 @@ export const StringStepper = memo(
     const label = t('music.string', { string: string + 1 });
     return (
       <>
-        <Stepper
-          label={label}
-          value={midi}
-          range={STRING_RANGE}
-          onChange={next => onChange(string, next)}
-        >
-          <Reading accessible>
-            <Captions>
-              <Caption>{label}</Caption>
-              {was && (
-                <Caption>{t('tuner.tunings.was', { note: was })}</Caption>
-              )}
-            </Captions>
-            <Note $tone={was ? 'accent' : 'text'}>{note}</Note>
-          </Reading>
-        </Stepper>
+        <Row>
+          <Fill>
+            <Body>{label}</Body>
+            {was && <Caption>{t('tuner.tunings.was', { note: was })}</Caption>}
+          </Fill>
+          <Buttons>
+            <Stepper
+              label={label}
+              value={midi}
+              range={STRING_RANGE}
+              onChange={next => onChange(string, next)}
+            >
+              <Lettering $size={26} $tone={was ? 'accent' : 'text'}>
+                {note}
+              </Lettering>
+            </Stepper>
+          </Buttons>
+        </Row>
         <FieldError text={warning} />
       </>
     );
