@@ -49,6 +49,7 @@ export function LessonChords({
               fingering={fingering}
               width={width}
               noteNames={chromatic ? noteNames : undefined}
+              checkAs={chord}
               onPlay={() =>
                 play(chordPerformance(stringNotes(midi, fingering.frets)))
               }

@@ -6,14 +6,6 @@ import { byLevel, distinctRun } from './distinctRun';
 import type { DrillSetup, TimedQuestion } from './question';
 
 export const STRUM_BPM_RANGE = { min: 40, max: 200 };
-export const TRAINER_RHYTHMS = [
-  'huayno',
-  'saya',
-  'cachimbo',
-  'rin',
-  'repique',
-  'chasquido',
-];
 
 export function timingQuestions({
   level,

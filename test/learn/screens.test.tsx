@@ -40,14 +40,15 @@ function heardAt(sound, seconds, hz) {
 
 test('chromatic mode keeps the diagram and swaps its finger number for note names', async () => {
   await openLesson('reading-a-diagram');
-  expect([inDiagram('2'), inDiagram('A')]).toEqual([1, 0]);
+  // One 2 is the course's number.
+  expect([inDiagram('2'), inDiagram('A')]).toEqual([2, 0]);
   await openLesson('reading-a-diagram', { chromatic: true });
   expect([
     inDiagram('2'),
     inDiagram('A'),
     inDiagram('C'),
     inDiagram('E'),
-  ]).toEqual([0, 2, 1, 2]);
+  ]).toEqual([1, 2, 1, 2]);
 });
 
 test('on a ronroco a lesson keeps its shape, names its sound and drills that shape', async () => {
@@ -58,6 +59,12 @@ test('on a ronroco a lesson keeps its shape, names its sound and drills that sha
   shows('sounds as Em');
   await press('Shape drill');
   shows('Form Em');
+});
+
+test('a lesson’s diagram opens Check my chord', async () => {
+  await openLesson('e7');
+  await press('Check my chord: E7');
+  shows(/^Pluck course \d/);
 });
 
 test('in a tuning with other intervals a lesson keeps its shape, and says that it does not suit', async () => {
@@ -185,7 +192,7 @@ test('lessons completed in the first release stay completed', async () => {
 test('an exercise opens its song with the lesson’s shapes and tempo', async () => {
   await openLesson('first-huayno', { tuningId: 'ronroco-argentine' });
   await press('Dos palomitas');
-  shows(/E minor/);
+  expect(screen.getByLabelText('Key: Em')).toBeOnTheScreen();
   shows(/75%/);
 });
 
