@@ -1,15 +1,30 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLive, useService } from '../../hooks/services';
 import { useAppSelector } from '../../hooks/store';
 import { useServiceWhileInFront } from '../../hooks/useServiceWhileInFront';
-import { TAKE_MINUTES } from '../../model/records/tools';
+import { clamp } from '../../model/range';
+import { TAKE_MINUTES, type Recording } from '../../model/records/tools';
 import { Caption, Inset } from '../../Primitives';
 import { TakeLibrary } from '../../services/recorder/TakeLibrary';
 import { TakePlayer } from '../../services/recorder/TakePlayer';
 import { EmptyState } from '../../widgets/EmptyState';
 import { List } from '../../widgets/List';
 import { TakeRow } from './TakeRow';
+
+/** Scrolls no farther than it must to show the whole of a take's row. */
+function reveal(list: FlashListRef<Recording>, id: string): void {
+  const index = list.props.data?.findIndex(take => take.id === id) ?? -1;
+  const row = index >= 0 && list.getLayout(index);
+  if (row) {
+    const offset = clamp(list.getAbsoluteLastScrollOffset(), {
+      min: row.y + row.height - list.getWindowSize().height,
+      max: row.y,
+    });
+    list.scrollToOffset({ offset, animated: true });
+  }
+}
 
 /** Newest first. One take is open at a time, and a new one opens by itself. */
 export function TakeList(): ReactElement {
@@ -24,9 +39,20 @@ export function TakeList(): ReactElement {
   const [openId, setOpenId] = useState(newestId);
   useEffect(() => setOpenId(newestId), [newestId]);
   useEffect(() => player.stop(), [player, openId]);
+  const list = useRef<FlashListRef<Recording>>(null);
+  useEffect(() => {
+    // By the next frame the list has measured the opened row.
+    const frame = requestAnimationFrame(() => {
+      if (openId && list.current) {
+        reveal(list.current, openId);
+      }
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [openId]);
 
   return (
     <List
+      ref={list}
       data={takes}
       keyExtractor={take => take.id}
       subject={newestId}

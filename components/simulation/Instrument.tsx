@@ -76,7 +76,7 @@ export function Instrument({ width, height }: Size): ReactElement {
       </GestureDetector>
       <NeckControls
         layout={layout}
-        width={drawn === height ? layout.wireX[layout.fretCount - 1] : width}
+        width={drawn === height ? layout.wireX[layout.fretCount] - 16 : width}
         mirrored={mirrored}
         palmMute={palmMute}
         onMove={setPosition}

@@ -14,20 +14,10 @@ const DOTS: Record<number, number[]> = {
   10: [2],
   12: [1, 3],
 };
-const ROSETTE_STEPS = 16;
+const ROSETTE_TILES = 64;
 
 const circle = (x: number, y: number, r: number): string =>
   `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
-
-/** A ring of steps, like the cross on the tuner's headstock. */
-function rosette(x: number, y: number, radius: number): string {
-  const corners = sequence(4 * ROSETTE_STEPS).map(corner => {
-    const angle = (Math.PI * Math.ceil(corner / 2)) / ROSETTE_STEPS;
-    const reach = radius + (corner % 4 < 2 ? 5 : 11);
-    return [x + reach * Math.cos(angle), y + reach * Math.sin(angle)];
-  });
-  return `M${corners.join('L')}Z`;
-}
 
 /** Everything but the strings and the lettering. */
 export const InstrumentDrawing = memo(
@@ -38,6 +28,7 @@ export const InstrumentDrawing = memo(
     const { outline, holeX, holeRadius, bridgeX } = bodyOf(layout);
     const atNut = firstFret === 1;
     const flare = atNut ? 14 : 0;
+    const tile = (2 * Math.PI * (holeRadius + 6.5)) / ROSETTE_TILES;
     const dots = sequence(fretCount).flatMap(column =>
       (DOTS[firstFret + column] ?? []).map(course =>
         circle((wireX[column] + wireX[column + 1]) / 2, courseY[course], 5),
@@ -52,7 +43,17 @@ export const InstrumentDrawing = memo(
           strokeWidth={2}
         >
           <Path d={outline} fill={theme.accent} fillOpacity={0.22} />
-          <Path d={rosette(holeX, height / 2, holeRadius)} fill="none" />
+          <Path
+            d={circle(holeX, height / 2, holeRadius + 12)}
+            fill="none"
+            strokeWidth={1}
+          />
+          <Path
+            d={circle(holeX, height / 2, holeRadius + 6.5)}
+            fill="none"
+            strokeWidth={4}
+            strokeDasharray={[tile, tile]}
+          />
           <Path d={circle(holeX, height / 2, holeRadius)} fill={theme.page} />
           <Path
             d={

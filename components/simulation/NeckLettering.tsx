@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useTuningCaption } from '../../hooks/useTuning';
 import { sequence } from '../../model/range';
@@ -13,7 +13,7 @@ const FINGER_SIZE = 36;
 const HINT_LINE = 19;
 
 const styles = StyleSheet.create({
-  hint: { position: 'absolute', top: 6, fontSize: 15, lineHeight: HINT_LINE },
+  hint: { position: 'absolute', fontSize: 15, lineHeight: HINT_LINE },
   hintAtLeft: { left: 12 },
   hintAtRight: { right: 12, textAlign: 'right' },
   finger: {
@@ -42,31 +42,51 @@ export function NeckLettering({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { width, top, wireX, courseY, firstFret, fretCount } = layout;
+  const tuningCaption = useTuningCaption();
+  const { width, height, top, bottom, wireX, courseY } = layout;
+  const { firstFret, fretCount } = layout;
+  const upright = height > width;
   const across = (x: number): number => (mirrored ? width - x : x);
   const inView = sequence(fretCount, firstFret);
   const fretX = (fret: number): number =>
     across((wireX[fret - firstFret] + wireX[fret - firstFret + 1]) / 2);
   const pressed = COURSES.filter(course => inView.includes(frets[course]));
+  const hint = (text: string, place: TextStyle): ReactElement => (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={Math.floor((top - 20) / HINT_LINE)}
+      style={[
+        styles.hint,
+        mirrored ? styles.hintAtRight : styles.hintAtLeft,
+        { ...place, width: wireX[fretCount] - 28, color: theme.dim },
+      ]}
+    >
+      {text}
+    </Text>
+  );
 
   return (
     <>
-      <Text
-        allowFontScaling={false}
-        numberOfLines={Math.max(1, Math.floor((top - 26) / HINT_LINE))}
-        style={[
-          styles.hint,
-          mirrored ? styles.hintAtRight : styles.hintAtLeft,
-          { width: wireX[fretCount - 1] - 12, color: theme.dim },
-        ]}
-      >
-        {t('tools.simulation.hint')}. {useTuningCaption()}
-      </Text>
-      <DrawingLabel
-        at={[across(bodyOf(layout).holeX), top - 8]}
-        text={`↕ ${t('tools.simulation.strum')}`}
-        size={15}
-      />
+      {upright ? (
+        <>
+          {hint(t('tools.simulation.hint'), { bottom: height - top + 22 })}
+          {hint(tuningCaption, { top: bottom + 18 })}
+        </>
+      ) : (
+        hint(`${t('tools.simulation.hint')} ${tuningCaption}`, { top: 2 })
+      )}
+      {(['strum', 'here'] as const).map((word, line) => (
+        <DrawingLabel
+          key={word}
+          at={[
+            across(bodyOf(layout).holeX),
+            (courseY[3 - line] + courseY[2 - line]) / 2,
+          ]}
+          text={t(`tools.simulation.${word}`)}
+          size={width < 360 ? 13 : 15}
+          tone="accent"
+        />
+      ))}
       {inView.map(fret => (
         <DrawingLabel
           key={fret}

@@ -46,14 +46,14 @@ export const VibratingString = memo(({ y, left, right, thick, ref }: Props) => {
       { translateY: swing * energy.get() ** 2 * Math.sin(130 * energy.get()) },
     ],
   }));
-  const height = thick ? 3.5 : 1.5;
+  const height = thick ? 4 : 2;
   return (
     <Animated.View
       testID="string"
       style={[
         styles.string,
         {
-          top: y - height / 2,
+          top: Math.round(y - height / 2),
           left,
           right,
           height,

@@ -22,22 +22,22 @@ export interface Body {
 export function bodyOf(layout: NeckLayout): Body {
   const { width, height, wireX, fretCount, top, bottom } = layout;
   const boardEnd = wireX[fretCount];
-  const start = wireX[fretCount - 1];
-  const length = Math.max(width - start - MARGIN, 1.7 * (bottom - top));
+  const start = boardEnd - 16;
+  const length = Math.max(width - start - MARGIN, 1.75 * (bottom - top));
   const whole = start + length < 1.1 * width;
   const half = Math.min(
     (height / 2 - MARGIN) / (whole ? 1 : UPPER_BOUT),
-    1.25 * (bottom - top),
+    1.2 * (bottom - top),
   );
   const side = (way: number): string =>
     `M${start} ${height / 2}C${SIDE.map(([x, y]) => [start + x * length, height / 2 + way * y * half]).join(' ')}`;
   const holeRadius = Math.min(
     0.36 * (bottom - top),
-    (width - boardEnd) / 2 - 16,
+    (width - boardEnd) / 2 - 18,
   );
   return {
     outline: side(-1) + side(1),
-    holeX: boardEnd + 17 + holeRadius,
+    holeX: boardEnd + 20 + holeRadius,
     holeRadius,
     bridgeX: start + 0.78 * length,
   };

@@ -9,7 +9,7 @@ const Line = styled.View`
   flex-direction: row;
   flex-grow: 1;
   gap: 8px;
-  min-height: 64px;
+  min-height: 72px;
 `;
 
 const Block = styled.View<{ $tone: 'text' | 'accent'; $lit: boolean }>`
@@ -50,7 +50,7 @@ export function BeatBlocks({
             {beat + 1}
           </Lettering>
           {subdivision > 1 && (
-            <Lettering $size={14} $tone={beat === lit ? 'page' : 'dim'}>
+            <Lettering $size={18} $tone={beat === lit ? 'page' : 'dim'}>
               {Array(subdivision).fill('•').join(' ')}
             </Lettering>
           )}

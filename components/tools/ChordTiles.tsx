@@ -5,11 +5,20 @@ import { useNames } from '../../hooks/useNames';
 import { usePlayback } from '../../hooks/usePlayback';
 import { usePlayingTuning, useTuningCaption } from '../../hooks/useTuning';
 import { chordPerformance } from '../../model/playback/performance';
-import { transposeChord, type Chord } from '../../model/theory/chords';
+import {
+  chordPitches,
+  transposeChord,
+  type Chord,
+} from '../../model/theory/chords';
 import { chordNotes, gripsOf } from '../../model/theory/grips';
 import { chordsOfKey } from '../../model/theory/keys';
-import { transposeKey, type Key } from '../../model/theory/spelling';
-import { Caption, Strong, Wrap } from '../../Primitives';
+import {
+  simplified,
+  spellInKey,
+  transposeKey,
+  type Key,
+} from '../../model/theory/spelling';
+import { Caption, Headline, Lettering, Strong, Wrap } from '../../Primitives';
 import { ChordDialog } from '../../widgets/ChordDialog';
 import { Touchable } from '../../widgets/Touchable';
 
@@ -22,7 +31,7 @@ const Tiles = styled(Wrap)`
 export const Tile = styled(Touchable)`
   flex-grow: 1;
   justify-content: center;
-  min-width: 31%;
+  min-width: 30%;
   min-height: 52px;
   padding: 2px;
   border: 2px solid ${({ theme }) => theme.accent};
@@ -32,7 +41,7 @@ export const Tile = styled(Touchable)`
 interface Props {
   /** The key of the shapes. */
   shapes: Key;
-  /** With one, a tile says what its shape sounds as; without, its degree. */
+  /** With one, a tile says what its shape sounds as; without, its degree and notes. */
   capo?: number;
 }
 
@@ -48,6 +57,11 @@ export function ChordTiles({ shapes, capo }: Props): ReactElement {
   const soundOf = (shape: Chord): Chord => transposeChord(shape, fret);
   const soundName = (shape: Chord): string =>
     names.chord(soundOf(shape), transposeKey(shapes, fret));
+  const notesOf = (chord: Chord): string =>
+    chordPitches(chord)
+      .map(pitch => names.note(simplified(spellInKey(pitch, shapes))))
+      .join(' ');
+  const Name = capo === undefined ? Headline : Strong;
 
   function open(shape: Chord): void {
     setOpened(shape);
@@ -63,7 +77,12 @@ export function ChordTiles({ shapes, capo }: Props): ReactElement {
               ? shape.degree
               : `${names.chord(shape, shapes)} →`}
           </Caption>
-          <Strong $centred>{soundName(shape)}</Strong>
+          <Name $centred>{soundName(shape)}</Name>
+          {capo === undefined && (
+            <Lettering $size={13} $tone="dim">
+              {notesOf(shape)}
+            </Lettering>
+          )}
         </Tile>
       ))}
       {opened && (

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { useMetronome } from '../../hooks/useMetronome';
 import {
@@ -9,7 +9,7 @@ import {
   subdivisionsOf,
 } from '../../model/playback/metronome';
 import { BEATS, METERS, METRONOME_RANGE } from '../../model/theory/meter';
-import { Caption, Fill, Group, Lettering, Row } from '../../Primitives';
+import { Caption, Fill, Heading, Lettering, Row } from '../../Primitives';
 import { Button } from '../../widgets/Button';
 import { Choice } from '../../widgets/Choice';
 import { NumberSlider } from '../../widgets/NumberSlider';
@@ -61,14 +61,11 @@ export function MetronomeScreen({
         accent={accent}
         subdivision={subdivision}
       />
-      <Group>
-        <Tempo testID="tempo" $size={Math.round(height / 7.5)}>
-          {bpm}
-          <Lettering $size={20} $tone="dim">
-            {' '}
-            {t('tools.bpm')}
-          </Lettering>
-        </Tempo>
+      <View>
+        <View accessible testID="tempo">
+          <Tempo $size={Math.round(height / 6.5) - 16}>{bpm}</Tempo>
+          <Heading $centred>{t('tools.bpm')}</Heading>
+        </View>
         <NumberSlider
           bare
           label={t('music.tempo')}
@@ -77,7 +74,7 @@ export function MetronomeScreen({
           range={METRONOME_RANGE}
           onChange={next => change({ bpm: next })}
         />
-      </Group>
+      </View>
       <Choice
         label={t('music.meter')}
         options={METERS}

@@ -17,16 +17,16 @@ import { Touchable } from '../../widgets/Touchable';
 const Bar = styled.View`
   flex-direction: row;
   justify-content: center;
-  border-color: ${({ theme }) => theme.divider};
-  border-bottom-width: 1px;
+  border-color: ${({ theme }) => theme.page};
+  border-bottom-width: 2px;
   background-color: ${({ theme }) => theme.panel};
 `;
 
 const Slot = styled.View<{ $first: boolean }>`
   flex-grow: 1;
   max-width: ${CONTENT_WIDTH}px;
-  border-color: ${({ theme }) => theme.divider};
-  border-left-width: ${({ $first }) => ($first ? 0 : 1)}px;
+  border-color: ${({ theme }) => theme.page};
+  border-left-width: ${({ $first }) => ($first ? 0 : 2)}px;
 `;
 
 const Opener = styled(Touchable)<{ $inset: number }>`
@@ -86,7 +86,7 @@ function RunningTool({
   const navigation = useNavigation();
   const tools = useService(RunningTools);
   const { screen, icon, Detail } = LOOKS[name];
-  const inset = crowded ? 4 : 12;
+  const inset = crowded ? 8 : 12;
   return (
     <Slot $first={first}>
       <Opener $inset={inset} onPress={() => navigation.navigate(screen)}>
@@ -105,7 +105,7 @@ function RunningTool({
         aria-label={t(`tools.running.${name}.stop`)}
         onPress={() => tools.stop(name)}
       >
-        <Icon name="stop" />
+        <Icon name="stop" tone="accent" />
       </Stopper>
     </Slot>
   );

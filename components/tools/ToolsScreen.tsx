@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../widgets/ListRow';
+import { Screen } from '../../widgets/Screen';
 import type { ScreenProps } from '../routes';
-import { Menu } from '../../widgets/Menu';
 
 const TOOLS = {
   Metronome: 'metronome',
@@ -17,5 +19,18 @@ const TOOLS = {
 export function ToolsScreen({
   navigation,
 }: ScreenProps<'Tools'>): ReactElement {
-  return <Menu icons={TOOLS} onOpen={name => navigation.navigate(name)} />;
+  const { t } = useTranslation();
+  return (
+    <Screen flush>
+      {(Object.keys(TOOLS) as (keyof typeof TOOLS)[]).map(name => (
+        <ListRow
+          key={name}
+          icon={TOOLS[name]}
+          title={t(`screens.${name}`)}
+          details={[t(`menu.${name}`)]}
+          onPress={() => navigation.navigate(name)}
+        />
+      ))}
+    </Screen>
+  );
 }

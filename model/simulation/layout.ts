@@ -9,7 +9,9 @@ const FRET_WIDTH = 50;
 /** Frets narrow at half their true rate, which leaves the highest wide enough for a finger. */
 const NARROWING = 0.97;
 /** From a fingertip to what a thumb can strum across. */
-const COURSE_HEIGHTS = { min: 36, max: 76 };
+const COURSE_HEIGHTS = { min: 28, max: 76 };
+/** Sideways, the controls go under the neck. */
+const BESIDE_NECK = 58;
 /** The two strings of a course, as a share of its height. */
 const PAIR_GAP = 0.3;
 
@@ -40,7 +42,8 @@ export function neckLayout(
     max: LAST_FRET,
   });
   const courseHeight = clamp(
-    Math.min(0.6 * height, 0.64 * width + 20) / COURSE_COUNT,
+    Math.min(0.6 * height, height - 2 * BESIDE_NECK, 0.64 * width + 20) /
+      COURSE_COUNT,
     COURSE_HEIGHTS,
   );
   const bottom = (height + COURSE_COUNT * courseHeight) / 2;

@@ -18,7 +18,7 @@ async function openTool(name, settings = {}) {
 }
 
 const showsTempo = bpm =>
-  expect(screen.getByTestId('tempo')).toHaveTextContent(`${bpm} BPM`);
+  expect(screen.getByTestId('tempo')).toHaveTextContent(`${bpm}BPM`);
 
 test('the metronome counts 6/8 in two, shows the beat, goes on after leaving and keeps its tempo', async () => {
   const { sound } = await openTool('Metronome');
