@@ -25,7 +25,7 @@ export function LessonChords({
 }): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
-  const { midi, transposition } = useLessonTuning();
+  const { midi, transposition, suits } = useLessonTuning();
   const [chromatic] = useSetting('chromatic');
   const { play } = usePlayback();
   const shapes = parseChordList(list);
@@ -49,7 +49,7 @@ export function LessonChords({
               fingering={fingering}
               width={width}
               noteNames={chromatic ? noteNames : undefined}
-              checkAs={chord}
+              checkAs={suits ? chord : undefined}
               onPlay={() =>
                 play(chordPerformance(stringNotes(midi, fingering.frets)))
               }

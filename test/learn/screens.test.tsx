@@ -74,6 +74,7 @@ test('in a tuning with other intervals a lesson keeps its shape, and says that i
     { customTunings: fixture['clavija.customTunings.v1'] },
   );
   shows(/do not suit this tuning/);
+  expect(screen.queryByText('Check my chord')).toBeNull();
   expect(
     screen.getByLabelText('Play Am. Middle finger: course 5, fret 2.'),
   ).toBeOnTheScreen();
