@@ -165,7 +165,7 @@ test('the tenth tick shows the banner even with a mark left, which then replaces
 });
 
 test('the idle line invites a strum, and urges one when ticks are old', () => {
-  expect(new Player(1).says()).toMatch('strum the open strings');
+  expect(new Player(1).says()).toMatch('strum all ten');
   for (const player of [tuned(), new Player(2, { ticked: [1] })]) {
     player.atMs = 3600_000;
     expect(player.says()).toMatch('Strings drift. Strum');
