@@ -19,7 +19,9 @@ function Answers({ advice }: { advice: Advice }): ReactElement | null {
   const navigation = useNavigation();
   const tuner = useService(StringTuner);
   const tuning = useAppSelector(selectTuning);
-  const answer = (name: 'newString' | 'thick' | 'thin'): ReactElement => (
+  const answer = (
+    name: 'newString' | 'slipped' | 'thick' | 'thin',
+  ): ReactElement => (
     <Answer
       label={t(`advice.answers.${name}`)}
       onPress={() => tuner.answer(name)}
@@ -49,6 +51,8 @@ function Answers({ advice }: { advice: Advice }): ReactElement | null {
           />
         </>
       );
+    case 'slipped':
+      return answer('slipped');
     case 'thickOrThin':
       return (
         <>
