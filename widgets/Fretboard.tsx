@@ -37,6 +37,8 @@ interface Props extends Omit<BoardSize, 'firstFret'>, BoardContent {
 
 /** An open course's ring, against a finger's dot. */
 const RING = 0.65;
+/** From an outer course to the neck's edge, in courses. */
+const EDGE = 0.3;
 
 const styles = StyleSheet.create({ board: { alignSelf: 'center' } });
 
@@ -63,7 +65,8 @@ export function Fretboard({
   const { gap, radius, bottom, xOf, yOf } = layout;
   const height = bottom + NAMES_HEIGHT;
   const across = (row: number): string =>
-    `M${xOf(-0.2)} ${row * rowHeight}H${xOf(4.2)}`;
+    `M${xOf(-EDGE)} ${row * rowHeight}H${xOf(4 + EDGE)}`;
+  const wood = `${across(1)}V${bottom}H${xOf(-EDGE)}Z`;
   const pair = (course: number): string =>
     [course - 0.07, course + 0.07]
       .map(string => `M${xOf(string)} ${rowHeight}V${bottom}`)
@@ -76,10 +79,17 @@ export function Fretboard({
     hollow: true,
     tone: 'outline',
   }));
-  const muted = marks.filter(({ fret }) => fret === MUTED);
-  const dots = [...openTargets, ...marks].filter(
-    ({ course }) => !muted.some(each => each.course === course),
-  );
+  // Of two marks in one place, the later shows. A muted course shares the open one's.
+  const shown = [
+    ...new Map(
+      [...openTargets, ...marks].map(mark => [
+        `${mark.course} ${Math.max(0, mark.fret)}`,
+        mark,
+      ]),
+    ).values(),
+  ];
+  const muted = shown.filter(({ fret }) => fret === MUTED);
+  const dots = shown.filter(({ fret }) => fret !== MUTED);
   const numbered = openNotes
     ? sequence(fretCount, firstFret)
     : [firstFret].filter(fret => fret > 1);
@@ -87,6 +97,7 @@ export function Fretboard({
   return (
     <View style={[styles.board, { width, height }]}>
       <Svg width={width} height={height}>
+        <Path d={wood} fill={theme.panel} />
         <Path
           d={sequence(fretCount + 1, 1)
             .map(across)

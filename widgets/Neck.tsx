@@ -7,7 +7,7 @@ import { fitBoard, NAMES_HEIGHT } from './boardLayout';
 import { Fretboard, type BoardContent } from './Fretboard';
 
 /** A neck whose rows would be lower than this makes its page scroll. */
-export const LOWEST_ROW = 36;
+export const LOWEST_ROW = 34;
 
 const styles = StyleSheet.create({
   space: { flexGrow: 1 },

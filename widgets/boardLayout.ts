@@ -42,5 +42,5 @@ export function fitBoard(
 ): { width: number; rowHeight: number } {
   const rowHeight = (space.height - NAMES_HEIGHT) / (fretCount + 1);
   const gap = Math.min(space.width / COLUMNS, 1.5 * rowHeight);
-  return { width: gap * COLUMNS, rowHeight: Math.min(rowHeight, 1.8 * gap) };
+  return { width: gap * COLUMNS, rowHeight: Math.min(rowHeight, 2.2 * gap) };
 }

@@ -1,9 +1,12 @@
-import type { Fingering } from '../model/theory/neck';
+import type { Fingering, Position } from '../model/theory/neck';
 import type { Mark } from './Fretboard';
 
 const FRETS_SHOWN = 5;
 
-export const WRONG_MARK = { tone: 'bad', label: '×', hollow: false } as const;
+/** Above the nut a cross would mean a muted course. */
+export function wrongMark({ course, fret }: Position): Mark {
+  return { course, fret, tone: 'bad', label: fret === 0 ? '!' : '×' };
+}
 
 /** A dot on each pressed course, and a ring on each open one. */
 export function shapeMarks(frets: readonly number[]): Mark[] {

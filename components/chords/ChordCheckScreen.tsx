@@ -10,7 +10,7 @@ import { Caption, Headline } from '../../Primitives';
 import { Announcement } from '../../widgets/Announcement';
 import { Button } from '../../widgets/Button';
 import type { Mark } from '../../widgets/Fretboard';
-import { gripBoard, WRONG_MARK } from '../../widgets/marks';
+import { gripBoard, wrongMark } from '../../widgets/marks';
 import { MicrophoneHelp } from '../../widgets/MicrophoneHelp';
 import { Neck } from '../../widgets/Neck';
 import { Screen } from '../../widgets/Screen';
@@ -56,7 +56,7 @@ export function ChordCheckScreen({
   const marks = board.marks.flatMap((mark, course): Mark[] => {
     const verdict = verdicts[course];
     if (verdict?.is === 'wrongFret' && isShown(verdict.fret)) {
-      return [mark, { course, fret: verdict.fret, ...WRONG_MARK }];
+      return [mark, wrongMark({ course, fret: verdict.fret })];
     }
     return [
       verdict

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { useNames } from '../../hooks/useNames';
 import { sequence } from '../../model/range';
 import { CHORD_TYPES, type Chord } from '../../model/theory/chords';
-import { spellPlainly } from '../../model/theory/spelling';
+import { everydayNames } from '../../model/theory/spelling';
 import { TOUCH_SIZE } from '../../Primitives';
 import { List } from '../../widgets/List';
 import { Touchable } from '../../widgets/Touchable';
@@ -14,16 +14,15 @@ const PICKERS = ['root', 'type'] as const;
 const ROOTS = sequence(12).map(root => ({ root }));
 const TYPES = CHORD_TYPES.map(type => ({ type }));
 
-const GAP = 2;
 const MARGIN = 8;
+const ROOT_COLUMNS = 6;
 
 const styles = StyleSheet.create({
-  // Two rows of roots and three of types. They scroll only where the diagrams would have no room.
-  pickers: { flexShrink: 1, height: 5 * TOUCH_SIZE + 3 * GAP + 2 * MARGIN },
+  // The pickers scroll only where the diagrams would have no room.
+  pickers: { flexShrink: 1 },
   keys: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: GAP,
     paddingHorizontal: MARGIN,
     paddingBottom: MARGIN,
   },
@@ -31,12 +30,14 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     height: TOUCH_SIZE,
+    borderWidth: 1,
     borderRadius: 4,
   },
-  root: { width: '15%' },
-  type: { width: '18%' },
-  rootName: { fontSize: 18, fontWeight: '500', textAlign: 'center' },
-  typeName: { fontSize: 16, fontWeight: '500', textAlign: 'center' },
+  name: {
+    fontWeight: '500',
+    fontVariant: ['lining-nums'],
+    textAlign: 'center',
+  },
 });
 
 interface KeyProps {
@@ -44,49 +45,64 @@ interface KeyProps {
   label: string;
   spoken?: string;
   checked: boolean;
+  columns: number;
+  fontSize: number;
   onPick(part: Partial<Chord>): void;
 }
 
-const Key = memo(({ part, label, spoken, checked, onPick }: KeyProps) => {
-  const theme = useTheme();
-  const picker = 'root' in part ? 'root' : 'type';
-  return (
-    <Touchable
-      rapid
-      role="radio"
-      aria-checked={checked}
-      aria-label={spoken}
-      style={[
-        styles.key,
-        styles[picker],
-        { backgroundColor: theme[checked ? 'accent' : 'panel'] },
-      ]}
-      onPress={() => onPick(part)}
-    >
-      <Text
-        maxFontSizeMultiplier={1.3}
+const Key = memo(
+  ({ part, label, spoken, checked, columns, fontSize, onPick }: KeyProps) => {
+    const theme = useTheme();
+    return (
+      <Touchable
+        rapid
+        role="radio"
+        aria-checked={checked}
+        aria-label={spoken}
         style={[
-          styles[`${picker}Name`],
-          { color: theme[checked ? 'page' : 'text'] },
+          styles.key,
+          {
+            width: `${99 / columns}%`,
+            borderColor: theme.page,
+            backgroundColor: theme[checked ? 'accent' : 'panel'],
+          },
         ]}
+        onPress={() => onPick(part)}
       >
-        {label}
-      </Text>
-    </Touchable>
-  );
-});
+        <Text
+          allowFontScaling={false}
+          style={[
+            styles.name,
+            { fontSize, color: theme[checked ? 'page' : 'text'] },
+          ]}
+        >
+          {label}
+        </Text>
+      </Touchable>
+    );
+  },
+);
 
 export const ChordPickers = memo(
   ({ chord, onPick }: { chord: Chord; onPick: KeyProps['onPick'] }) => {
     const { t } = useTranslation();
     const names = useNames();
+    const { width, fontScale } = useWindowDimensions();
+    // Large text gets wider keys, in a third row of types.
+    const fontSize = 15 * Math.min(fontScale, 1.2);
+    const keyWidth = Math.max(TOUCH_SIZE, 3.2 * fontSize);
+    const typeColumns = width - 2 * MARGIN >= 7 * keyWidth ? 7 : 5;
+    const rows =
+      ROOTS.length / ROOT_COLUMNS + Math.ceil(TYPES.length / typeColumns);
     const keys = {
       root: ROOTS.map(part => (
         <Key
           key={part.root}
           part={part}
-          label={names.note(spellPlainly(part.root))}
+          label={everydayNames(part.root).map(names.note).join('\n')}
           checked={part.root === chord.root}
+          columns={ROOT_COLUMNS}
+          fontSize={fontSize}
           onPick={onPick}
         />
       )),
@@ -97,12 +113,16 @@ export const ChordPickers = memo(
           label={t(`music.types.${part.type}.short`)}
           spoken={t(`music.types.${part.type}.name`)}
           checked={part.type === chord.type}
+          columns={typeColumns}
+          fontSize={fontSize}
           onPick={onPick}
         />
       )),
     };
     return (
-      <View style={styles.pickers}>
+      <View
+        style={[styles.pickers, { height: rows * TOUCH_SIZE + 2 * MARGIN }]}
+      >
         <List
           data={PICKERS}
           renderItem={({ item }): ReactElement => (

@@ -9,7 +9,7 @@ import { Body } from '../../Primitives';
 import { ChordDiagram } from '../../widgets/ChordDiagram';
 
 /** The chosen diagram's width, against each of the others'. */
-const ENLARGEMENT = 1.7;
+const ENLARGEMENT = 1.8;
 
 const styles = StyleSheet.create({
   shapes: {
@@ -56,7 +56,11 @@ export function ChordShapes({
             name={name}
             fingering={grip}
             width={(size.width * (shape === chosen ? ENLARGEMENT : 1)) / shares}
-            height={size.height}
+            height={
+              shape === chosen
+                ? size.height
+                : size.height / Math.sqrt(ENLARGEMENT)
+            }
             onPlay={() => {
               onChoose(shape);
               play(chordPerformance(grip.notes));

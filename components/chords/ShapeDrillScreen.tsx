@@ -12,7 +12,7 @@ import { gripsOf } from '../../model/theory/grips';
 import { MUTED, OPEN_FRETS, stringNotes } from '../../model/theory/neck';
 import { Caption } from '../../Primitives';
 import { Button } from '../../widgets/Button';
-import { shapeMarks, WRONG_MARK } from '../../widgets/marks';
+import { shapeMarks, wrongMark } from '../../widgets/marks';
 import { LOWEST_ROW, Neck } from '../../widgets/Neck';
 import { Screen } from '../../widgets/Screen';
 import { Verdict, VerdictSpace } from '../../widgets/Verdict';
@@ -128,7 +128,7 @@ export function ShapeDrillScreen({
         fretCount={12}
         marks={shapeMarks(frets).map(mark =>
           checked && faults?.wrongCourses.includes(mark.course)
-            ? { ...mark, ...WRONG_MARK }
+            ? wrongMark(mark)
             : { ...mark, tone: solved ? 'good' : 'accent' },
         )}
         onPress={position =>

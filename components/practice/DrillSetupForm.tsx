@@ -8,7 +8,7 @@ import { useLanguage, useNames } from '../../hooks/useNames';
 import type { DrillKind } from '../../model/drills';
 import type { Level } from '../../model/records/progress';
 import type { Chord } from '../../model/theory/chords';
-import { Body, Headline, Row } from '../../Primitives';
+import { Body, Caption, Headline, Row } from '../../Primitives';
 import { Button } from '../../widgets/Button';
 import { Icon } from '../../widgets/Icon';
 import { Screen } from '../../widgets/Screen';
@@ -57,7 +57,23 @@ export function DrillSetupForm({
   return (
     <Screen
       foot={
-        <Button main icon="play" label={t('common.start')} onPress={onStart} />
+        <>
+          {kind === 'strum' && (
+            <Caption $centred>
+              {[
+                options.rhythm.name,
+                t('music.bpm', { bpm: options.bpm }),
+                t('practice.level', { level: options.level }),
+              ].join(' · ')}
+            </Caption>
+          )}
+          <Button
+            main
+            icon="play"
+            label={t('common.start')}
+            onPress={onStart}
+          />
+        </>
       }
     >
       <Summary>
@@ -68,6 +84,13 @@ export function DrillSetupForm({
         <Headline $centred>
           {chords.map(chord => names.chord(chord)).join(' · ')}
         </Headline>
+      )}
+      {kind === 'strum' && (
+        <RhythmChoice
+          rhythm={options.rhythm}
+          bpm={options.bpm}
+          onChange={change}
+        />
       )}
       <LevelCards
         drillId={id}
@@ -85,13 +108,6 @@ export function DrillSetupForm({
           detail={t('practice.useMicrophoneDetail')}
           value={options.microphone}
           onChange={microphone => change({ microphone })}
-        />
-      )}
-      {kind === 'strum' && (
-        <RhythmChoice
-          rhythm={options.rhythm}
-          bpm={options.bpm}
-          onChange={change}
         />
       )}
       {TIMED.includes(kind) && (

@@ -15,7 +15,7 @@ const Pad = styled.View<{ $down: boolean }>`
   justify-content: center;
   border: 2px solid ${({ theme }) => theme.accent};
   border-radius: 4px;
-  background-color: ${({ theme, $down }) => ($down ? theme.panel : theme.page)};
+  background-color: ${({ theme, $down }) => ($down ? theme.accent : theme.panel)};
 `;
 
 /** Logs the moment that each finger lands while a performance runs. */
@@ -46,8 +46,10 @@ export function TapPad({ log }: { log: StrokeLog }): ReactElement {
       onResponderEnd={() => setDown(false)}
       onResponderTerminate={() => setDown(false)}
     >
-      <Icon name="gesture-tap" tone="accent" size={48} />
-      <Strong selectable={false}>{t('practice.tapHere')}</Strong>
+      <Icon name="gesture-tap" tone={down ? 'page' : 'accent'} size={72} />
+      <Strong $tone={down ? 'page' : 'text'} selectable={false}>
+        {t('practice.tapHere')}
+      </Strong>
     </Pad>
   );
 }

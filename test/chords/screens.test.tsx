@@ -16,7 +16,7 @@ test('a tuning of the player’s own has its own grips, and a tap plays one', as
   );
   await openFromMore('Chords');
   await press('A', 'radio');
-  shows('Tuning: Mío');
+  shows('A C♯ E · Tuning: Mío');
   await press('Play A. Index finger: course 5, fret 2.');
   await settle(100);
   expect(sound.played()).toHaveLength(10);
@@ -78,8 +78,8 @@ test('the shape drill names missing and foreign notes, and takes any correct voi
   await press('Check');
   shows('Missing: G. Not in the chord: A.');
   expect(
-    screen.getAllByText('×', { includeHiddenElements: true }),
-  ).toHaveLength(1);
+    screen.getAllByText(/^[×!]$/, { includeHiddenElements: true }),
+  ).toHaveLength(2);
   await press('Course 5, fret 9');
   await press('Course 2, fret 10');
   await press('Check');

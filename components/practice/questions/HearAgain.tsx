@@ -11,8 +11,8 @@ import { Icon } from '../../../widgets/Icon';
 import { Touchable } from '../../../widgets/Touchable';
 
 const Space = styled(Touchable)`
-  flex-grow: 1;
-  min-height: 88px;
+  flex-grow: 2;
+  min-height: 104px;
 `;
 
 const Middle = styled(Overlay)`
@@ -31,7 +31,7 @@ const Ring = styled.View<{ $size: number; $lit: boolean }>`
   background-color: ${({ theme, $lit }) => ($lit ? theme.accent : theme.page)};
 `;
 
-const LABEL_HEIGHT = 40;
+const LABEL_HEIGHT = 56;
 const LARGEST_RING = 200;
 
 /** Plays each new `sound` once, and again on request. A `large` one fills the page's spare room. */

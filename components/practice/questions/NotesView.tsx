@@ -7,7 +7,7 @@ import { fixedPerformance } from '../../../model/playback/performance';
 import { pluckCourses } from '../../../model/synthesis/strokes';
 import type { Position } from '../../../model/theory/neck';
 import type { Mark } from '../../../widgets/Fretboard';
-import { WRONG_MARK } from '../../../widgets/marks';
+import { wrongMark } from '../../../widgets/marks';
 import { Neck } from '../../../widgets/Neck';
 import { NotesPrompt } from './NotesPrompt';
 import type { QuestionProps } from './props';
@@ -67,7 +67,7 @@ export function NotesView({
             .flatMap(placesOf)
             .map((mark): Mark => ({ ...mark, tone: 'good', hollow: true })),
           ...found.map((position, i) => named(notes[i], position)),
-          ...(wrongPlace ? [{ ...wrongPlace, ...WRONG_MARK }] : []),
+          ...(wrongPlace ? [wrongMark(wrongPlace)] : []),
         ]}
         onPress={tap}
       />

@@ -8,7 +8,6 @@ import type { Strings } from '../../../model/theory/tuning';
 import { Caption, Fill, Row } from '../../../Primitives';
 import { MessageBox } from '../../../widgets/MessageBox';
 import { PlayButton } from '../../../widgets/PlayButton';
-import { StrumGrid } from '../../../widgets/StrumGrid';
 import { BarMarks } from './BarMarks';
 
 interface Props {
@@ -32,7 +31,15 @@ export function TimedMarks({
     <>
       <Row>
         <Fill>
-          <StrumGrid grid={question.grid} />
+          <MessageBox
+            tone={allRight ? 'good' : wrongTone}
+            title={
+              bars.length > 1
+                ? t('practice.barsRight', { correct, outOf: bars.length })
+                : verdict
+            }
+            detail={t(`practice.lean.${lean}`, { ms })}
+          />
         </Fill>
         <PlayButton
           iconOnly
@@ -45,16 +52,7 @@ export function TimedMarks({
           }
         />
       </Row>
-      <MessageBox
-        tone={allRight ? 'good' : wrongTone}
-        title={
-          bars.length > 1
-            ? t('practice.barsRight', { correct, outOf: bars.length })
-            : verdict
-        }
-        detail={t(`practice.lean.${lean}`, { ms })}
-      />
-      <BarMarks bars={bars} />
+      <BarMarks grid={question.grid} bars={bars} />
       {bars.some(bar => bar.forgiven) && (
         <Caption $centred>{t('practice.forgiven')}</Caption>
       )}

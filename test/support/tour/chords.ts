@@ -10,6 +10,7 @@ export async function chords(steps: Steps): Promise<void> {
     await visit(t('chords.fingersOf', { shape: 1 }), 'Fingering', () =>
       press(t('chords.nextFinger')),
     );
+    await visitScreen('ChordCheck');
     await visitScreen('ShapeDrill', () => press(t('common.check')));
   });
 }
