@@ -16,6 +16,8 @@ import { Fill } from '../Primitives';
 import { MoreBelow } from './Scrolling';
 
 const ROWS_MAY_SHIFT = { disabled: true };
+/** Left alone, it fills the screen two rows at a time, with a layout after each pair. */
+const SCREENFUL = { initialDrawBatchSize: 12 };
 
 interface Props<Item> extends FlashListProps<Item> {
   /** What the rows answer, such as a search. The list returns to its top when this changes. */
@@ -48,6 +50,7 @@ export function List<Item>(props: Props<Item>): ReactElement {
         ref={list}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={ROWS_MAY_SHIFT}
+        overrideProps={SCREENFUL}
         {...committed}
         {...watchers}
       />

@@ -16,13 +16,15 @@ function enlargeText() {
 function layoutFaults() {
   const scope =
     document.querySelector('[role=dialog]') ?? document.querySelector('#root');
-  const inFront = element => element.checkVisibility();
+  const inFront = element =>
+    element.checkVisibility({ visibilityProperty: true });
   const faults = [];
   const texts = document.createTreeWalker(scope, NodeFilter.SHOW_TEXT);
   while (texts.nextNode()) {
     const { parentElement: holder, data } = texts.currentNode;
     const scrollsSideways =
-      holder.closest('[role=radiogroup]')?.offsetWidth > innerWidth;
+      holder.closest('[role=radiogroup],[data-testid=grips]')?.scrollWidth >
+      innerWidth;
     for (const word of inFront(holder) && !scrollsSideways
       ? data.matchAll(/[^\s/–-]+/g)
       : []) {
