@@ -8,6 +8,7 @@ import { Announcement } from '../../widgets/Announcement';
 
 export const LINE_HEIGHT = 68;
 const LINE_MARGINS = 16;
+const TEXT_HEIGHT = LINE_HEIGHT - 6;
 /** Of the headline and the detail, largest first. */
 const SIZES = [
   [24, 16],
@@ -41,14 +42,13 @@ export function FittedWords({
   beside = 0,
   tones,
 }: Props & { tones: [Tone, Tone] }): ReactElement {
-  const width =
-    Math.min(useWindowDimensions().width, CONTENT_WIDTH) -
-    LINE_MARGINS -
-    beside;
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, CONTENT_WIDTH) - LINE_MARGINS - beside;
   const sizes = SIZES.find(
     ([large, small]) =>
-      heightOf(headline, large, width) + heightOf(detail, small, width) <=
-      LINE_HEIGHT,
+      heightOf(headline, fontScale * large, room) +
+        heightOf(detail, fontScale * small, room) <=
+      TEXT_HEIGHT,
   );
   const [headlineType, detailType] = (sizes ?? SIZES[SIZES.length - 1]).map(
     fontSize => ({ fontSize, lineHeight: LEADING * fontSize }),

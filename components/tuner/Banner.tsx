@@ -19,6 +19,7 @@ export const Line = styled(Row)`
 export const Answer = styled(Button).attrs({ compact: true })`
   min-width: 64px;
   max-width: 96px;
+  padding: 4px 6px;
 `;
 
 const Frame = styled(Row)<{ $tone: Tone }>`

@@ -64,7 +64,7 @@ const TuningButton = memo(() => {
       onPress={() => navigation.navigate('Tunings')}
     >
       <Row>
-        <Strong numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Strong numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {name[useLanguage()]}
         </Strong>
         <Icon name="chevron-down" size={22} tone="accent" />

@@ -25,7 +25,7 @@ const TAPERS = { cents: [7.5, 3], otherCents: [2.6, 2.2] };
 
 /** Fill and outline. */
 const INKS = {
-  idle: ['page', 'text'],
+  idle: ['page', 'dim'],
   resting: ['dim', 'page'],
   live: ['text', 'page'],
   holding: ['text', 'page'],

@@ -17,7 +17,8 @@ const LOOKS = {
   idle: { icon: 'microphone-outline', tone: 'dim' },
   low: { icon: 'music-accidental-flat', tone: 'text' },
   high: { icon: 'music-accidental-sharp', tone: 'text' },
-  unsure: { icon: 'approximately-equal', tone: 'text' },
+  twoStrings: { icon: 'approximately-equal', tone: 'text' },
+  uncounted: { icon: 'restore', tone: 'dim' },
   holding: { icon: 'timer-sand', tone: 'waiting' },
   inTune: { icon: 'check-bold', tone: 'good' },
 } as const;
@@ -47,7 +48,7 @@ export const Readings = memo(({ readout, dial, crowded }: Props) => {
   const far = useLivePart(readout, now => Math.abs(now?.cents ?? 0) >= 99.5);
   const tone = resting ? 'dim' : LOOKS[glance].tone;
   const { scale, left, right } = dial;
-  const [large, word, small] = [46 * scale, 8 + 12 * scale, 8 + 7 * scale];
+  const [large, word, small] = [46 * scale, 8 + 10.5 * scale, 8 + 7 * scale];
   const corner = { top: 12 * scale - 4, flexDirection: 'row' } as const;
 
   return (

@@ -44,7 +44,7 @@ export function dialGeometry(size: Size, withTrace: boolean): DialGeometry {
   const sideHeight = 80 * scale;
   const side = {
     top: height - sideHeight - 10 * scale * scale,
-    width: width / 2 - hubRadius - 2 * MARGIN,
+    width: width / 2 - hubRadius - MARGIN - 6,
     height: sideHeight,
   };
   return {

@@ -1,8 +1,9 @@
 import type { Readout } from '../../../model/tuner/Needle';
 import { IN_TUNE_CENTS, isInBand } from '../../../model/tuner/SettleTimer';
 
-/** What the dial says from across the room. `unsure` is inside the band, with no second being counted. */
-export type Glance = 'idle' | 'low' | 'high' | 'unsure' | 'holding' | 'inTune';
+/** What the dial says from across the room. `uncounted` is inside the band, with no second being counted. */
+export type Glance =
+  'idle' | 'low' | 'high' | 'twoStrings' | 'uncounted' | 'holding' | 'inTune';
 
 /** Where each step of the scale begins, in cents either side of the note. */
 export const STEPS = [IN_TUNE_CENTS, 10, 20];
@@ -11,12 +12,12 @@ export function glanceOf(readout: Readout | null): Glance {
   if (readout === null) {
     return 'idle';
   }
-  const { state, cents } = readout;
+  const { state, cents, withheld } = readout;
   if (state === 'holding' || state === 'inTune') {
     return state;
   }
   if (isInBand(cents)) {
-    return 'unsure';
+    return withheld === 'twoStrings' ? withheld : 'uncounted';
   }
   return cents < 0 ? 'low' : 'high';
 }

@@ -28,7 +28,13 @@ interface Props {
   /** Lowest first. */
   cents: number[];
   verdict: StrumVerdict | 'pending';
-  measures: { width: number; height: number; reach: number; lettering: number };
+  measures: {
+    width: number;
+    height: number;
+    reach: number;
+    lettering: number;
+    nameSize: number;
+  };
 }
 
 /** One note, with a mark for each of its strings that could be told apart. */
@@ -36,13 +42,14 @@ export function StrumColumn({
   name,
   cents,
   verdict,
-  measures: { width, height, reach, lettering },
+  measures: { width, height, reach, lettering, nameSize },
 }: Props): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const tone = TONES[verdict];
   const [x, middle] = [width / 2, height / 2];
   const inset = 0.07 * width;
+  const thickness = 3 + reach / 12;
   const yOf = (value: number): number => middle - reach * placeOf(value);
   const furthest = [
     ...cents.slice(0, 1).filter(value => value < -IN_TUNE_CENTS),
@@ -83,7 +90,7 @@ export function StrumColumn({
             testID="strum-mark"
             d={`M${0.26 * width} ${yOf(value)}H${0.74 * width}`}
             stroke={theme[TONES[verdictOf([value])]]}
-            strokeWidth={3 + reach / 12}
+            strokeWidth={thickness}
             strokeLinecap="round"
           />
         ))}
@@ -91,7 +98,10 @@ export function StrumColumn({
       {furthest.map(value => (
         <DrawingLabel
           key={value}
-          at={[x, yOf(value) - Math.sign(value) * 0.75 * lettering]}
+          at={[
+            x,
+            yOf(value) - Math.sign(value) * (0.55 * lettering + thickness / 2),
+          ]}
           size={0.9 * lettering}
           tone={TONES[verdictOf([value])]}
           text={signed(value)}
@@ -116,7 +126,7 @@ export function StrumColumn({
         </Overlay>
       )}
       <Lettering
-        $size={lettering}
+        $size={nameSize}
         $tone={verdict === 'fine' ? 'text' : tone}
         style={{ lineHeight: 1.5 * lettering }}
       >

@@ -38,11 +38,12 @@ export function StrumColumns({ size, tuning, strum }: Props): ReactElement {
   const labels = notes.map(({ strings }) => names.string(tuning, strings[0]));
   const width = size.width - 2 * MARGIN;
   const columnWidth = (width - GRID_MARGIN) / notes.length;
-  const longest = Math.max(3, ...labels.map(label => label.length));
+  const longest = Math.max(...labels.map(label => label.length));
   const lettering = Math.min(
     clamp(size.height / 10, { min: 18, max: 34 }),
-    (1.6 * columnWidth) / (longest + 0.6),
+    0.42 * columnWidth,
   );
+  const nameSize = Math.min(lettering, (1.75 * columnWidth) / longest);
   const height = size.height - MARGIN - 1.5 * lettering;
   // A value is written beyond its mark, so the scale stops short of the ends.
   const reach = height / 2 - 1.3 * lettering;
@@ -57,7 +58,13 @@ export function StrumColumns({ size, tuning, strum }: Props): ReactElement {
             name={labels[i]}
             cents={note.cents}
             verdict={pending ? 'pending' : note.verdict}
-            measures={{ width: columnWidth, height, reach, lettering }}
+            measures={{
+              width: columnWidth,
+              height,
+              reach,
+              lettering,
+              nameSize,
+            }}
           />
         ))}
       </Columns>
