@@ -1,10 +1,10 @@
-import type { Records } from '../records';
+import type { LessonProgress } from '../records/progress';
 import type { Lesson } from './lesson';
 
 /** The first lesson still to do after the one completed last, and then any that was skipped. */
 export function nextLesson(
   lessons: Lesson[],
-  progress: Records['lessonProgress'],
+  progress: LessonProgress[],
 ): Lesson | undefined {
   const times = new Map(
     progress.map(({ lessonId, completedAt }) => [
