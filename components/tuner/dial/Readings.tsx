@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ViewStyle } from 'react-native';
 import { oneDecimal, signed } from '../../../formatters/numbers';
 import { useLivePart } from '../../../hooks/services';
 import { useSetting } from '../../../hooks/store';
@@ -9,6 +10,7 @@ import type { Readout } from '../../../model/tuner/Needle';
 import { Lettering, Overlay } from '../../../Primitives';
 import type { Live } from '../../../services/Live';
 import { Icon } from '../../../widgets/Icon';
+import type { Box } from '../box';
 import type { DialGeometry } from './geometry';
 import { glanceOf } from './glance';
 
@@ -28,6 +30,11 @@ interface Props {
   dial: DialGeometry;
   /** The trace has the left corner, so its word goes under the cents. */
   crowded: boolean;
+}
+
+/** Phones cut off text that is taller than its box, and their fonts differ. */
+function atLeast({ height, ...box }: Box): ViewStyle {
+  return { ...box, minHeight: height };
 }
 
 /** Bare text: all that renders with the frames. */
@@ -69,14 +76,14 @@ export const Readings = memo(({ readout, dial, crowded }: Props) => {
         </Lettering>
       </Overlay>
       {!crowded && (
-        <Overlay style={left}>
+        <Overlay style={atLeast(left)}>
           <Icon name={LOOKS[glance].icon} tone={tone} size={1.1 * large} />
           <Lettering $size={word} $tone={tone}>
             {t(`tuner.glance.${glance}`)}
           </Lettering>
         </Overlay>
       )}
-      <Overlay style={right}>
+      <Overlay style={atLeast(right)}>
         <Lettering
           testID="cents"
           $size={far ? 0.75 * large : large}

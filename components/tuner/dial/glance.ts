@@ -12,10 +12,12 @@ export function glanceOf(readout: Readout | null): Glance {
   if (readout === null) {
     return 'idle';
   }
-  const { state, cents, withheld } = readout;
+  const { state, withheld } = readout;
   if (state === 'holding' || state === 'inTune') {
     return state;
   }
+  // The damped needle is still in the band for a moment after the note has left it.
+  const cents = isInBand(readout.cents) ? readout.rawCents : readout.cents;
   if (isInBand(cents)) {
     return withheld === 'twoStrings' ? withheld : 'uncounted';
   }
