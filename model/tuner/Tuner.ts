@@ -4,6 +4,8 @@ import { PitchDetector } from '../hearing/PitchDetector';
 import { midiOfHz } from '../theory/pitch';
 import { partnerOf } from '../theory/tuning';
 import { NEEDLE_CENTS, PLUCK, isQuestion, type Advice } from './advice';
+import { ChimeFilter } from './ChimeFilter';
+import { stringToFollow, tickedTwin } from './following';
 import { Guide } from './Guide';
 import { withMeasure, withStrum } from './marks';
 import { Needle, type Readout } from './Needle';
@@ -14,12 +16,8 @@ import { isOnTrail, read, type Reading } from './reading';
 import { isAllTuned, needsTick, withTick, type TunerSession } from './session';
 import { SettleTimer } from './SettleTimer';
 import { StringInHand, type Answer } from './StringInHand';
-import { NEAR_SEMITONES, stringToFollow } from './strings';
 import type { StrumCheck } from './strum';
 import { StrumWatch } from './StrumWatch';
-import { ChimeFilter } from './ChimeFilter';
-
-const FOLLOW_SEMITONES = 1;
 
 export interface TunerSetup extends OpenStrings {
   followPluck: boolean;
@@ -171,30 +169,18 @@ export class Tuner {
   }
 
   private follow(midi: number, { atMs }: Hearing): void {
-    const { pluck, session, inHand, setup } = this;
+    const { pluck, setup } = this;
     if (!pluck.isNote || pluck.movedSelection !== undefined) {
       return;
     }
-    const free =
-      (setup.followPluck || isAllTuned(session)) &&
-      !inHand.chosen &&
-      !inHand.trail.leadsTo(midi);
-    const reach = setup.followPluck ? FOLLOW_SEMITONES : NEAR_SEMITONES;
-    const selected = free
-      ? stringToFollow(midi, setup.midi, session, reach)
-      : null;
+    const selected = stringToFollow(midi, setup.followPluck, this.situation);
     pluck.movedSelection = selected !== null;
-    if (selected === null) {
-      return;
-    }
-    this.takeUp({ ...session, selected });
-    // It may be a ticked string on the same note, and so may the plucks that follow without a pause.
-    const note = setup.midi[selected];
-    const twin = setup.midi.findIndex(
-      (each, string) => each === note && !needsTick(session, string),
-    );
-    if (twin >= 0 && needsTick(session, selected)) {
-      this.run = new PluckRun(twin, note, pluck, atMs);
+    if (selected !== null) {
+      this.takeUp({ ...this.session, selected });
+      const twin = tickedTwin(this.situation);
+      if (twin !== null) {
+        this.run = new PluckRun(twin, setup.midi[twin], pluck, atMs);
+      }
     }
   }
 

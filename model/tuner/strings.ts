@@ -27,25 +27,3 @@ export function nearestString(
   );
   return claims.indexOf(Math.max(...claims));
 }
-
-/** The string that a pluck takes the selection to, if it is not there already. */
-export function stringToFollow(
-  heardMidi: number,
-  tuning: readonly number[],
-  session: TunerSession,
-  reach: number,
-): number | null {
-  const { selected } = session;
-  const string = nearestString(heardMidi, tuning, session, reach);
-  if (string === null || tuning[string] === tuning[selected]) {
-    return null;
-  }
-  const caughtTunedPartner =
-    courseOf(string) === courseOf(selected) &&
-    needsTick(session, selected) &&
-    !needsTick(session, string);
-  const betweenTheTwo =
-    Math.abs(heardMidi - tuning[string]) > NEAR_SEMITONES &&
-    Math.abs(heardMidi - tuning[selected]) <= reach + NEAR_SEMITONES;
-  return caughtTunedPartner || betweenTheTwo ? null : string;
-}

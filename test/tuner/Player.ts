@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import { guidanceLine } from '../../formatters/guidance';
 import { noteNames } from '../../formatters/notes';
 import { createTranslator } from '../../locales';
@@ -85,6 +86,7 @@ export class Player extends Ear {
   /** Every line and arrow shown so far. */
   readonly lines = new Set<string>();
   readonly turns = new Set<string>();
+  private seen = null;
 
   constructor(
     selected,
@@ -136,6 +138,7 @@ export class Player extends Ear {
   }
 
   forget() {
+    this.seen = null;
     this.lines.clear();
     this.turns.clear();
     return this;
@@ -187,7 +190,11 @@ export class Player extends Ear {
   }
 
   private look() {
-    this.lines.add(this.says());
+    const { advice, strum, session } = this.tuner.view;
+    if (!shallowEqual(this.seen, { advice, strum, session })) {
+      this.seen = { advice, strum, session };
+      this.lines.add(this.says());
+    }
     if (this.turn) {
       this.turns.add(this.turn);
     }
