@@ -36,7 +36,11 @@ const TAB_OPTIONS: BottomTabNavigationOptions = {
   headerShown: false,
   tabBarButton: renderTab,
   tabBarStyle: { borderTopWidth: 0, elevation: 0 },
-  tabBarLabelStyle: { fontFamily: 'System', fontSize: 13 },
+  tabBarLabelStyle: {
+    fontFamily: 'System',
+    fontSize: 13,
+    fontVariant: ['lining-nums'],
+  },
   tabBarAllowFontScaling: false,
 };
 

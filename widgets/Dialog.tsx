@@ -1,16 +1,32 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import {
+  Modal,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { Headline, Panel, Wrap } from '../Primitives';
+import { useMoreBelow } from '../hooks/useMoreBelow';
+import { Fill, Headline, Panel, Wrap } from '../Primitives';
 import { Button } from './Button';
+import { MoreBelow } from './Scrolling';
 
 const Backdrop = styled.KeyboardAvoidingView`
   flex: 1;
   background-color: ${({ theme }) => theme.scrim};
 `;
 
+const Middle = styled(Fill)`
+  align-items: center;
+  justify-content: center;
+  padding: 16px;
+`;
+
 const Card = styled(Panel)`
+  flex-shrink: 1;
   width: 100%;
   max-width: 360px;
   gap: 16px;
@@ -18,12 +34,8 @@ const Card = styled(Panel)`
 `;
 
 const styles = StyleSheet.create({
-  middle: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: 16,
-  },
+  shrinking: { flexShrink: 1 },
+  content: { gap: 16 },
 });
 
 interface Props {
@@ -33,6 +45,7 @@ interface Props {
   onClose(): void;
 }
 
+/** Its buttons stay in view while the rest scrolls. */
 export function Dialog({
   title,
   confirm,
@@ -40,8 +53,15 @@ export function Dialog({
   children,
 }: PropsWithChildren<Props>): ReactElement {
   const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const [more, watchers] = useMoreBelow({});
+  const { width, height } = useWindowDimensions();
   return (
     <Modal
+      // On iOS a modal would otherwise turn a sideways screen upright.
+      supportedOrientations={
+        width > height ? ['portrait', 'landscape'] : undefined
+      }
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -49,15 +69,22 @@ export function Dialog({
       onRequestClose={onClose}
     >
       <Backdrop behavior="padding">
-        <ScrollView
-          contentContainerStyle={styles.middle}
-          keyboardShouldPersistTaps="handled"
-        >
+        <Middle style={{ marginTop: top, marginBottom: bottom }}>
           <Card>
-            <Headline role="heading" $centred>
-              {title}
-            </Headline>
-            {children}
+            <View style={styles.shrinking}>
+              <ScrollView
+                contentContainerStyle={styles.content}
+                keyboardShouldPersistTaps="handled"
+                scrollEventThrottle={16}
+                {...watchers}
+              >
+                <Headline role="heading" $centred>
+                  {title}
+                </Headline>
+                {children}
+              </ScrollView>
+              {more && <MoreBelow />}
+            </View>
             <Wrap>
               <Button
                 grow
@@ -76,7 +103,7 @@ export function Dialog({
               )}
             </Wrap>
           </Card>
-        </ScrollView>
+        </Middle>
       </Backdrop>
     </Modal>
   );

@@ -33,16 +33,18 @@ const DRAWINGS = {
 
 export function MenuDrawing({
   name,
+  size,
 }: {
   name: keyof typeof DRAWINGS;
+  size: number;
 }): ReactElement {
   const { outline, text, accent } = useTheme();
   const { faint, line, solid } = DRAWINGS[name];
   return (
     <Svg
       aria-hidden
-      width={88}
-      height={88}
+      width={size}
+      height={size}
       viewBox="0 0 96 96"
       fill="none"
       strokeLinecap="round"

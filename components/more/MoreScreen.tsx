@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import { Caption, Fill, Headline } from '../../Primitives';
+import { Caption, Fill, Headline, Strong } from '../../Primitives';
 import { Card } from '../../widgets/Card';
 import { Screen } from '../../widgets/Screen';
 import type { ScreenProps } from '../routes';
 import { MenuDrawing } from './MenuDrawing';
 
 const ENTRIES = ['Chords', 'Simulation', 'Tools', 'Settings'] as const;
+const NARROW = 375;
 
 const Entry = styled(Card)`
   flex-grow: 1;
@@ -19,15 +21,16 @@ const Entry = styled(Card)`
 
 export function MoreScreen({ navigation }: ScreenProps<'Menu'>): ReactElement {
   const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(width / 4, height / 7);
+  const Name = width < NARROW ? Strong : Headline;
   return (
     <Screen>
       {ENTRIES.map(name => (
         <Entry key={name} onPress={() => navigation.navigate(name)}>
-          <MenuDrawing name={name} />
+          <MenuDrawing name={name} size={size} />
           <Fill>
-            <Headline numberOfLines={1} adjustsFontSizeToFit>
-              {t(`screens.${name}`)}
-            </Headline>
+            <Name maxFontSizeMultiplier={1.3}>{t(`screens.${name}`)}</Name>
             <Caption>{t(`menu.${name}`)}</Caption>
           </Fill>
         </Entry>
