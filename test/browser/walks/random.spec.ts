@@ -47,7 +47,7 @@ function tapOne([choice, tabChance]) {
       : '[role=button],[role=radio],[role=switch],[role=checkbox]';
   const controls = [...scope.querySelectorAll(roles)].filter(
     each =>
-      each.checkVisibility() &&
+      each.checkVisibility({ visibilityProperty: true }) &&
       !each.closest('[aria-hidden=true]') &&
       (each.dataset.testid !== 'fret' || tabChance > 0.6),
   );
