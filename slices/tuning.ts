@@ -27,12 +27,6 @@ export const resetTicks = (): AppThunk => (dispatch, getState) => {
   dispatch(sessionChanged(freshSession(selectTuning(getState()).id)));
 };
 
-export const selectString =
-  (selected: number): AppThunk =>
-  (dispatch, getState) => {
-    dispatch(sessionChanged({ ...selectSession(getState()), selected }));
-  };
-
 export const chooseTuning =
   (tuningId: string): AppThunk =>
   dispatch => {

@@ -4,7 +4,8 @@ import { sequence } from '../model/range';
 import { favourites, stringChanges } from '../slices/lists';
 import { settingsChanged } from '../slices/settings';
 import { recordsReplaced } from '../slices/store';
-import { selectSession, selectString, selectTuning } from '../slices/tuning';
+import { sessionChanged } from '../slices/tunerSession';
+import { selectSession, selectTuning } from '../slices/tuning';
 import fixture from './fixtures/store-v1.json';
 import { fakePorts } from './support/fakePorts';
 import { startServices, wait } from './support/services';
@@ -169,7 +170,9 @@ test('changes made while a key was unreadable join what it held', async () => {
   );
   const { store, storage } = await startServices(ports);
   store.dispatch(settingsChanged({ theme: 'light' }));
-  store.dispatch(selectString(5));
+  store.dispatch(
+    sessionChanged({ ...selectSession(store.getState()), selected: 5 }),
+  );
   store.dispatch(
     favourites.saved({ songId: 'vidalita', addedAt: new Date().toISOString() }),
   );

@@ -1,12 +1,23 @@
 import { Scene } from '../support/signals';
-import { expect, openFromMore, radio, tab, test, text } from './fixtures';
+import { FILLED } from '../support/tour';
+import {
+  button,
+  expect,
+  openFromMore,
+  radio,
+  tab,
+  test,
+  text,
+} from './fixtures';
 
 function watchTabBar() {
   window.tabBarColours = new Set();
   new MutationObserver(() => {
     const bar = document.querySelector('[role=tablist]');
     if (bar) {
-      window.tabBarColours.add(getComputedStyle(bar).backgroundColor);
+      window.tabBarColours.add(
+        getComputedStyle(bar.parentElement).backgroundColor,
+      );
     }
   }).observe(document, { subtree: true, childList: true, attributes: true });
 }
@@ -33,10 +44,63 @@ test('settings take effect at once, and a restart paints them from its first fra
     'rgb(221, 221, 221)',
   ]);
   await page.emulateMedia({ colorScheme: 'dark' });
-  await expect(page.getByRole('tablist')).toHaveCSS(
+  await expect(page.getByRole('tablist').locator('..')).toHaveCSS(
     'background-color',
     'rgb(34, 34, 34)',
   );
+});
+
+const storedIn = page =>
+  page.evaluate(() =>
+    Object.fromEntries(
+      Object.entries(localStorage)
+        .filter(([key]) => /^clavija\.\w+\.v\d$/.test(key))
+        .map(([key, value]) => [key.split('.')[1], JSON.parse(value)]),
+    ),
+  );
+
+async function chooseBackup(page, file) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Restore a backup').click();
+  await (await chooser).setFiles(file);
+}
+
+test('a backup made in one browser restores whole in a new one', async ({
+  open,
+}) => {
+  const old = await open({
+    stored: { ...FILLED, settings: { ...FILLED.settings, language: 'en' } },
+  });
+  await openFromMore(old, 'Settings');
+  const download = old.waitForEvent('download');
+  await button(old, 'Save a backup').click();
+  const backup = await download;
+  expect(backup.suggestedFilename()).toMatch(/^clavija-\d{4}-\d\d-\d\d\.json$/);
+
+  const page = await open();
+  await openFromMore(page, 'Settings');
+  await chooseBackup(page, {
+    name: 'video.mp4',
+    mimeType: 'video/mp4',
+    buffer: Buffer.alloc(20_000_001),
+  });
+  await expect(text(page, /^That file is over 20 MB/)).toBeVisible();
+  await button(page, 'Close').click();
+
+  await chooseBackup(page, await backup.path());
+  await expect(page.getByRole('dialog')).toContainText('Your tunings2');
+  expect(await storedIn(page)).toEqual({});
+  await button(page, 'Restore').click();
+  await expect(text(page, 'Backup restored')).toBeVisible();
+  await page.reload();
+  await expect(text(page, 'Temple del abuelo')).toBeVisible();
+  const before = await storedIn(old);
+  expect({ recordings: [], ...(await storedIn(page)) }).toMatchObject({
+    ...before,
+    recordings: [],
+    settings: { ...before.settings, tapDelayMs: 0 },
+    tunerSession: { tuned: Array(10).fill(false) },
+  });
 });
 
 for (const [reducedMotion, moves] of [
