@@ -1,18 +1,19 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
+import type { RouteName } from '../components/routes';
 import { renderHeader } from './Header';
 
 /** The player taps in time or strums here, so no swipe leaves the screen. */
-const PLAYED_ON: string[] = [
+const PLAYED_ON: RouteName[] = [
   'Drill',
   'TapDelay',
   'Simulation',
   'Metronome',
   'Stand',
 ];
-const TURNING: string[] = ['Simulation', 'Stand'];
+const TURNING: RouteName[] = ['Simulation', 'Stand'];
 
-export function optionsOf(name: string): NativeStackNavigationOptions {
+export function optionsOf(name: RouteName): NativeStackNavigationOptions {
   const upright =
     !TURNING.includes(name) && !(Platform.OS === 'ios' && Platform.isPad);
   return {

@@ -124,6 +124,15 @@ test.each([
   expect(selectSession(here.state()).tuned[0]).toBe(stands);
 });
 
+test('a backup goes through the migrations: its starred retired song arrives as the player’s own', async () => {
+  const old = await phone(released);
+  const text = edited(file => delete file.records.ownSongs)(await old.save());
+  const here = await phone();
+  await here.restore(text);
+  expect(here.state().ownSongs).not.toEqual([]);
+  expect(here.state().ownSongs).toEqual(old.state().ownSongs);
+});
+
 test('a damaged item is left out and reported, and lost settings leave this phone’s', async () => {
   const text = edited(({ records }) => {
     records.customTunings.value[0].midi = [1];

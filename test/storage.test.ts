@@ -288,3 +288,17 @@ describe('at a list’s limit', () => {
     );
   });
 });
+
+test('a migration waits while a key is unreadable, so it overwrites nothing there', async () => {
+  const ports = fakePorts(filled);
+  ports.storage.read.mockImplementation(async key =>
+    key === keyOf('ownSongs')
+      ? Promise.reject(new Error('busy'))
+      : (ports.storage.values.get(key) ?? null),
+  );
+  const { store } = await startServices(ports);
+  expect(store.getState().ownSongs).toEqual([]);
+  expect(
+    (await startServices(fakePorts(filled))).store.getState().ownSongs,
+  ).not.toEqual([]);
+});

@@ -91,6 +91,10 @@ for (const area of AREAS) {
       let count = 0;
       const look = async screen => {
         await page.waitForTimeout(200);
+        await page.evaluate(
+          () =>
+            new Promise(idle => requestIdleCallback(idle, { timeout: 2000 })),
+        );
         await page.evaluate(enlargeText);
         await page.screenshot({
           path: `build/screens/${width}/${area}-${String(++count).padStart(2, '0')}-${screen}.png`,
