@@ -123,7 +123,7 @@
         >
       </fieldset>
       <fieldset id="strings">
-        <legend>Virtual charango: cents from the app’s tuning</legend>
+        <legend>Virtual charango, and its cents off</legend>
       </fieldset>
       <fieldset id="pairs">
         <legend>Both strings of a course</legend>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import type { Wording } from '../../formatters/tunerWords';
 import type { Tone } from '../../Palettes';
@@ -42,7 +43,8 @@ export function FittedWords({
   beside = 0,
   tones,
 }: Props & { tones: [Tone, Tone] }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useSafeAreaFrame();
+  const { fontScale } = useWindowDimensions();
   const room = Math.min(width, CONTENT_WIDTH) - LINE_MARGINS - beside;
   const sizes = SIZES.find(
     ([large, small]) =>

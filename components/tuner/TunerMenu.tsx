@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Modal } from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { useAppDispatch, useSetting } from '../../hooks/store';
 import {
@@ -17,6 +20,7 @@ import { Button } from '../../widgets/Button';
 import { Icon } from '../../widgets/Icon';
 import { Touchable } from '../../widgets/Touchable';
 
+const MENU_WIDTH = 360;
 const ICONS = {
   follow: 'ear-hearing',
   trace: 'chart-line-variant',
@@ -31,8 +35,6 @@ const Backdrop = styled(Touchable)`
 
 const Sheet = styled.ScrollView`
   position: absolute;
-  width: 95%;
-  max-width: 360px;
   max-height: 75%;
   border: 1px solid ${({ theme }) => theme.outline};
   border-radius: 4px;
@@ -88,9 +90,13 @@ function Tools({ onClose }: { onClose(): void }): ReactElement {
   const dispatch = useAppDispatch();
   const [follow, setFollow] = useSetting('followPluck');
   const [trace, setTrace] = useSetting('pitchTrace');
+  const app = useSafeAreaFrame();
+  const width = Math.min(MENU_WIDTH, app.width - 16);
+  const contentEnd = (app.width + Math.min(app.width, CONTENT_WIDTH)) / 2;
   const underButton = {
-    top: useSafeAreaInsets().top + TOUCH_SIZE,
-    right: 8 + Math.max(0, useWindowDimensions().width - CONTENT_WIDTH) / 2,
+    top: app.y + useSafeAreaInsets().top + TOUCH_SIZE,
+    left: app.x + contentEnd - 8 - width,
+    width,
   };
   const closeAnd = (act: () => void) => (): void => {
     onClose();

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useLivePart } from '../../../hooks/services';
 import { useSize, type Size } from '../../../hooks/useSize';
 import type { Readout } from '../../../model/tuner/Needle';
@@ -35,7 +36,7 @@ export function Dial({
   instead,
 }: Props): ReactElement {
   const [size, onLayout] = useSize();
-  const maxHeight = fullHeight(useWindowDimensions().width, withTrace);
+  const maxHeight = fullHeight(useSafeAreaFrame().width, withTrace);
   const name = nameOf(useLivePart(readout, now => now?.targetMidi));
   const dial = useMemo(
     () => size && dialGeometry(size, withTrace),

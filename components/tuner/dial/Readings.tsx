@@ -20,7 +20,7 @@ const LOOKS = {
   low: { icon: 'music-accidental-flat', tone: 'text' },
   high: { icon: 'music-accidental-sharp', tone: 'text' },
   twoStrings: { icon: 'approximately-equal', tone: 'text' },
-  uncounted: { icon: 'restore', tone: 'dim' },
+  centred: { icon: 'target', tone: 'dim' },
   holding: { icon: 'timer-sand', tone: 'waiting' },
   inTune: { icon: 'check-bold', tone: 'good' },
 } as const;

@@ -1,9 +1,9 @@
 import type { Readout } from '../../../model/tuner/Needle';
 import { IN_TUNE_CENTS, isInBand } from '../../../model/tuner/SettleTimer';
 
-/** What the dial says from across the room. `uncounted` is inside the band, with no second being counted. */
+/** What the dial says from across the room. `centred` is inside the band, with no second being counted. */
 export type Glance =
-  'idle' | 'low' | 'high' | 'twoStrings' | 'uncounted' | 'holding' | 'inTune';
+  'idle' | 'low' | 'high' | 'twoStrings' | 'centred' | 'holding' | 'inTune';
 
 /** Where each step of the scale begins, in cents either side of the note. */
 export const STEPS = [IN_TUNE_CENTS, 10, 20];
@@ -19,7 +19,7 @@ export function glanceOf(readout: Readout | null): Glance {
   // The damped needle is still in the band for a moment after the note has left it.
   const cents = isInBand(readout.cents) ? readout.rawCents : readout.cents;
   if (isInBand(cents)) {
-    return withheld === 'twoStrings' ? withheld : 'uncounted';
+    return withheld === 'twoStrings' ? withheld : 'centred';
   }
   return cents < 0 ? 'low' : 'high';
 }
