@@ -24,7 +24,7 @@ export function useMetronome(suggested?: Partial<Beat>): MetronomeControls {
   const { bpm, meter } = suggested ?? {};
   useLayoutEffect(() => {
     if (bpm || meter) {
-      change({ ...(bpm && { bpm }), ...(meter && { meter }) });
+      change({ subdivision: 1, ...(bpm && { bpm }), ...(meter && { meter }) });
     }
   }, [change, bpm, meter]);
   return {
