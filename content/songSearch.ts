@@ -12,6 +12,7 @@ const LONGEST_MISSPELT = 18;
 const SMALL_WORDS = new Set(
   'a al de del el en la las lo los mi of the un una y'.split(' '),
 );
+const GENRE_WEIGHT = 0.8;
 const PLACE_WEIGHT = 0.5;
 const MISSPELLINGS = {
   ignoreFieldNorm: true,
@@ -42,7 +43,8 @@ function indexOf(entries: Entry[]): Index {
       }
     };
     add(places, PLACE_WEIGHT);
-    add([entry.title, name, ...otherNames], 1);
+    add([name, ...otherNames], GENRE_WEIGHT);
+    add([entry.title], 1);
   }
   return index;
 }

@@ -142,7 +142,9 @@ function readLine(typed: string, tokenise: Tokeniser): Line {
     return plain('ignored');
   }
   const directive = /^\{([^{}]*)\}$/.exec(text.trim())?.[1];
-  const stated = statedFact(directive ?? text);
+  const stated =
+    statedFact(directive ?? typed) ??
+    (text === typed ? null : statedFact(text));
   if (stated) {
     return { ...plain('fact', directive ?? text), stated };
   }
