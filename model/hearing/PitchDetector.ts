@@ -1,61 +1,77 @@
 import { FRAME_SIZE, type AudioFrame } from '../audio/frames';
-import { BeatMeter } from './BeatMeter';
-import { HandoverWatch } from './HandoverWatch';
+import { Census } from './Census';
+import { SLICE, type Block } from './front/block';
+import { FrontEnd } from './front/FrontEnd';
 import type { Hearing, OpenStrings } from './hearing';
-import { NoteTracker } from './NoteTracker';
-import { PluckSearch } from './PluckSearch';
+import { Loudness, type Struck } from './Loudness';
+import { NoteEar } from './note/NoteEar';
 import { RoomMonitor } from './RoomMonitor';
-import { DECIMATION, SignalHistory } from './SignalHistory';
+import { StrumEar } from './strum/StrumEar';
 
-/** Hears one plucked note at a time. It is never told the target. docs/tuner.md has the method. */
+/** This soon after a strum began, any pluck is one of its strings, and a doubtful one is their beating. */
+const STRUM_MS = { plain: 500, doubtful: 2500 };
+
+/** Hears plucks and strums: one front end, and estimators that each return what they found. docs/tuner.md has the method. */
 export class PitchDetector {
-  private readonly history = new SignalHistory();
-  readonly note = new NoteTracker(this.history.samples);
-  private readonly search = new PluckSearch(this.history, this.note);
-  private readonly beats = new BeatMeter(this.note);
-  private readonly handover = new HandoverWatch(this.note);
-  private readonly monitor = new RoomMonitor();
-  private nextPosition = 0;
-  private atMs = 0;
-  private pluckAtMs = 0;
+  private readonly front = new FrontEnd();
+  private readonly loudness = new Loudness();
+  private readonly census = new Census();
+  private readonly notes = new NoteEar();
+  private readonly strums = new StrumEar();
+  private readonly room = new RoomMonitor();
+  /** The latest thing struck was a strum, so whatever rings on from it is no note. */
+  private strummed = false;
+  private last: Hearing = {
+    atMs: 0,
+    hz: null,
+    otherHz: null,
+    doubt: null,
+    pluck: 0,
+    pluckAtMs: 0,
+    strumming: false,
+    strum: null,
+    room: 'fine',
+  };
 
-  hear(
-    { samples, sampleRate, position }: AudioFrame,
-    _open?: OpenStrings,
-  ): Hearing {
-    const { history, note, search } = this;
-    if (position !== this.nextPosition) {
-      history.clear();
-      note.stop();
-      search.interrupt();
-    }
-    this.nextPosition = position + FRAME_SIZE;
-    this.atMs += (1000 * FRAME_SIZE) / sampleRate;
+  /** Only a strum is measured against the `open` strings. Without them, none is looked for. */
+  hear(frame: AudioFrame, open?: OpenStrings): Hearing {
+    const atMs = this.last.atMs + (1000 * FRAME_SIZE) / frame.sampleRate;
+    const hearing = { ...this.last, atMs, strum: null };
+    this.front.hear(frame, block => this.hearBlock(block, hearing, open));
+    this.last = hearing;
+    return hearing;
+  }
 
-    const rate = sampleRate / DECIMATION;
-    history.push(samples);
-    if (note.active) {
-      note.follow();
+  private hearBlock(block: Block, hearing: Hearing, open?: OpenStrings): void {
+    const { loudness, notes, strums } = this;
+    const attack = this.census.hear(block, loudness.levels);
+    const heard = notes.hear(block, loudness.levels, attack?.peaks);
+    const strum = strums.hear(block, attack, open);
+    const startOf = ({ slicesAgo }: Struck): number =>
+      hearing.atMs - (1000 * slicesAgo * SLICE) / block.rate;
+
+    const pluck = heard?.struck;
+    const inStrum =
+      this.strummed &&
+      pluck &&
+      startOf(pluck) - hearing.pluckAtMs <
+        STRUM_MS[pluck.plain ? 'plain' : 'doubtful'];
+    const struck = strum?.struck ?? (inStrum ? null : pluck);
+    if (struck) {
+      this.strummed = struck === strum?.struck;
+      hearing.pluck++;
+      hearing.pluckAtMs = startOf(struck);
+      loudness.struck(struck.before);
     }
-    const { plucks } = search;
-    search.update(rate);
-    if (search.plucks > plucks) {
-      this.pluckAtMs = this.atMs - (1000 * FRAME_SIZE) / sampleRate;
-    }
-    this.beats.update(rate);
-    this.handover.update(search.plucks);
-    this.monitor.update(history.frameEnergy, note.active);
-    const strayed = this.handover.strayed ? 'strayed' : null;
-    return {
-      atMs: this.atMs,
-      hz: note.heard ? note.hz : null,
-      pluck: search.plucks,
-      pluckAtMs: this.pluckAtMs,
-      otherHz: null,
-      doubt: this.beats.beating ? 'twoStrings' : strayed,
-      strumming: false,
-      strum: null,
-      room: this.monitor.room,
-    };
+    (this.strummed ? notes : strums).stop();
+    const note = this.strummed ? null : heard;
+    const power = (this.strummed ? strum : note)?.power ?? null;
+    loudness.update(block, power);
+    hearing.hz = note?.hz ?? null;
+    hearing.otherHz = note?.otherHz ?? null;
+    hearing.doubt = note?.doubt ?? null;
+    hearing.strumming = this.strummed && strum !== null;
+    hearing.strum ??= this.strummed ? (strum?.notes ?? null) : null;
+    hearing.room = this.room.hear(block.energy, power !== null);
   }
 }

@@ -1,5 +1,5 @@
 import type { Room } from './hearing';
-import { energyAt } from './SignalHistory';
+import { energyAt } from './front/block';
 
 /** No working microphone is this quiet. */
 const SILENT_ENERGY = energyAt(-100);
@@ -8,15 +8,15 @@ const ALWAYS_LOUD = energyAt(-32);
 /** In between, a room is too loud within 13 dB of the loudest note. */
 const SHARE_OF_NOTE = 0.05;
 /** About two seconds. */
-const FRAMES_TO_JUDGE = 43;
+const BLOCKS_TO_JUDGE = 43;
 
 export class RoomMonitor {
-  room: Room = 'fine';
-  private silentFrames = 0;
+  private room: Room = 'fine';
+  private silentBlocks = 0;
   private loudShare = 0;
   private loudestNote = 0;
 
-  update(energy: number, noteRinging: boolean): void {
+  hear(energy: number, noteRinging: boolean): Room {
     if (noteRinging) {
       this.loudestNote = Math.max(this.loudestNote, energy);
     }
@@ -28,14 +28,15 @@ export class RoomMonitor {
           )
         : ALWAYS_LOUD;
     const loud = Number(!noteRinging && energy > limit);
-    this.loudShare += (loud - this.loudShare) / FRAMES_TO_JUDGE;
-    this.silentFrames = energy < SILENT_ENERGY ? this.silentFrames + 1 : 0;
+    this.loudShare += (loud - this.loudShare) / BLOCKS_TO_JUDGE;
+    this.silentBlocks = energy < SILENT_ENERGY ? this.silentBlocks + 1 : 0;
 
-    if (this.silentFrames > FRAMES_TO_JUDGE) {
+    if (this.silentBlocks > BLOCKS_TO_JUDGE) {
       this.room = 'silent';
     } else {
       this.room =
         this.loudShare > (this.room === 'loud' ? 0.4 : 0.6) ? 'loud' : 'fine';
     }
+    return this.room;
   }
 }

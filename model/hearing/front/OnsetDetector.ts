@@ -1,4 +1,4 @@
-import { SLICES_PER_FRAME } from './SignalHistory';
+import { SLICES_PER_BLOCK } from './block';
 
 /** A fingertip takes up to two slices (23 ms) to release a string. */
 const ATTACK_SLICES = 2;
@@ -26,11 +26,11 @@ export class OnsetDetector {
     this.rising = false;
   }
 
-  /** The slice of this frame in which a sound begins, or NO_ONSET. */
+  /** The slice of this block in which a sound begins, or NO_ONSET. */
   find(sliceEnergy: Float64Array): number {
     const { recent } = this;
     let onset = NO_ONSET;
-    for (let slice = 0; slice < SLICES_PER_FRAME; slice++) {
+    for (let slice = 0; slice < SLICES_PER_BLOCK; slice++) {
       let peak = FAINTEST_ENERGY;
       for (let i = recent.length - ATTACK_SLICES - 1; i >= 0; i--) {
         peak = recent[i] > peak ? recent[i] : peak;

@@ -1,0 +1,48 @@
+import { median } from '../../statistics';
+import { centsBetween } from '../../theory/pitch';
+import { isOvertone, type Peak } from '../front/peaks';
+import type { Measured } from './measureNote';
+
+/** A string is within 12 dB of a typical note. */
+const STRAY_SHARE = 0.06;
+const OCTAVE_SHARE = 0.2;
+const OWN_PARTIAL_CENTS = 14;
+const SAME_PEAK_CENTS = 40;
+/** Above the top note by more than this, it is an overtone of something. */
+const HIGHEST_CENTS = 350;
+
+/** The pitches of strings that no fundamental's band showed: too far out for it, or sounding mostly in their octave. */
+export function strayStrings(
+  measured: Measured[],
+  peaks: Peak[],
+  typicalPower: number,
+): number[] {
+  const known = measured.flatMap(({ lines }) => lines);
+  const isExplained = (hz: number, cents: number): boolean =>
+    known.some(
+      line =>
+        Math.abs(centsBetween(hz, line.hz * Math.round(hz / line.hz))) < cents,
+    );
+
+  const loudest = [...peaks].sort((a, b) => b.power - a.power);
+  const least =
+    STRAY_SHARE *
+    median(loudest.slice(0, measured.length).map(({ power }) => power));
+  const far = loudest.filter(
+    ({ hz, power }) =>
+      power > least &&
+      centsBetween(hz, measured[measured.length - 1].hz) < HIGHEST_CENTS &&
+      !isExplained(hz, SAME_PEAK_CENTS) &&
+      !peaks.some(lower => lower.power > least && isOvertone(hz, lower.hz)),
+  );
+  const inOctave = measured
+    .filter(({ midi }) => measured.every(note => note.midi !== midi + 12))
+    .flatMap(({ partials }) => partials[1])
+    .filter(
+      ({ hz, power }) =>
+        power > OCTAVE_SHARE * typicalPower &&
+        !isExplained(hz, OWN_PARTIAL_CENTS) &&
+        !far.some(peak => isOvertone(hz, peak.hz)),
+    );
+  return [...far.map(({ hz }) => hz), ...inOctave.map(({ hz }) => hz / 2)];
+}
