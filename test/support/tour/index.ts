@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import type { Language } from '../../../model/language';
-import { RECORD_NAMES } from '../../../model/records';
 import fixture from '../../fixtures/store-v1.json';
 import type { Stored } from '../stored';
 import { chords } from './chords';
@@ -13,7 +12,7 @@ import { tools } from './tools';
 import { tuner } from './tuner';
 
 export const FILLED: Stored = Object.fromEntries(
-  RECORD_NAMES.map(name => [name, fixture[`clavija.${name}.v1`]]),
+  Object.entries(fixture).map(([key, value]) => [key.split('.')[1], value]),
 );
 
 /** Each area opens its own tab and ends on that tab's first screen, so it runs alone or after any other. */
