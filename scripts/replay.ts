@@ -1,10 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { WaveFile } from 'wavefile';
-import { FRAME_SIZE, type AudioFrame } from '../model/audio/frames';
+import {
+  FRAME_SIZE,
+  frameEndSeconds,
+  type AudioFrame,
+} from '../model/audio/frames';
+import { ChordListener } from '../model/hearing/ChordListener';
 import { StrokeDetector } from '../model/hearing/StrokeDetector';
 import { replayFrames, type Aim } from './replayFrames';
 
-type Case = Aim & { file: string; mode?: string };
+type Case = Aim & { file: string; mode?: string; chords: number[][] };
 
 interface WavFormat {
   sampleRate: number;
@@ -37,6 +42,16 @@ const MODES: Record<string, (input: AudioFrame[], each: Case) => object> = {
     const detector = new StrokeDetector();
     const seconds = input.flatMap(frame => detector.hear(frame) ?? []);
     return { strokesMs: seconds.map(at => 1000 * at) };
+  },
+  chord(input, { chords, a4Hz }) {
+    const listener = new ChordListener(a4Hz);
+    const heard = input.flatMap(frame => {
+      const chord = listener.hear(frame, chords);
+      return chord === null
+        ? []
+        : { atMs: 1000 * frameEndSeconds(frame), chord };
+    });
+    return { heard };
   },
 };
 
