@@ -1,9 +1,9 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLive, useServices } from '../../hooks/services';
 import { TAKE_MINUTES } from '../../model/records/tools';
-import { Column, Fill } from '../../Primitives';
+import { Column } from '../../Primitives';
 import { Recorder } from '../../services/recorder/Recorder';
 import { TakeLibrary } from '../../services/recorder/TakeLibrary';
 import { MessageBox } from '../../widgets/MessageBox';
@@ -22,8 +22,6 @@ export function RecorderScreen({
   const recorder = services.get(Recorder);
   const message = useLive(library.message);
   const problem = useLive(recorder.microphoneProblem);
-  // A hidden list has no height, and would mount every row.
-  const inFront = useIsFocused();
 
   const nameOf = useCallback(
     (number: number) => t('recorder.take', { number }),
@@ -37,7 +35,7 @@ export function RecorderScreen({
 
   return (
     <Column>
-      <Fill>{inFront && <TakeList />}</Fill>
+      <TakeList />
       <Foot>
         {problem && (
           <MicrophoneHelp

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLive, useService } from '../../hooks/services';
 import { useAppSelector } from '../../hooks/store';
+import { useScreenful } from '../../hooks/useScreenful';
 import { useServiceWhileInFront } from '../../hooks/useServiceWhileInFront';
 import { clamp } from '../../model/range';
 import { TAKE_MINUTES, type Recording } from '../../model/records/tools';
@@ -53,7 +54,7 @@ export function TakeList(): ReactElement {
   return (
     <List
       ref={list}
-      data={takes}
+      {...useScreenful(takes)}
       keyExtractor={take => take.id}
       subject={newestId}
       renderItem={({ item }) => (
