@@ -3,6 +3,7 @@ import type { AudioFrame } from '../model/audio/frames';
 import {
   afterPluck,
   startCheck,
+  turnTo,
   type ChordCheck,
 } from '../model/drills/chordCheck';
 import { PluckListener } from '../model/drills/PluckListener';
@@ -17,7 +18,7 @@ export function useChordCheck(
 ): {
   check: ChordCheck;
   trouble: MicrophoneTrouble | null;
-  turnTo(course: number): void;
+  choose(course: number): void;
   restart(): void;
 } {
   const [a4Hz] = useSetting('a4Hz');
@@ -41,7 +42,7 @@ export function useChordCheck(
   return {
     check,
     trouble: useMicrophone('measure', hear),
-    turnTo: due => change({ ...check, due, lastPluck: null }),
+    choose: course => change(turnTo(check, course)),
     restart: () => change(startCheck(frets)),
   };
 }

@@ -5,7 +5,7 @@ import { useChordCheck } from '../../hooks/useChordCheck';
 import { useNames } from '../../hooks/useNames';
 import { useTitle } from '../../hooks/useTitle';
 import { usePlayingTuning } from '../../hooks/useTuning';
-import { coursesToPluck, faultyCourses } from '../../model/drills/chordCheck';
+import { faultyCourses } from '../../model/drills/chordCheck';
 import { Caption, Headline } from '../../Primitives';
 import { Announcement } from '../../widgets/Announcement';
 import { Button } from '../../widgets/Button';
@@ -26,7 +26,7 @@ export function ChordCheckScreen({
   const { t } = useTranslation();
   const names = useNames();
   const tuning = usePlayingTuning();
-  const { check, trouble, turnTo, restart } = useChordCheck(
+  const { check, trouble, choose, restart } = useChordCheck(
     fingering.frets,
     tuning,
   );
@@ -34,20 +34,19 @@ export function ChordCheckScreen({
 
   const { due, verdicts } = check;
   const faulty = faultyCourses(check);
-  const allRight = coursesToPluck(check.frets).every(
-    course => verdicts[course]?.is === 'right',
-  );
   const headline =
     due === null
-      ? t(allRight ? 'chords.check.clean' : 'chords.check.mend')
-      : t('chords.check.pluck', { course: due + 1 });
+      ? t('chords.check.clean')
+      : t(verdicts[due] ? 'chords.check.again' : 'chords.check.pluck', {
+          course: due + 1,
+        });
   const detail =
     [
       ...faulty.map(course => describeCourse(check, course, t, names)),
       ...(['dead', 'otherNote'] as const)
         .filter(fault => verdicts.some(verdict => verdict?.is === fault))
         .map(fault => t(`chords.check.cures.${fault}`)),
-    ].join(' ') || t(allRight ? 'chords.check.strum' : 'chords.check.how');
+    ].join(' ') || t(due === null ? 'chords.check.repeat' : 'chords.check.how');
 
   const board = gripBoard(fingering);
   const isShown = (fret: number): boolean =>
@@ -70,7 +69,7 @@ export function ChordCheckScreen({
       foot={
         !trouble && (
           <>
-            <CourseVerdicts check={check} onChoose={turnTo} />
+            <CourseVerdicts check={check} onChoose={choose} />
             <Button
               main={due === null}
               icon="restore"
@@ -86,10 +85,7 @@ export function ChordCheckScreen({
       ) : (
         <VerdictSpace>
           <Announcement text={`${headline}. ${detail}`}>
-            <Headline
-              $centred
-              $tone={allRight && due === null ? 'good' : 'text'}
-            >
+            <Headline $centred $tone={due === null ? 'good' : 'text'}>
               {headline}
             </Headline>
             <Caption $centred $tone={faulty.length > 0 ? 'text' : 'dim'}>

@@ -5,7 +5,7 @@ import { StrokeDetector } from '../hearing/StrokeDetector';
 /** The microphone hears a tap on the screen for this long. */
 const SETTLING_SECONDS = 0.4;
 /** A string that rings has been named by now. */
-const NAMING_SECONDS = 0.8;
+const NAMING_SECONDS = 1.1;
 /** The two strings of a course, and the finger's own noise, come within this. */
 const ONE_PLUCK_SECONDS = 0.5;
 

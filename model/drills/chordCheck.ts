@@ -14,9 +14,11 @@ type CourseVerdict =
 export interface ChordCheck {
   frets: readonly number[];
   verdicts: (CourseVerdict | null)[];
-  /** The course to pluck now, or null once each has had its turn. */
+  /** The course to pluck now, or null once all are right. */
   due: number | null;
   lastPluck: HeardPluck | null;
+  /** The courses that failed since one was last right. */
+  justFailed: number[];
 }
 
 /** In the order of a downstroke. */
@@ -30,7 +32,12 @@ export function startCheck(frets: readonly number[]): ChordCheck {
     verdicts: frets.map(() => null),
     due: coursesToPluck(frets)[0],
     lastPluck: null,
+    justFailed: [],
   };
+}
+
+export function turnTo(check: ChordCheck, course: number): ChordCheck {
+  return { ...check, due: course, lastPluck: null, justFailed: [] };
 }
 
 export function faultyCourses({ frets, verdicts }: ChordCheck): number[] {
@@ -61,32 +68,46 @@ function judgeCourse(
 }
 
 /**
- * A pluck is taken for the course that is due, unless it mends an earlier fault
- * or repeats the last note. So a second try, or a knock, does not put the rest out of step.
+ * A pluck is taken for the course that is due, unless it mends one that just failed
+ * or repeats the last note. So a second try, or a knock, does not put the rest out of
+ * step. Each course has a turn, and then the faulty ones are asked for again.
  */
 export function afterPluck(
   check: ChordCheck,
   pluck: HeardPluck,
   midi: readonly number[],
 ): ChordCheck {
-  const { frets, due, lastPluck } = check;
-  const order = coursesToPluck(frets);
-  const verdictOn = (course: number): CourseVerdict =>
-    judgeCourse(pluck, midi.slice(2 * course, 2 * course + 2), frets[course]);
-  const repeats = pluck !== 'dead' && pluck === lastPluck;
-  const plucked =
-    [due, ...faultyCourses(check)].find(
-      course => course !== null && verdictOn(course).is === 'right',
-    ) ?? (repeats ? null : due);
-  if (plucked === null) {
+  const { frets, due, lastPluck, justFailed } = check;
+  if (due === null) {
     return check;
   }
-  const verdicts = check.verdicts.map((verdict, course) =>
-    course === plucked ? verdictOn(course) : verdict,
+  const verdictOn = (course: number): CourseVerdict =>
+    judgeCourse(pluck, midi.slice(2 * course, 2 * course + 2), frets[course]);
+  const right = [due, ...justFailed].find(
+    course => verdictOn(course).is === 'right',
   );
-  const next =
-    order.find(
-      course => course < plucked && verdicts[course]?.is !== 'right',
-    ) ?? order.find(course => !verdicts[course]);
-  return { frets, verdicts, due: next ?? null, lastPluck: pluck };
+  if (right === undefined && pluck !== 'dead' && pluck === lastPluck) {
+    return check;
+  }
+  const verdicts = check.verdicts.map((verdict, course) => {
+    if (course === (right ?? due)) {
+      return verdictOn(course);
+    }
+    // What failed after a course that is now mended was a try at that course.
+    const mistaken =
+      right !== undefined &&
+      right !== due &&
+      justFailed.indexOf(course) > justFailed.indexOf(right);
+    return mistaken ? null : verdict;
+  });
+  const next = { ...check, verdicts };
+  return {
+    ...next,
+    due:
+      coursesToPluck(frets).find(course => !verdicts[course]) ??
+      faultyCourses(next).at(0) ??
+      null,
+    lastPluck: pluck,
+    justFailed: right === undefined ? [...justFailed, due] : [],
+  };
 }

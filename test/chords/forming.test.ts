@@ -64,7 +64,13 @@ test.each([
     'with two faults in a row',
     '2 0 1 0 1',
     [68, 'dead', 65, 69, 76],
-    'wrongFret dead right right wrongFret',
+    'due dead right right wrongFret',
+  ],
+  [
+    'with a dead course whose note another repeats',
+    '2 0 1 0 1',
+    ['dead', 72, 65, 69, 69],
+    'dead right right right due',
   ],
   [
     'with a fault mended at once',

@@ -102,6 +102,7 @@ test('a chord is checked a course at a time, and its faults can be mended', asyn
       .pluck(5.8, 76),
   );
   shows(/^Course 4 is dead\. Course 2 sounds at fret 2, not at fret 3\. Press/);
+  shows('Try course 4 again');
   await hear(new Scene(3).pluck(0.5, 72).pluck(1.8, 72));
   shows('Every course rings true');
   await press('Start again');
