@@ -2,9 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import { Fragment } from 'react';
 import { placeOf } from '../../components/tuner/centsScale';
 import { TEMPLE_NATURAL } from '../../model/theory/tuning';
-import { checkStrum } from '../../model/tuner/strum';
-import { Services } from '../../services/Services';
-import { StringTuner } from '../../services/StringTuner';
 import { Touchable } from '../../widgets/Touchable';
 import { press, settle, shows, startApp } from '../support/app';
 import { fakePorts } from '../support/fakePorts';
@@ -37,14 +34,6 @@ async function elementsMade(work) {
   const types = spies.flatMap(spy => spy.mock.calls.map(([type]) => type));
   spies.forEach(spy => spy.mockRestore());
   return types;
-}
-
-async function startWithTuner(stored = {}) {
-  const get = jest.spyOn(Services.prototype, 'get');
-  const app = await startApp(fakePorts(stored));
-  const services = get.mock.contexts.at(-1) as Services;
-  get.mockRestore();
-  return { ...app, tuner: services.get(StringTuner) };
 }
 
 test('the last ten cents have half of the scale, which stops at 50', () => {
@@ -116,23 +105,31 @@ test('the trace has a scale and a line for each pluck, and starts afresh for eac
   expect(traceSides()).toEqual([]);
 });
 
-test('a second string gets a second needle', async () => {
-  const { hear, tuner } = await startWithTuner();
-  await hear(new Scene(0.8).tone(0.3, 76));
+test('a second string gets a second needle, on Tune and on Chromatic', async () => {
+  const pair = new Scene(1.3).pluck(0.3, 76).pluck(0.31, 76, { cents: -18 });
+  const { hear } = await startApp();
+  await hear(new Scene(1).pluck(0.3, 76));
   expect(screen.queryByTestId('second-needle')).toBeNull();
-  act(() => tuner.readout.set({ ...tuner.readout.get(), otherCents: -18 }));
+  await hear(pair);
+  expect(screen.getByTestId('second-needle')).toBeOnTheScreen();
+  await press('Tuner tools');
+  await press('Chromatic tuner');
+  await hear(pair);
   expect(screen.getByTestId('second-needle')).toBeOnTheScreen();
 });
 
 test('a strum has a column for each note and a mark for each string told apart', async () => {
-  const { tuner } = await startWithTuner();
-  const heard = [
-    { midi: 76, cents: [1] },
-    { midi: 69, cents: [-14, 0] },
-    { midi: 72, cents: [5] },
-    { midi: 67, cents: [-2] },
-  ];
-  act(() => tuner.strum.set(checkStrum(heard, TEMPLE_NATURAL)));
+  const { hear } = await startApp();
+  const strum = new Scene(2.2);
+  [0, 0, -14, 0, null, 0, 5, 5, 0, 0].forEach((cents, string) => {
+    if (cents !== null) {
+      strum.pluck(0.3 + 0.008 * string, TEMPLE_NATURAL[string], {
+        cents,
+        dbfs: -28,
+      });
+    }
+  });
+  await hear(strum);
   expect(
     screen.getAllByRole('img').map(({ props }) => props['aria-label']),
   ).toEqual([
