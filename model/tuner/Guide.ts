@@ -4,6 +4,8 @@ import { PLUCK, isQuestion, type Advice } from './advice';
 /** New advice must stand this long before it is shown, and is then shown at least this long. */
 const STEADY_MS = 130;
 const SHOWN_MS = 600;
+/** Longer in a pluck's first moments, which run sharp and may turn out to be a strum. */
+const ATTACK_MS = 300;
 const FINISHED_MS = 2500;
 /** A note that comes back within this had only dipped. */
 const DIED_MS = 300;
@@ -57,8 +59,11 @@ export class Guide {
       this.pendingAtMs = atMs;
     }
     this.pending = advice;
+    const stoodMs = atMs - this.pendingAtMs;
     const due =
-      atMs - this.pendingAtMs >= STEADY_MS && atMs >= this.keptUntilMs;
+      stoodMs >= STEADY_MS &&
+      Math.max(stoodMs, atMs - hearing.pluckAtMs) >= ATTACK_MS &&
+      atMs >= this.keptUntilMs;
     if (due && !isSame(advice, this.shown)) {
       this.shown = advice;
       this.keptUntilMs = atMs + SHOWN_MS;

@@ -226,10 +226,12 @@ export class Tuner {
 
   private remember(reading: Reading, { atMs }: Hearing): void {
     const { pitch, ownCents, advice } = reading;
-    if (isOnTrail(reading, this.situation)) {
+    const believed =
+      this.pluck.isNote || this.inHand.trail.endsNear(pitch.midi);
+    if (believed && isOnTrail(reading, this.situation)) {
       this.inHand.trail.add(pitch.midi);
+      this.inHand.lastCents = ownCents ?? this.inHand.lastCents;
     }
-    this.inHand.lastCents = ownCents ?? this.inHand.lastCents;
     if (this.inHand.measure.holds(ownCents, atMs) && ownCents !== null) {
       this.session = withMeasure(this.session, ownCents);
     }
