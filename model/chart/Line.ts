@@ -4,8 +4,9 @@ import type { Token } from './tokens';
 export interface Line {
   kind:
     | 'blank'
-    /** A table's rule, a chord definition, the end of a block. */
+    /** A table's rule or a chord definition. */
     | 'ignored'
+    | 'sectionEnd'
     | 'unreadable'
     | 'fact'
     /** Nothing but a section's name. */

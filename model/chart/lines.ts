@@ -22,7 +22,7 @@ const NAMED =
 const TABLATURE = /--\d|\d--|-\d+-\d+-/;
 const RULE = /^[\s|:=_*~`–—-]+$/;
 /** Not a chord, but no word either: "H7", "Am77". */
-const MISTYPED = /^(?:[A-H]|do|re|mi|fa|sol|la|si)[a-z]{0,4}[#\d]|^Hm?$/i;
+const MISTYPED = /^\(?(?:[A-H]|do|re|mi|fa|sol|la|si)[a-z]{0,4}[#\d]|^Hm?$/i;
 const BLOCKS: Record<string, string> = { c: 'chorus', v: 'verse', b: 'bridge' };
 const TAB_WIDTH = 8;
 export const LINE_END = /\r\n|[\r\n\u2028\u2029]/;
@@ -66,11 +66,18 @@ function readInline(text: string, tokenise: Tokeniser): Line | null {
     : null;
 }
 
+/** Blanks out such asides as "(lento)", so that they take no bar. */
+function withoutRemarks(text: string, tokenise: Tokeniser): string {
+  return text.replace(/ \([^()|]{3,40}\)/g, aside =>
+    holdsChords('', tokenise(aside)) ? aside : ' '.repeat(aside.length),
+  );
+}
+
 function readMusic(text: string, tokenise: Tokeniser): Line {
   if (TABLATURE.test(text)) {
     return plain('unreadable', text);
   }
-  const tokens = tokenise(text);
+  const tokens = tokenise(withoutRemarks(text, tokenise));
   if (text.includes('|')) {
     return { kind: 'grid', text, tokens };
   }
@@ -123,12 +130,13 @@ function readDirective(name: string, value: string, tokenise: Tokeniser): Line {
   ) {
     return readHeaded(value, tokenise) ?? plain('words', value);
   }
+  if (/^(eo[a-z]$|end_of|\/|fin\b)/i.test(name)) {
+    return plain('sectionEnd');
+  }
   const [, short, long] =
     /^(?:so([cvb])|start_of_(\w+))$/.exec(name.toLowerCase()) ?? [];
   const block = long ?? BLOCKS[short];
-  const isTag =
-    !value &&
-    !/^([es]o[a-z]$|end_of|\/|fin\b|new_|colum|define|chord )/i.test(name);
+  const isTag = !value && !/^(so[a-z]$|new_|colum|define|chord )/i.test(name);
   const heading = block ? value || block : isTag && name;
   return heading ? { ...plain('heading'), heading } : plain('ignored');
 }
@@ -152,7 +160,9 @@ function readLine(typed: string, tokenise: Tokeniser): Line {
     const [name, ...value] = directive.split(':');
     return readDirective(name.trim(), value.join(':').trim(), tokenise);
   }
-  return readHeaded(text, tokenise) ?? readMusic(text, tokenise);
+  // A table may have the section's name in its first cell.
+  const headed = text.replace(/^\s*\|(?=\s*[a-z]{4})/i, '');
+  return readHeaded(headed, tokenise) ?? readMusic(text, tokenise);
 }
 
 function withoutTabs(line: string): string {

@@ -8,7 +8,7 @@ import { cuesAt, evenColumns } from './cues';
 import { readFact, type Facts } from './facts';
 import type { Line } from './Line';
 import { readLines } from './lines';
-import { splitTimes, type Token } from './tokens';
+import { isAlsoAWord, namesIn, splitTimes, type Token } from './tokens';
 
 const CHORDS_IN_A_BAR = 8;
 const MOST_TIMES = 32;
@@ -93,15 +93,17 @@ class Reader {
   }
 
   private readLine(line: Line): void {
-    const { kind, text, tokens } = line;
+    const { kind, text } = line;
     if (kind === 'blank') {
-      this.stanzaFrom = this.list.length;
+      this.endStanza();
+    } else if (kind === 'sectionEnd') {
+      this.endSection();
     } else if (kind === 'unreadable') {
       this.report('unreadable', text);
     } else if (kind === 'fact') {
       this.readFact(line);
     } else if (kind === 'grid') {
-      this.readBars(tokens);
+      this.readGrid(line);
     } else if (kind === 'inline') {
       this.readSung(line, text);
     } else if (kind === 'chords') {
@@ -167,6 +169,14 @@ class Reader {
     }
   }
 
+  /** Verses often have no name, so a stanza of several lines ends its section. */
+  private endStanza(): void {
+    if (this.list.bars.slice(this.stanzaFrom + 1).some(bar => bar.phrase)) {
+      this.endSection();
+    }
+    this.stanzaFrom = this.list.length;
+  }
+
   private endSection(): void {
     const { list, sectionTimes } = this;
     list.endSection();
@@ -179,6 +189,20 @@ class Reader {
       );
     }
     this.sectionTimes = undefined;
+  }
+
+  private readGrid({ text, tokens }: Line): void {
+    const chords = namesIn(tokens, 'chord');
+    const isWords =
+      namesIn(tokens, 'unknown').length > chords.length &&
+      chords.every(isAlsoAWord);
+    // A table's column titles sit above its rule.
+    const titlesTable = this.lines[this.at + 1]?.kind === 'ignored';
+    if (!isWords) {
+      this.readBars(tokens);
+    } else if (!titlesTable) {
+      this.report('unreadable', text);
+    }
   }
 
   private readSung({ kind, text, tokens }: Line, sung: string): void {
@@ -194,17 +218,6 @@ class Reader {
   /** With `cues`, there are no barlines and each chord has a bar. */
   private readBars(tokens: Token[], cues?: string[]): void {
     const { list } = this;
-    if (
-      !cues &&
-      tokens.every(({ kind }) =>
-        ['barline', 'ending', 'unknown'].includes(kind),
-      )
-    ) {
-      // A table's column titles sit above its rule.
-      return this.lines[this.at + 1]?.kind === 'ignored'
-        ? undefined
-        : this.report('unreadable', this.lines[this.at].text);
-    }
     let runFrom = tokens.length === 1 ? this.stanzaFrom : list.length;
     let sung = 0;
     list.startLine();

@@ -97,6 +97,9 @@ test.each([
   ['la re mi la\nla re mi la', 'Am|Dm|Em|Am|Am|Dm|Em|Am'],
   ['Coro x2:\n| C | G |\nFinal: Am', 'C|G|C|G|Am'],
   ['Coro:\n| C | G |\n\nPuente:\n| F |\n\n(CORO)\n\nFinal: Am', 'C|G|F|C|G|Am'],
+  ['| Intro | Am (lento) | C (G) |', 'Am|C G'],
+  ['Coro:\nC\nG\n\nAm\n\nCoro', 'C|G|Am|C|G'],
+  ['{soc}\n[C]Ya\n{eoc}\n[Am]voy\n{chorus}', 'C|Am|C'],
   ['A:\n\n| C |\n\nA:\n\n| G |', 'C|G'],
 ])('%j is %s', (chart, bars) => {
   expect(chordsIn(chart)).toBe(bars);
@@ -185,7 +188,7 @@ test.each([
   ['Am  H7  C\nSube la luna', 1, 'unreadable', 'H7', 'Am|N.C.|C'],
   ['[Am]Sube [Q]ya', 1, 'unreadable', 'Q', 'Am|N.C.'],
   ['Am\r\n\r\nE|--0--3--|', 3, 'unreadable', 'E|--0--3--|', 'Am'],
-  ['| uno | dos |', 1, 'unreadable', '| uno | dos |', ''],
+  ['| Sube la | luna |', 1, 'unreadable', '| Sube la | luna |', ''],
   ['Capo 9\nAm', 1, 'unreadable', 'Capo 9', 'Am'],
   ['| 3/5 Am |', 1, 'unreadable', '3/5', 'Am'],
   ['| Am | x500', 1, 'unreadable', 'x500', 'Am'],
