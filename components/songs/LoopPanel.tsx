@@ -24,6 +24,10 @@ const Line = styled(Row)`
   padding: 8px 16px;
 `;
 
+const Status = styled(Announcement)`
+  flex-shrink: 1;
+`;
+
 const Faster = styled(OptionButton)`
   flex-shrink: 1;
   padding: 4px 8px;
@@ -51,9 +55,9 @@ export function LoopPanel({
   return (
     <Frame>
       <Line>
-        <Announcement text={status}>
+        <Status text={status}>
           <Caption $tone="text">{status}</Caption>
-        </Announcement>
+        </Status>
         {loop && (
           <Faster
             compact

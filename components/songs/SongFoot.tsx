@@ -14,7 +14,8 @@ import { LoopPanel } from './LoopPanel';
 import { PartsDialog } from './PartsDialog';
 
 /** Below this, three tools leave the main button too little room for its full lettering. */
-const ROOMY_WIDTH = 380;
+const ROOMY_WIDTH = 360;
+const CRAMPED = { compact: true, icon: undefined };
 
 const styles = StyleSheet.create({
   foot: {
@@ -73,7 +74,8 @@ export function SongFoot({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
-  const narrow = useWindowDimensions().width < ROOMY_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width < ROOMY_WIDTH * fontScale;
   const [choosingParts, setChoosingParts] = useState(false);
   const { parts = USUAL_PARTS } = settings;
 
@@ -107,7 +109,7 @@ export function SongFoot({
         <Tool icon="fullscreen" label={t('screens.Stand')} onPress={onStand} />
         <PlayButton
           main
-          compact={narrow && hasMelody(song)}
+          {...(narrow && hasMelody(song) && CRAMPED)}
           style={styles.play}
           label={t('songs.playAlong')}
           playing={along.playing}

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { LESSONS } from '../../content/lessons';
 import { NEW_SONG } from '../../model/records/songs';
 import { press, settle, shows, startApp, type } from '../support/app';
 import { fakePorts } from '../support/fakePorts';
@@ -122,4 +123,27 @@ test('a section loops, on the stand too, and the screen stays awake only while a
   await press('Back');
   await press('Back');
   expect(system.awake).toBe(false);
+});
+
+test('a lesson opens its song in its own key and tempo, and nothing done there is saved', async () => {
+  const songPrefs = [
+    { songId: 'dos-palomitas', transpose: 3, capo: 1, tempoPct: 120 },
+  ];
+  const lessonProgress = LESSONS.slice(
+    0,
+    LESSONS.findIndex(({ id }) => id === 'first-huayno'),
+  ).map(({ id }) => ({
+    lessonId: id,
+    completedAt: '2027-01-02T12:00:00.000Z',
+  }));
+  const { storage } = await startApp(fakePorts({ songPrefs, lessonProgress }));
+  await press('Learn', 'tab');
+  await press(/^Continue/);
+  await press('Dos palomitas');
+  await press('Tempo: 75%');
+  await press('Increase Tempo');
+  for (const setting of ['Key: Am', 'Capo: No', 'Tempo: 80%']) {
+    expect(screen.getByLabelText(setting)).toBeOnTheScreen();
+  }
+  expect(storage.record('songPrefs')).toEqual(songPrefs);
 });
