@@ -22,7 +22,7 @@ test('a list keeps its rows when a render with other data is abandoned', async (
     [, touch] = useState(0);
     return (
       <Suspense>
-        <List data={songs} renderItem={renderRow} />
+        <List data={songs} renderItem={row => renderRow(row)} />
         {songs === after && <Stall />}
       </Suspense>
     );

@@ -40,7 +40,6 @@ const ownSong = v.object({
 
 /** What the play-along plays of a song with a melody. */
 export type Parts = (typeof PARTS)[number];
-export type Favourite = v.InferOutput<typeof favourite>;
 export type SongPrefs = v.InferOutput<typeof prefs>;
 export type SongSettings = Omit<SongPrefs, 'songId'>;
 export type OwnSong = v.InferOutput<typeof ownSong>;

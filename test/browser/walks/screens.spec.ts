@@ -22,10 +22,11 @@ function layoutFaults() {
   const texts = document.createTreeWalker(scope, NodeFilter.SHOW_TEXT);
   while (texts.nextNode()) {
     const { parentElement: holder, data } = texts.currentNode;
-    const scrollsSideways =
+    const scrolls =
+      holder.matches('textarea') ||
       holder.closest('[role=radiogroup],[data-testid=grips]')?.scrollWidth >
-      innerWidth;
-    for (const word of inFront(holder) && !scrollsSideways
+        innerWidth;
+    for (const word of inFront(holder) && !scrolls
       ? data.matchAll(/[^\s/–-]+/g)
       : []) {
       const range = new Range();
