@@ -40,6 +40,10 @@ const RING = 0.65;
 /** From an outer course to the neck's edge, in courses. */
 const EDGE = 0.3;
 
+/** Whole points, so that few fonts need be made. */
+const wholeSize = (most: number, fitting: number): number =>
+  Math.round(Math.min(most, fitting));
+
 const styles = StyleSheet.create({ board: { alignSelf: 'center' } });
 
 /** The neck held upright, with open courses above the nut. Left-handed mode mirrors all but the text. */
@@ -147,7 +151,7 @@ export function Fretboard({
             key={i}
             at={[xOf(course), yOf(fret)]}
             text={label}
-            size={Math.min(
+            size={wholeSize(
               10 + 0.6 * radius,
               (4.5 * radius) / (label.length + 1.7),
             )}
@@ -160,7 +164,7 @@ export function Fretboard({
           key={fret}
           at={[xOf(4.85), yOf(fret)]}
           text={fret}
-          size={Math.min(15, 0.75 * gap)}
+          size={wholeSize(15, 0.75 * gap)}
           tone={openNotes ? 'dim' : 'text'}
         />
       ))}
@@ -171,7 +175,7 @@ export function Fretboard({
           text={
             openNotes ? `${course + 1}\u00A0${openNotes[course]}` : course + 1
           }
-          size={Math.min(15, (openNotes ? 0.3 : 0.8) * gap)}
+          size={wholeSize(15, (openNotes ? 0.3 : 0.8) * gap)}
           tone={course === litCourse ? 'text' : 'dim'}
         />
       ))}

@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDrillMicrophone } from '../../hooks/useDrillMicrophone';
 import { usePause } from '../../hooks/usePause';
-import type { Attempt, Move, Round } from '../../model/drills/round';
+import {
+  awaitsFirstStrum,
+  type Attempt,
+  type Move,
+  type Round,
+} from '../../model/drills/round';
 import { Button } from '../../widgets/Button';
 import { EmptyState } from '../../widgets/EmptyState';
 import { Screen } from '../../widgets/Screen';
@@ -10,6 +15,7 @@ import { QuestionFrame } from './QuestionFrame';
 import { ChangeView } from './questions/ChangeView';
 import { ChoiceView } from './questions/ChoiceView';
 import { NotesView } from './questions/NotesView';
+import { StrummedChangeView } from './questions/StrummedChangeView';
 import { TimedView } from './questions/TimedView';
 
 interface Props {
@@ -59,17 +65,33 @@ export function DrillRun({
 
   const frame = { round, trouble, onNext: () => onMove({ type: 'next' }) };
   const shared = { tuning: round.tuning, ear, onMove };
+  const waiting = ear !== null && awaitsFirstStrum(round);
   return attempt.kind === 'timed' ? (
     <TimedView {...shared} attempt={attempt} frame={frame} />
   ) : (
-    <QuestionFrame {...frame}>
+    <QuestionFrame
+      {...frame}
+      action={
+        waiting ? (
+          <Button
+            main
+            grow
+            label={t('practice.go')}
+            onPress={() => onMove({ type: 'strum', chord: 'from' })}
+          />
+        ) : undefined
+      }
+    >
       {attempt.kind === 'choice' && (
         <ChoiceView {...shared} attempt={attempt} />
       )}
       {attempt.kind === 'notes' && <NotesView {...shared} attempt={attempt} />}
-      {attempt.kind === 'change' && (
-        <ChangeView {...shared} attempt={attempt} />
-      )}
+      {attempt.kind === 'change' &&
+        (ear ? (
+          <StrummedChangeView {...shared} attempt={attempt} waiting={waiting} />
+        ) : (
+          <ChangeView {...shared} attempt={attempt} />
+        ))}
     </QuestionFrame>
   );
 }

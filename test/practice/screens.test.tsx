@@ -212,6 +212,32 @@ test('the tap-along’s delay is kept and taken off later taps', async () => {
   shows('You tend to be 70 ms late.');
 });
 
+test('chord changes move on as each chord is strummed, and give the pace', async () => {
+  const { questions, hear, storage } = await startDrill('changes', {
+    microphone: true,
+  });
+  async function strum({ grip }) {
+    const scene = new Scene(1.5);
+    [...new Set(grip.notes)].forEach((midi, i) =>
+      scene.pluck(0.2 + 0.01 * i, midi, { dbfs: -28, dbPerSecond: 30 }),
+    );
+    // A frame at a time, so that the screen keeps up as it does on a phone.
+    for (const frame of scene.frames()) {
+      await hear({ frames: () => [frame] });
+    }
+  }
+  await strum(questions[0].to);
+  shows('Strum it to start');
+  await strum(questions[0].from);
+  shows(/ s left$/);
+  for (const { to } of questions) {
+    await strum(to);
+  }
+  shows('Changes a minute');
+  shows('40');
+  expect(storage.record('drillResults')).toMatchObject([{ score: 10 }]);
+});
+
 test('sight reading hears a note, and that note ringing on does not answer the next', async () => {
   const { questions, hear, microphone } = await startDrill('reading', {
     microphone: true,
@@ -271,7 +297,7 @@ test.each([
   },
 );
 
-test.each(['reading', 'strum'])(
+test.each(['reading', 'strum', 'changes'])(
   '%s explains a denied microphone and takes taps',
   async kind => {
     const ports = fakePorts();

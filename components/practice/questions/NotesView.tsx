@@ -1,4 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useFrames } from '../../../hooks/useDrillMicrophone';
 import { useNames } from '../../../hooks/useNames';
 import { usePlayback } from '../../../hooks/usePlayback';
 import { rightPositions, spellAnswer } from '../../../model/drills/notePlaces';
@@ -34,16 +35,12 @@ export function NotesView({
     onMove({ type: 'tap', position });
   }
 
-  useEffect(
-    () =>
-      ear?.frames.subscribe(frame => {
-        const note = frame && ear.notes.hear(frame);
-        if (note !== null) {
-          onMove({ type: 'pluck', note });
-        }
-      }),
-    [ear, onMove],
-  );
+  useFrames(ear, (frame, listeners) => {
+    const note = listeners.notes.hear(frame);
+    if (note !== null) {
+      onMove({ type: 'pluck', note });
+    }
+  });
 
   const named = (note: number, position: Position): Mark => ({
     ...position,

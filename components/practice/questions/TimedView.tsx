@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useService } from '../../../hooks/services';
 import { useSetting } from '../../../hooks/store';
+import { useFrames } from '../../../hooks/useDrillMicrophone';
 import { usePlayback, usePreparedNotes } from '../../../hooks/usePlayback';
 import { frameEndSeconds } from '../../../model/audio/frames';
 import type { TimedAttempt } from '../../../model/drills/round';
@@ -30,22 +31,20 @@ export function TimedView({
   const [tapDelayMs] = useSetting('tapDelayMs');
   const { playing, play, stop } = usePlayback();
   const [log] = useState(() => new StrokeLog());
+  const [detector] = useState(() => new StrokeDetector());
   const byMicrophone = ear !== null;
   usePreparedNotes(attempt.prompt === 'pulse' ? [] : tuning.midi);
 
-  useEffect(() => {
-    const detector = new StrokeDetector();
-    return ear?.frames.subscribe(heard => {
-      const stroke = heard && detector.hear(heard);
-      const elapsed = scheduler.elapsed();
-      if (heard && elapsed !== null) {
-        log.synchronise(frameEndSeconds(heard), elapsed);
-        if (stroke !== null) {
-          log.add(stroke);
-        }
+  useFrames(ear, sound => {
+    const stroke = detector.hear(sound);
+    const elapsed = scheduler.elapsed();
+    if (elapsed !== null) {
+      log.synchronise(frameEndSeconds(sound), elapsed);
+      if (stroke !== null) {
+        log.add(stroke);
       }
-    });
-  }, [ear, log, scheduler]);
+    }
+  });
 
   function handIn(): void {
     const tapsMs = playedMs(attempt, log.seconds(), {

@@ -1,3 +1,4 @@
+import { byId } from '../../../content/byId';
 import { DRILLS } from '../../../content/drillList';
 import type { Steps } from './steps';
 
@@ -29,4 +30,7 @@ export async function practice(steps: Steps): Promise<void> {
       }
     });
   }
+  await press(byId(DRILLS, 'changes').title[language]);
+  await press(t('practice.useMicrophone'), 'switch');
+  await visit(t('common.start'), 'changes-microphone');
 }
