@@ -1,29 +1,33 @@
 import type { ReactElement, ReactNode } from 'react';
-import styled from 'styled-components/native';
+import { StyleSheet, Text, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import type { Tone } from '../Palettes';
-import { Caption, Fill, Strong } from '../Primitives';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const Line = styled.View<{ $highlighted: boolean }>`
-  flex-direction: row;
-  align-items: center;
-  padding-right: 8px;
-  border-bottom-width: 1px;
-  border-color: ${({ theme }) => theme.divider};
-  background-color: ${({ theme, $highlighted }) => ($highlighted ? theme.panel : theme.page)};
-`;
+// Plain styles, because a list draws many rows at once.
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: 8,
+    borderBottomWidth: 1,
+  },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    minHeight: 64,
+    padding: 8,
+    paddingLeft: 16,
+  },
+  words: { flex: 1 },
+  title: { fontSize: 20, fontWeight: '500', textAlign: 'left' },
+  detail: { fontSize: 16, textAlign: 'left' },
+});
 
-const Main = styled(Touchable)`
-  flex: 1;
-  flex-direction: row;
-  align-items: center;
-  gap: 16px;
-  min-height: 64px;
-  padding: 8px 8px 8px 16px;
-`;
-
-interface Props extends Omit<TouchableProps, 'children'> {
+interface Props extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
   details?: (string | undefined)[];
   icon?: IconName;
@@ -42,18 +46,26 @@ export function ListRow({
   action,
   ...props
 }: Props): ReactElement {
+  const theme = useTheme();
+  const backgroundColor = highlighted ? theme.panel : theme.page;
   return (
-    <Line $highlighted={highlighted}>
-      <Main {...props}>
+    <View
+      style={[styles.line, { backgroundColor, borderColor: theme.divider }]}
+    >
+      <Touchable {...props} style={styles.main}>
         {icon && <Icon name={icon} tone={iconTone} />}
-        <Fill>
-          <Strong>{title}</Strong>
+        <View style={styles.words}>
+          <Text style={[styles.title, { color: theme.text }]}>{title}</Text>
           {details.map((detail, i) =>
-            detail ? <Caption key={i}>{detail}</Caption> : null,
+            detail ? (
+              <Text key={i} style={[styles.detail, { color: theme.dim }]}>
+                {detail}
+              </Text>
+            ) : null,
           )}
-        </Fill>
-      </Main>
+        </View>
+      </Touchable>
       {action}
-    </Line>
+    </View>
   );
 }

@@ -9,6 +9,7 @@ const SIDE = [
   [0.93, 1], [1, 0.6], [1, 0],
 ];
 const UPPER_BOUT = 0.84;
+const NEARLY_TO_WAIST = 0.37;
 const MARGIN = 4;
 
 export interface Body {
@@ -23,11 +24,11 @@ export function bodyOf(layout: NeckLayout): Body {
   const { width, height, wireX, fretCount, top, bottom } = layout;
   const boardEnd = wireX[fretCount];
   const start = boardEnd - 16;
-  const length = Math.max(width - start - MARGIN, 1.75 * (bottom - top));
-  const whole = start + length < 1.1 * width;
+  const whole = width > 1.5 * height;
+  const length = (width - start - MARGIN) / (whole ? 1 : NEARLY_TO_WAIST);
   const half = Math.min(
     (height / 2 - MARGIN) / (whole ? 1 : UPPER_BOUT),
-    1.2 * (bottom - top),
+    1.12 * (bottom - top),
   );
   const side = (way: number): string =>
     `M${start} ${height / 2}C${SIDE.map(([x, y]) => [start + x * length, height / 2 + way * y * half]).join(' ')}`;

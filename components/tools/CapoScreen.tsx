@@ -24,6 +24,10 @@ const Answer = styled(Group)`
   flex-grow: 1;
 `;
 
+const Suggestion = styled(Tile)`
+  padding: 4px 12px;
+`;
+
 function EasiestCapos({
   wanted,
   onChoose,
@@ -39,7 +43,7 @@ function EasiestCapos({
       <Caption $centred>{t('tools.capo.easiestFirst')}</Caption>
       {easiestCapos(wanted, chord => gripsOf(chord, tuning).at(0)).map(
         ({ capo, key, chords }) => (
-          <Tile key={capo} onPress={() => onChoose(key, capo)}>
+          <Suggestion key={capo} onPress={() => onChoose(key, capo)}>
             <Strong $centred>{t('music.capoAt', { count: capo })}</Strong>
             <Caption $centred>
               {t('tools.capo.shapesOf', {
@@ -47,7 +51,7 @@ function EasiestCapos({
                 chords: chords.map(chord => names.chord(chord, key)).join(', '),
               })}
             </Caption>
-          </Tile>
+          </Suggestion>
         ),
       )}
     </Answer>

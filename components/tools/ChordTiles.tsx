@@ -71,7 +71,18 @@ export function ChordTiles({ shapes, capo }: Props): ReactElement {
   return (
     <Tiles>
       {chordsOfKey(shapes).map(shape => (
-        <Tile key={shape.degree} onPress={() => open(shape)}>
+        <Tile
+          key={shape.degree}
+          aria-label={
+            capo === undefined
+              ? undefined
+              : t('tools.capo.shapeSoundsAs', {
+                  shape: names.chord(shape, shapes),
+                  chord: soundName(shape),
+                })
+          }
+          onPress={() => open(shape)}
+        >
           <Caption $centred>
             {capo === undefined
               ? shape.degree

@@ -17,7 +17,7 @@ import { Touchable } from '../../widgets/Touchable';
 import { FifthsCircle } from './FifthsCircle';
 import { ringSize } from './ring';
 
-const BESIDES_CIRCLE = 380;
+const BESIDES_CIRCLE = 340;
 const RELATIONS = ['relative', 'subdominant', 'dominant'] as const;
 
 const Relation = styled(Touchable)`

@@ -218,8 +218,8 @@ test('every point of the circle picks the key drawn there', async () => {
   headed('C minor');
   shows('B♭ E♭ A♭');
   tap(150, 0.4);
-  await press(/^Dominant ?F♯ major/);
-  await press(/^Relative key ?D♯ minor/);
+  await press('F♯ major');
+  await press('D♯ minor');
   headed('D♯ minor');
 });
 
@@ -228,15 +228,17 @@ test('the capo keeps its fret from mode to mode, spells with sharps, and shows a
   await press('E', 'radio');
   await press('Major', 'radio');
   shows('Sounds in F♯ major');
-  expect(screen.getByRole('button', { name: /^A → ?B$/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'A sounds as B' }),
+  ).toBeOnTheScreen();
   await press('Increase Capo');
   await press('A key', 'radio');
   await press('My shapes', 'radio');
   shows('Sounds in G major');
   await press('A key', 'radio');
-  await press(/^Capo 4 ?Shapes of C major/);
+  await press('Capo 4');
   shows('Sounds in E major');
-  await press(/^F → ?A$/);
+  await press('F sounds as A');
   shows('Count the frets from the capo at 4. It sounds as A.');
 });
 

@@ -46,7 +46,7 @@ test('the three tools go on together across screens, unclipped, and the bar name
   expect(lastSecond()).toBeCloseTo(0.6);
   await press('Stop recording');
   expect([inBar(), takeSeconds()]).toEqual([['Drone'], [3]]);
-  await press(/Drone ?A3/);
+  await press('A3');
   expect(inBar()).toEqual([]);
   await press('Stop');
   expect([sound.isSilentAfter(), system.awake]).toEqual([true, false]);
@@ -105,7 +105,7 @@ test('a chord stops nothing; a scale has its own beat, and stops the metronome a
 
 test('a take is heard without the click and the drone, and the notice goes when the click is back', async () => {
   const { sound, files } = await startAll();
-  await press(/Recording ?0:02/);
+  await press('Recording');
   await press('Stop');
   await press('Play Take 1');
   shows('Stopped to play the take: the metronome and the drone.');
