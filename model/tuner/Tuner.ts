@@ -226,11 +226,11 @@ export class Tuner {
 
   private remember(reading: Reading, { atMs }: Hearing): void {
     const { pitch, ownCents, advice } = reading;
-    const believed =
-      this.pluck.isNote || this.inHand.trail.endsNear(pitch.midi);
-    if (believed && isOnTrail(reading, this.situation)) {
+    if (isOnTrail(reading, this.situation)) {
       this.inHand.trail.add(pitch.midi);
-      this.inHand.lastCents = ownCents ?? this.inHand.lastCents;
+    }
+    if (this.pluck.isNote && ownCents !== null) {
+      this.inHand.lastCents = ownCents;
     }
     if (this.inHand.measure.holds(ownCents, atMs) && ownCents !== null) {
       this.session = withMeasure(this.session, ownCents);
