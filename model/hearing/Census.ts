@@ -6,7 +6,7 @@ import type { Levels, Struck } from './Loudness';
 /** In slices after the onset: once the thump is over, and again if a slow hand was still moving. */
 const COUNTS_AT = [20, 40];
 const STILL_MOVING = 0.7;
-const OVER_THE_ROOM = 4;
+const OVER_THE_ROOM = 10;
 /** An onset this much louder is the player's, and the one before it was the room's. */
 const TAKES_OVER = 10;
 
@@ -23,7 +23,7 @@ export class Census {
   hear(block: Block, levels: Levels): Attack | null {
     const { onset, energy } = block;
     const { spectrum, attack } = this;
-    const loud = attack && attack.peak > OVER_THE_ROOM * attack.before.room;
+    const loud = attack && attack.peak > OVER_THE_ROOM * attack.before.roomMean;
     if (
       onset?.kind === 'sure' &&
       (!loud || energy > TAKES_OVER * attack.peak)

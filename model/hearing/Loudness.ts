@@ -2,6 +2,7 @@ import type { Block } from './front/block';
 
 /** The share of the room's peak that is kept a block: about 3 dB a second. */
 const ROOM_FADE = 0.97;
+const ROOM_MEAN_BLOCKS = 60;
 /** A note that starts 10 dB under the player's first third of a second is someone else's. */
 const FAINTEST_SHARE = 0.1;
 const MEASURED_BLOCKS = { min: 3, max: 8 };
@@ -11,8 +12,9 @@ const GUARD_FADE = 0.94;
 const SOFTER_STEP = 0.5;
 
 export interface Levels {
-  /** The recent peak of block energy, while nothing was being played. */
+  /** The recent peak and mean of block energy, while nothing was being played. */
   room: number;
+  roomMean: number;
   /** The least power that the player's next note can have. */
   faintest: number;
 }
@@ -25,7 +27,8 @@ export interface Struck {
 
 /** Remembers how loud the room and the player are. */
 export class Loudness {
-  levels: Levels = { room: 0, faintest: 0 };
+  levels: Levels = { room: 0, roomMean: 0, faintest: 0 };
+  private blocksHeard = 0;
   private played = { blocks: 0, power: 0, faintestBefore: 0 };
 
   /** The player has struck something. What was taken for the room since `before` was its attack. */
@@ -38,10 +41,8 @@ export class Loudness {
   update({ energy }: Block, power: number | null): void {
     const { played } = this;
     let { faintest } = this.levels;
-    const room = Math.max(
-      this.levels.room * ROOM_FADE,
-      power === null ? energy : 0,
-    );
+    const { room, roomMean } = this.levels;
+    const unplayed = power === null ? energy : 0;
     const blocks = ++played.blocks;
     played.power += power ?? 0;
     if (blocks >= MEASURED_BLOCKS.min && blocks <= MEASURED_BLOCKS.max) {
@@ -55,7 +56,10 @@ export class Loudness {
       faintest = played.faintestBefore;
     }
     this.levels = {
-      room,
+      room: Math.max(room * ROOM_FADE, unplayed),
+      roomMean:
+        roomMean +
+        (unplayed - roomMean) / Math.min(++this.blocksHeard, ROOM_MEAN_BLOCKS),
       faintest: blocks > GUARDED_BLOCKS ? faintest * GUARD_FADE : faintest,
     };
   }

@@ -6,6 +6,8 @@ const LOWEST_HZ = 70;
 const HIGHEST_HZ = 1420;
 /** 18 dB under the strongest. */
 const FAINTEST_SHARE = 0.016;
+/** Noise has peaks too, but none this far over its mean level. */
+const OVER_FLOOR = 12;
 const OVERTONE_CENTS = 30;
 
 export interface Peak {
@@ -21,12 +23,14 @@ export function newPeaks(spectrum: Spectrum): Peak[] {
   const { power, before, hzPerBin } = spectrum;
   const peaks: Peak[] = [];
   let strongest = 0;
+  let sumOfLogs = 0;
   for (
     let bin = Math.ceil(LOWEST_HZ / hzPerBin);
     bin < HIGHEST_HZ / hzPerBin;
     bin++
   ) {
     const here = power[bin];
+    sumOfLogs += Math.log(here + 1);
     if (
       here > power[bin - 1] &&
       here >= power[bin + 1] &&
@@ -36,7 +40,9 @@ export function newPeaks(spectrum: Spectrum): Peak[] {
       strongest = Math.max(strongest, here);
     }
   }
-  return peaks.filter(peak => peak.power > FAINTEST_SHARE * strongest);
+  const floor = Math.exp((sumOfLogs * hzPerBin) / (HIGHEST_HZ - LOWEST_HZ));
+  const least = Math.max(FAINTEST_SHARE * strongest, OVER_FLOOR * floor);
+  return peaks.filter(peak => peak.power > least);
 }
 
 export function isOvertone(hz: number, ofHz: number): boolean {

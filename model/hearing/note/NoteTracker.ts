@@ -21,6 +21,7 @@ const WORST_FIRST_ERROR_CENTS = 8;
 const DAMPED_SHARE = 0.1;
 /** The note must stand above the noise in some partial at least every third block. */
 const AUDIBLE_SNR = 1.5;
+const CLEAN_SNR = 25;
 const LONGEST_MASKING = 2;
 const MISSES_UNTIL_LOST = 8;
 
@@ -124,7 +125,9 @@ export class NoteTracker {
       // The cleaner a partial was, the more its going or staying tells.
       const vote =
         this.fits[i].weight > 0 ? Math.log(1.1 + before[i].snr / 4) : 0;
-      if (kept < DAMPED_SHARE) {
+      // Noise adds power, so a partial that left its pitch without any was not masked.
+      const left = snr < 1 && kept < 1 && !clear && before[i].snr > CLEAN_SNR;
+      if (kept < DAMPED_SHARE || left) {
         damped += vote;
       } else if (snr >= AUDIBLE_SNR || clear) {
         ringing += vote;

@@ -24,8 +24,8 @@ const LOWEST_TRUSTED_HZ = 150;
 /** Anything fainter that is already sounding when listening starts is hum or a machine's whine. */
 const FAINTEST_AT_OPENING = energyAt(-35);
 const SAME_NOTE_CENTS = 50;
-/** The player goes back to a note far more often than a neighbour happens on it, so it may be 5 dB fainter. */
-const SAME_NOTE_LEEWAY = 3;
+/** The player goes back to a note far more often than a neighbour happens on it, so it may be 3 dB fainter. */
+const SAME_NOTE_LEEWAY = 2.2;
 /** This near, the string has left the tracker behind as its peg was spun. */
 const TURNED_CENTS = { min: 25, max: 150 };
 const ORDERS = [1, 2, 3, 4];

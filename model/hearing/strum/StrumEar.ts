@@ -16,6 +16,7 @@ const THUMP_SLICES = 6;
 /** In blocks after the strum is recognised: its peaks are counted again, and its notes are measured. */
 const RECOUNT_AT = 5;
 const MEASURE_AT = 16;
+const STRUCK_AGAIN = 2;
 const SAME_PEAK_CENTS = 20;
 /** The fits are spread over blocks, so that none holds the thread for long. */
 const NOTES_PER_BLOCK = 2;
@@ -33,6 +34,7 @@ interface Strum {
   peaks: Peak[];
   slices: number;
   blocks: number;
+  energy: number;
   measured: Measured[];
 }
 
@@ -49,7 +51,7 @@ export class StrumEar {
     open?: OpenStrings,
   ): StrumHeard | null {
     const started = attack && open && this.start(block, attack, open);
-    const strum = started ?? (block.afterGap ? null : this.strum);
+    const strum = started ?? (this.isSpoilt(block) ? null : this.strum);
     const notes = strum && !started ? this.follow(strum, block) : null;
     this.strum = notes ? null : strum;
     return (
@@ -65,6 +67,11 @@ export class StrumEar {
 
   stop(): void {
     this.strum = null;
+  }
+
+  /** Struck again, it is a new strum or none. */
+  private isSpoilt({ afterGap, energy }: Block): boolean {
+    return afterGap || energy > STRUCK_AGAIN * (this.strum?.energy ?? 0);
   }
 
   private start(
@@ -85,7 +92,14 @@ export class StrumEar {
         100 * Math.min(...midi.map(each => Math.abs(each - note) || Infinity)),
       bands: (this.bands[i] ??= sequence(PARTIALS).map(() => new Band())),
     }));
-    const strum = { notes, peaks, slices: -1, blocks: 0, measured: [] };
+    const strum = {
+      notes,
+      peaks,
+      slices: -1,
+      blocks: 0,
+      energy: block.energy,
+      measured: [],
+    };
     this.take(strum, block, slicesAgo - THUMP_SLICES);
     return strum;
   }

@@ -26,12 +26,13 @@ const countNotes = (pitches: number[]): number =>
 export function isStrum(peaks: Peak[], openHz: number[]): boolean {
   const strongest = Math.max(...peaks.map(({ power }) => power));
   const inRange = peaks.filter(({ hz }) => hz > UNDER_LOWEST * openHz[0]);
-  const notes = inRange.filter(({ hz, power }) => {
-    const open = openHz.some(
-      each => Math.abs(centsBetween(hz, each)) < OPEN_NOTE.cents,
-    );
-    return power > (open ? OPEN_NOTE.share : OTHER_NOTE_SHARE) * strongest;
-  });
+  const isOpen = ({ hz }: Peak): boolean =>
+    openHz.some(each => Math.abs(centsBetween(hz, each)) < OPEN_NOTE.cents);
+  const notes = inRange.filter(
+    peak =>
+      peak.power >
+      (isOpen(peak) ? OPEN_NOTE.share : OTHER_NOTE_SHARE) * strongest,
+  );
   return (
     powerOf(inRange) > (1 - RUMBLE_SHARE) * powerOf(peaks) &&
     countNotes(notes.map(({ hz }) => hz)) >=

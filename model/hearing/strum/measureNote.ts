@@ -5,6 +5,8 @@ import { unisonStrings, type Partials } from '../pair/unison';
 
 /** Whichever is wider. A string that is further out makes a peak of its own in the spectrum. */
 const WIDEST = { cents: 60, hz: 13 };
+/** A string just out of reach must be fitted too, or it would pass for one at the edge. */
+const SEARCHED = 1.4;
 /** Radians a slice. Further out, a band cannot tell a sharp tone from a flat one. */
 const WIDEST_TURN = 2.4;
 /** A course has been struck once it is within 10 dB of its peak, and its attack lasts this long. */
@@ -48,7 +50,7 @@ function linesWithinReach(band: Band, slices: number, note: OpenNote): Line[] {
     note.gapCents / 2,
     (CENTS_PER_RATIO * WIDEST_TURN) / band.turn,
   );
-  return linesIn(band, slices, note.strings + 1, reach).filter(
+  return linesIn(band, slices, note.strings + 1, SEARCHED * reach).filter(
     ({ hz }) => Math.abs(centsBetween(hz, band.hz)) <= reach,
   );
 }

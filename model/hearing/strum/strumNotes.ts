@@ -9,9 +9,9 @@ import { strayStrings } from './strayStrings';
 
 /** A note 17 dB under the others only rang in sympathy, and lines that explain little of a band are noise. */
 const HEARD_SHARE = 0.02;
-const EXPLAINED_SHARE = 0.3;
+const EXPLAINED_SHARE = 0.15;
 /** A thin string's third partial has this much of the thick one's power. The thick one's sixth has not. */
-const OWN_THIRD_SHARE = 0.002;
+const OWN_THIRD_SHARE = 0.0005;
 const OVERTONE_SHARE = 0.5;
 const THICK_OUT_CENTS = 5;
 /** A pitch this near a fret above the open note was fingered. */

@@ -3,31 +3,11 @@ import { runInNewContext } from 'node:vm';
 import { FRAME_SIZE } from '../../model/audio/frames';
 import { PitchDetector } from '../../model/hearing/PitchDetector';
 import { midiOfHz } from '../../model/theory/pitch';
-import { TEMPLE_NATURAL } from '../../model/theory/tuning';
-import { replayFrames } from '../../scripts/replayFrames';
-import { Scene } from '../support/signals';
+import { play, room } from './play';
 
 const NOTES = [52, 57, 60, 64, 69, 72, 76, 83];
 const range = (low, high) =>
   Array.from({ length: high - low + 1 }, (_, i) => low + i);
-
-/** String 3 is selected, in temple natural shifted to make it `note`. */
-function play(scene, note, a4Hz = 440) {
-  const midi = TEMPLE_NATURAL.map(each => each + note - 69);
-  const { ticks, frames } = replayFrames(
-    Array.isArray(scene) ? scene : scene.frames(),
-    { midi, selected: 2, a4Hz },
-  );
-  const between = (from, to) =>
-    frames.filter(({ atMs }) => atMs > 1000 * from && atMs < 1000 * to);
-  const cents = (from, to) =>
-    between(from, to).map(({ hz }) => hz && 100 * (midiOfHz(hz, a4Hz) - note));
-  const worst = (from, to) =>
-    Math.max(...cents(from, to).map(each => Math.abs(each ?? Infinity)));
-  return { ticks, frames, between, cents, worst };
-}
-const room = (seconds, seed, options?) =>
-  new Scene(seconds, { seed, ...options });
 
 describe('every string ticks', () => {
   test.each(
