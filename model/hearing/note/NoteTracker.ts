@@ -86,7 +86,7 @@ export class NoteTracker {
       partial.follow(block, (i + 1) * this.hz),
     );
     this.age += SLICES_PER_BLOCK;
-    if (this.wasDamped(before)) {
+    if (this.hasGone(before)) {
       this.window = 0;
       return this.report(false);
     }
@@ -118,23 +118,26 @@ export class NoteTracker {
     };
   }
 
-  private wasDamped(before: Glance[]): boolean {
+  private hasGone(before: Glance[]): boolean {
     let damped = 0;
     let ringing = 0;
     this.glances.forEach(({ kept, snr, clear }, i) => {
       // The cleaner a partial was, the more its going or staying tells.
       const vote =
         this.fits[i].weight > 0 ? Math.log(1.1 + before[i].snr / 4) : 0;
-      // Noise adds power, so a partial that left its pitch without any was not masked.
-      const left = snr < 1 && kept < 1 && !clear && before[i].snr > CLEAN_SNR;
-      if (kept < DAMPED_SHARE || left) {
+      if (kept < DAMPED_SHARE) {
         damped += vote;
       } else if (snr >= AUDIBLE_SNR || clear) {
         ringing += vote;
       }
     });
     this.maskedBlocks = ringing > 0 ? 0 : this.maskedBlocks + 1;
-    return damped > ringing + 0.5;
+    // Noise adds power, so a clean note that left its pitch without any was not masked.
+    const left =
+      ringing === 0 &&
+      before.some(({ snr }, i) => snr > CLEAN_SNR && this.glances[i].kept < 1);
+    // A hand stops every partial, and a beat only one.
+    return left || damped > 2 * ringing + 0.5;
   }
 
   private resizeWindow(): void {

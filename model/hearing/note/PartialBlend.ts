@@ -1,7 +1,7 @@
 import type { Fit } from './PartialTrack';
 
 /** Variance, in cents, that one look at a partial's stretch always has. */
-const STRETCH_DOUBT = 0.1;
+const STRETCH_DOUBT = 0.5;
 /** The weight of the starting guess that a partial has no stretch. */
 const UNSTRETCHED_WEIGHT = 3;
 

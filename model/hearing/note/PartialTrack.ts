@@ -15,7 +15,7 @@ const LEAST_TRUST = 20;
 /** Phases unwrap against a trusted running mean, so one bad slice cannot slip a turn. */
 const UNWRAP_MEMORY = 0.8;
 /** How hard a phase that bends away from its line (body resonance, a beat) is marked down. */
-const MISFIT_PENALTY = 3;
+const MISFIT_PENALTY = 4;
 
 /** A partial in the newest block alone. Cents are from where it was expected. */
 export interface Glance {

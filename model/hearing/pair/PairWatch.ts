@@ -10,7 +10,7 @@ const ATTACK_SLICES = 5;
 const FIRST_FIT_SLICES = 28;
 const FIT_EVERY_SLICES = 18;
 /** A pair found in this much sound stands for the rest of the pluck, though one string dies first. */
-const SURE_SLICES = 64;
+const SURE_SLICES = 46;
 /** Peaks that are counted later than this belong to another attack. */
 const FAR_BY_SLICES = 28;
 const PARTIALS_FITTED = 3;
