@@ -5,13 +5,13 @@ import { useWindowDimensions } from 'react-native';
 const BARS_HEIGHT = 170;
 const LEAST_ROW_HEIGHT = 64;
 
-/** Props that give a list only enough rows to overflow, until it is scrolled. A long one then opens as fast as a short one. */
-export function useScreenful<Item>(
-  items: Item[],
-  headerHeight: number = 0,
-): { data: Item[]; onScroll(): void } {
+/** Props that open a long list quickly: it gets only enough rows to overflow, until it is scrolled. */
+export function useScreenful<Item>(items: Item[]): {
+  data: Item[];
+  onScroll(): void;
+} {
   const [scrolled, setScrolled] = useState(false);
-  const room = useWindowDimensions().height - BARS_HEIGHT - headerHeight;
+  const room = useWindowDimensions().height - BARS_HEIGHT;
   const count = scrolled ? Infinity : Math.ceil(room / LEAST_ROW_HEIGHT) + 1;
   return {
     data: useMemo(() => items.slice(0, count), [items, count]),

@@ -258,3 +258,17 @@ test('an old set stops ageing at the next, and one logged a time zone ahead can 
     note: 'Nylon',
   });
 });
+
+test('a long history of strings opens with its latest sets, and the rest on request', async () => {
+  const stringChanges = Array.from({ length: 7 }, (_, i) => ({
+    id: `set-${i}`,
+    date: `202${i}-01-01`,
+    note: '',
+    playMinutes: 0,
+  }));
+  await startApp(fakePorts({ stringChanges }));
+  await openFromMore('Tools', 'String health');
+  expect(screen.getAllByText(/^1 Jan/)).toHaveLength(5);
+  await press('Earlier sets');
+  expect(screen.getAllByText(/^1 Jan/)).toHaveLength(7);
+});
