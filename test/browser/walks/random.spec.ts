@@ -84,5 +84,9 @@ test('400 random taps, with trips to the background, leave no error, microphone 
   for (const name of ['More', 'Songs']) {
     await page.locator('[role=tab]', { hasText: name }).dispatchEvent('click');
   }
+  const stops = page.getByTestId('running').locator('[aria-label]');
+  for (const stop of await stops.elementHandles()) {
+    await stop.dispatchEvent('click');
+  }
   await allOff();
 });
