@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { useLivePart, useService } from '../../hooks/services';
 import { sequence } from '../../model/range';
@@ -37,6 +38,7 @@ export function BeatBlocks({
     useService(Metronome).scheduler.cue,
     cue => cue?.beat,
   );
+  const numeralSize = Math.round(useWindowDimensions().height / 16);
   return (
     <Line aria-hidden>
       {sequence(beats).map(beat => (
@@ -46,7 +48,7 @@ export function BeatBlocks({
           $tone={accent && beat === 0 ? 'text' : 'accent'}
           $lit={beat === lit}
         >
-          <Lettering $size={36} $tone={beat === lit ? 'page' : 'dim'}>
+          <Lettering $size={numeralSize} $tone={beat === lit ? 'page' : 'dim'}>
             {beat + 1}
           </Lettering>
           {subdivision > 1 && (

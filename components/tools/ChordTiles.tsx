@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { useNames } from '../../hooks/useNames';
 import { usePlayback } from '../../hooks/usePlayback';
 import { usePlayingTuning, useTuningCaption } from '../../hooks/useTuning';
 import { chordPerformance } from '../../model/playback/performance';
+import { clamp } from '../../model/range';
 import {
   chordPitches,
   transposeChord,
@@ -18,7 +20,7 @@ import {
   transposeKey,
   type Key,
 } from '../../model/theory/spelling';
-import { Caption, Headline, Lettering, Strong, Wrap } from '../../Primitives';
+import { Caption, Lettering, Strong, Wrap } from '../../Primitives';
 import { ChordDialog } from '../../widgets/ChordDialog';
 import { Touchable } from '../../widgets/Touchable';
 
@@ -61,7 +63,12 @@ export function ChordTiles({ shapes, capo }: Props): ReactElement {
     chordPitches(chord)
       .map(pitch => names.note(simplified(spellInKey(pitch, shapes))))
       .join(' ');
-  const Name = capo === undefined ? Headline : Strong;
+  const { width, height } = useWindowDimensions();
+  const scale = clamp(Math.min(width / 340, height / 640), {
+    min: 1,
+    max: 1.8,
+  });
+  const fontSize = Math.round(scale * (capo === undefined ? 24 : 20));
 
   function open(shape: Chord): void {
     setOpened(shape);
@@ -88,9 +95,11 @@ export function ChordTiles({ shapes, capo }: Props): ReactElement {
               ? shape.degree
               : `${names.chord(shape, shapes)} →`}
           </Caption>
-          <Name $centred>{soundName(shape)}</Name>
+          <Strong $centred style={{ fontSize }}>
+            {soundName(shape)}
+          </Strong>
           {capo === undefined && (
-            <Lettering $size={13} $tone="dim">
+            <Lettering $size={Math.round(13 * scale)} $tone="dim">
               {notesOf(shape)}
             </Lettering>
           )}

@@ -154,3 +154,23 @@ test('the chime is short and soft, and fails without a message', async () => {
   expect(peakOf(sound.render(0, 0.1))).toBeCloseTo(0.3, 1);
   expect(sound.isSilentAfter(0.1)).toBe(true);
 });
+
+test('a mix rides out a 200 ms stall unchanged, and comes back on the beat after a longer one', async () => {
+  const steps = [0, 2, 3, 5, 7, 8].map(fret => ({
+    seconds: 0.4,
+    plucks: courseTwo(fret),
+  }));
+  const mixes = [];
+  for (const stall of [0, 0.2, 1]) {
+    const { sound, heard } = await perform(fixedPerformance(steps));
+    await wait(300);
+    sound.stalledSeconds += stall;
+    await wait(2500);
+    mixes.push(heard(0, 2.4));
+  }
+  const [smooth, brief, long] = mixes;
+  const difference = mix => mix.map((x, i) => x - smooth[i]);
+  expect(peakOf(difference(brief))).toBeLessThan(1e-6);
+  expect(peakOf(difference(long).subarray(1.61 * 48000))).toBeLessThan(1e-6);
+  expect(roughnessOf(long)).toBeLessThan(1.001 * roughnessOf(smooth));
+});
