@@ -29,8 +29,9 @@ interface Span {
 
 const series = createSeries();
 
-function livingSpan({ power }: Band, slices: number): Span {
-  const peak = Math.max(...power.subarray(0, slices));
+function livingSpan(band: Band, slices: number): Span {
+  const { power } = band;
+  const peak = band.peak(slices);
   let length = slices;
   while (
     length > SHORTEST_SLICES &&
