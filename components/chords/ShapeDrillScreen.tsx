@@ -106,17 +106,17 @@ export function ShapeDrillScreen({
               onPress={showAnswer}
             />
             <Button
+              main
               compact
-              main={!solved}
               style={styles.action}
-              label={t('common.check')}
-              onPress={check}
+              label={t(solved ? 'common.next' : 'common.check')}
+              onPress={solved ? next : check}
             />
             <Button
-              compact
-              main={solved}
-              style={styles.action}
-              label={t('common.next')}
+              iconOnly
+              tone="outline"
+              icon="chevron-right"
+              label={t('chords.anotherChord')}
               onPress={next}
             />
           </View>
