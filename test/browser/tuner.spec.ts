@@ -22,6 +22,20 @@ const VIRTUAL = {
 const turn = (page, string, cents) =>
   page.getByLabel(`Cents ${string}`, { exact: true }).fill(String(cents));
 
+/** The microphone takes a moment to start. Only a needle that moves shows that it has. */
+async function startListening(page) {
+  await button(page, 'Make all true').click();
+  await turn(page, 3, 5);
+  await expect(async () => {
+    await button(page, 'Pluck 3').click();
+    await expect(page.getByTestId('hz')).toContainText('441', {
+      timeout: 2000,
+    });
+  }).toPass();
+  await pause(page);
+  await turn(page, 3, 0);
+}
+
 async function pause(page) {
   await button(page, 'Damp').click();
   await page.waitForTimeout(1600);
@@ -112,6 +126,7 @@ test('a beginner who catches both strings and plucks over and over gets no tick 
   const page = await open(VIRTUAL);
   const advice = page.getByTestId('advice');
   const out = [-18, 24, -35, -20, -60, 22, -14, 40, -26, 15];
+  await startListening(page);
   for (const [index, cents] of out.entries()) {
     await turn(page, index + 1, cents);
   }
@@ -174,8 +189,8 @@ test('a strum marks the pair with a flat string, through a restart, until both a
     await expect(ticks(page)).toHaveCount(8);
     await expect(banner).toBeHidden();
   };
+  await startListening(page);
   await expect(banner).toBeVisible();
-  await button(page, 'Make all true').click();
   await turn(page, 4, -20);
   await button(page, 'Strum down').click();
   await expect(
@@ -184,10 +199,10 @@ test('a strum marks the pair with a flat string, through a restart, until both a
   await expectMarked();
 
   await page.reload();
+  await startListening(page);
   await expect(text(page, 'Check strings 3 and 4')).toBeVisible();
   await expectMarked();
 
-  await button(page, 'Make all true').click();
   await button(page, 'Pluck 3').click();
   await expect(text(page, 'Check string 4')).toBeVisible();
   await pause(page);
