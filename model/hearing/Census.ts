@@ -1,38 +1,51 @@
 import { BLOCK, SLICES_PER_BLOCK, type Block } from './front/block';
-import { newPeaks, powerOf, type Peak } from './front/peaks';
+import { isOvertone, newPeaks, powerOf, type Peak } from './front/peaks';
 import { Spectrum } from './front/Spectrum';
 import type { Levels, Struck } from './Loudness';
 
-/** In slices after the onset: once the thump is over, and again if a slow hand was still moving. */
-const COUNTS_AT = [20, 40];
+/** In slices after the onset: once the thump is over, and once a slow hand has passed. */
+const COUNT_AT = { first: 20, second: 40 };
 const STILL_MOVING = 0.7;
+const NOTE_SHARE = 0.04;
 const OVER_THE_ROOM = 10;
 /** An onset this much louder is the player's, and the one before it was the room's. */
-const TAKES_OVER = 10;
+const TAKES_OVER = 40;
 
 /** All the pitches that one movement of the hand set ringing. */
 export interface Attack extends Struck {
   peaks: Peak[];
 }
 
+interface Counting extends Struck {
+  peak: number;
+  counted: boolean;
+  mixed: boolean;
+  handMoving: boolean;
+}
+
+const isLoud = ({ peak, before }: Counting): boolean =>
+  peak > OVER_THE_ROOM * before.roomMean;
+
 /** Takes a long, fine spectrum after each loud onset, in which neighbouring notes stand apart. */
 export class Census {
   private readonly spectrum = new Spectrum(4 * BLOCK);
-  private attack: (Struck & { counts: number; peak: number }) | null = null;
+  private attack: Counting | null = null;
 
-  hear(block: Block, levels: Levels): Attack | null {
+  /** It counts a second time if the hand was still moving, or it found several notes that made no strum. */
+  hear(block: Block, before: Levels, strummed: boolean = false): Attack | null {
     const { onset, energy } = block;
-    const { spectrum, attack } = this;
-    const loud = attack && attack.peak > OVER_THE_ROOM * attack.before.roomMean;
-    if (
-      onset?.kind === 'sure' &&
-      (!loud || energy > TAKES_OVER * attack.peak)
-    ) {
+    const { attack } = this;
+    const goesOn =
+      attack?.handMoving && isLoud(attack) && energy < TAKES_OVER * attack.peak;
+    if (onset?.kind === 'sure' && !goesOn) {
+      const { slicesAgo } = onset;
       this.attack = {
-        slicesAgo: onset.slicesAgo,
-        before: levels,
-        counts: 0,
+        slicesAgo,
+        before,
         peak: energy,
+        counted: false,
+        mixed: false,
+        handMoving: true,
       };
       return null;
     }
@@ -41,25 +54,39 @@ export class Census {
     }
     attack.peak = Math.max(attack.peak, energy);
     attack.slicesAgo += SLICES_PER_BLOCK;
-    const { slicesAgo, before, peak } = attack;
-    if (slicesAgo < COUNTS_AT[attack.counts]) {
-      return null;
-    }
-    if (
-      !loud ||
-      ++attack.counts === COUNTS_AT.length ||
-      energy < STILL_MOVING * peak
-    ) {
+    if (attack.slicesAgo >= COUNT_AT.second) {
       this.attack = null;
+      return attack.handMoving || (attack.mixed && !strummed)
+        ? this.count(attack, block)
+        : null;
     }
-    if (!loud) {
+    if (attack.slicesAgo >= COUNT_AT.first && !attack.counted) {
+      attack.handMoving = energy > STILL_MOVING * attack.peak;
+      return this.count(attack, block);
+    }
+    return null;
+  }
+
+  private count(attack: Counting, block: Block): Attack | null {
+    const { spectrum } = this;
+    const { slicesAgo, before, counted } = attack;
+    if (!isLoud(attack)) {
+      this.attack = null;
       return null;
     }
-    spectrum.measureBefore(block, slicesAgo);
+    if (!counted) {
+      spectrum.measureBefore(block, slicesAgo);
+      attack.counted = true;
+    }
     spectrum.measure(block);
     const peaks = newPeaks(spectrum);
-    return powerOf(peaks) > before.faintest
-      ? { peaks, slicesAgo, before }
-      : null;
+    const total = powerOf(peaks);
+    if (!counted && total <= before.faintest) {
+      this.attack = null;
+      return null;
+    }
+    const loud = peaks.filter(({ power }) => power > NOTE_SHARE * total);
+    attack.mixed = loud.slice(1).some(({ hz }) => !isOvertone(hz, loud[0].hz));
+    return { peaks, slicesAgo, before };
   }
 }

@@ -44,7 +44,7 @@ export class PitchDetector {
 
   private hearBlock(block: Block, hearing: Hearing, open?: OpenStrings): void {
     const { loudness, notes, strums } = this;
-    const attack = this.census.hear(block, loudness.levels);
+    const attack = this.census.hear(block, loudness.levels, this.strummed);
     const heard = notes.hear(block, loudness.levels, attack?.peaks);
     const strum = strums.hear(block, attack, open);
     const startOf = ({ slicesAgo }: Struck): number =>

@@ -87,6 +87,16 @@ describe.each([57, 67, 76])('MIDI %d', note => {
     expect(play(traps[name](room(3, note)), note).ticks).toEqual([]);
   });
 
+  test.each([-12, -19.02, -0.8])(
+    'a resonance %d semitones away, which a room draws out, does not cost the tick',
+    step => {
+      const scene = room(2.2, note)
+        .nylon(0.3, note)
+        .tone(0.3, note + step, { dbfs: -24, dbPerSecond: 100 });
+      expect(play(scene, note).ticks).toHaveLength(1);
+    },
+  );
+
   test('hard plucks every half second earn one tick', () => {
     const scene = room(3, note);
     [0.3, 0.8, 1.3, 1.8, 2.3].forEach(at =>

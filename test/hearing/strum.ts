@@ -8,13 +8,11 @@ const STRING = {
 
 /** Sounds the strings from the last to the first, in `sweep` seconds. Each rings until it has died away. */
 export function strum(scene, at, notes, { sweep = 0.03, ...shape } = {}) {
-  notes
-    .toReversed()
-    .forEach((note, order) =>
-      scene.pluck(at + (sweep * order) / notes.length, note, {
-        ...STRING,
-        ...shape,
-      }),
-    );
+  notes.toReversed().forEach((note, order) =>
+    scene.pluck(at + (sweep * order) / notes.length, note, {
+      ...STRING,
+      ...shape,
+    }),
+  );
   return scene;
 }

@@ -4,6 +4,8 @@ import type { Note } from './NoteTracker';
 const ATTACK_BLOCKS = 4;
 /** Within 10 dB of its peak, the sound is the plucked string's own. */
 const PLUCKED_SHARE = 0.1;
+/** A hard pluck starts sharp and falls fast, and it is still its own as it settles. */
+const SETTLING = { blocks: 7, share: 0.04 };
 /** A steady decay neither swells nor changes pace by this much from one block to the next. */
 const SWELL_DB = 0.4;
 const LURCH_DB = 2.5;
@@ -34,7 +36,9 @@ export class HandoverWatch {
     if (hz === null) {
       return false;
     }
-    if (!this.disturbed || power > PLUCKED_SHARE * this.peak) {
+    const ownShare =
+      this.blocks <= SETTLING.blocks ? SETTLING.share : PLUCKED_SHARE;
+    if (!this.disturbed || power > ownShare * this.peak) {
       this.ownHz = hz;
     }
     return Math.abs(centsBetween(hz, this.ownHz)) > STRAY_CENTS;

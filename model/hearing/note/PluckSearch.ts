@@ -13,7 +13,7 @@ import { repeatsAt } from './period';
 import { Probation } from './Probation';
 
 /** In slices after an onset: how long a note is looked for, and how long its first name may be corrected. */
-const LASTS = { naming: 32, correcting: 16 };
+const LASTS = { naming: 32, correcting: 28 };
 const RESTARTS_ALLOWED = 3;
 /** A little beyond C2 and E6. */
 const LOWEST_HZ = 63;
@@ -87,7 +87,7 @@ export class PluckSearch {
     if (!lasts) {
       return null;
     }
-    const hz = this.playersNote(block, ringing, before);
+    const hz = this.playersNote(search, block, ringing);
     if (hz !== null && onset === NO_ATTACK && isTurned(hz, ringing.hz)) {
       this.search = WAITING;
       return {
@@ -166,9 +166,9 @@ export class PluckSearch {
   }
 
   private playersNote(
+    { state, before }: Search,
     block: Block,
     ringing: Ringing,
-    { faintest }: Levels,
   ): number | null {
     const { spectrum } = this;
     spectrum.measure(block);
@@ -176,13 +176,19 @@ export class PluckSearch {
     if (repeats === null) {
       return null;
     }
-    const hz = fundamentalOf(spectrum, repeats);
+    const hz = fundamentalOf(
+      spectrum,
+      repeats,
+      state === 'correcting' ? ringing.hz : 0,
+    );
     const power = ORDERS.reduce(
       (total, order) => total + spectrum.gainAt(order * hz),
       0,
     );
     const leeway = isSameNote(hz, ringing.hz) ? SAME_NOTE_LEEWAY : 1;
-    return hz >= LOWEST_HZ && hz <= HIGHEST_HZ && leeway * power >= faintest
+    return hz >= LOWEST_HZ &&
+      hz <= HIGHEST_HZ &&
+      leeway * power >= before.faintest
       ? hz
       : null;
   }

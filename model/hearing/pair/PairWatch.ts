@@ -12,7 +12,7 @@ const FIT_EVERY_SLICES = 18;
 /** A pair found in this much sound stands for the rest of the pluck, though one string dies first. */
 const SURE_SLICES = 46;
 /** Peaks that are counted later than this belong to another attack. */
-const FAR_BY_SLICES = 28;
+const FAR_BY_SLICES = 48;
 const PARTIALS_FITTED = 3;
 const LINES_FITTED = 3;
 const REACH_CENTS = 90;
@@ -30,10 +30,9 @@ export class PairWatch {
   private sure = false;
 
   hear({ bands, age, power }: Note, peaks: Peak[]): Strings {
-    this.far ??=
-      peaks.length > 0 && age < FAR_BY_SLICES
-        ? farPair(peaks, bands[0].hz, power)
-        : null;
+    if (peaks.length > 0 && age < FAR_BY_SLICES) {
+      this.far = farPair(peaks, bands[0].hz, power, this.far !== null);
+    }
     const slices = age - ATTACK_SLICES;
     if (slices >= this.dueAt && (slices <= BAND_MEMORY || this.pair)) {
       this.dueAt = slices + FIT_EVERY_SLICES;
@@ -44,7 +43,7 @@ export class PairWatch {
       this.pair = findPair(partials);
       this.sure ||= this.pair !== null && slices >= SURE_SLICES;
     }
-    const pair = this.pair ?? this.far;
+    const pair = this.far ?? this.pair;
     return { pair, disagree: this.sure || pair !== null };
   }
 }
