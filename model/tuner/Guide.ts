@@ -73,12 +73,20 @@ export class Guide {
   private adviseInSilence({ atMs, room }: Hearing): Advice {
     const { shown, pending } = this;
     const silentMs = atMs - this.heardAtMs;
-    // The last turn heard must reach the screen, or an older one would linger in its place.
-    if (silentMs < DIED_MS || (pending.turn && !isSame(pending, shown))) {
+    // A dying note's last frames stray, but "tighten" must not linger over a string last heard sharp.
+    const believed =
+      this.heardAtMs - this.pendingAtMs >= STEADY_MS ||
+      (pending.turn === 'loosen' && shown.turn === 'tighten');
+    if (
+      believed &&
+      (silentMs < DIED_MS || (pending.turn && !isSame(pending, shown)))
+    ) {
       return pending;
     }
     if (silentMs < (isQuestion(shown) ? QUESTION_MS : LINGER_MS)) {
-      return shown.kind === 'hold' ? { kind: 'died' } : shown;
+      return shown.kind === 'hold' && silentMs >= DIED_MS
+        ? { kind: 'died' }
+        : shown;
     }
     return room === 'fine' ? PLUCK : { kind: room };
   }

@@ -263,6 +263,19 @@ test('advice stands for over half a second even when the pitch wavers across the
   ).toBeGreaterThan(550);
 });
 
+test.each([
+  [20, -20],
+  [-20, 20],
+])(
+  'a note at %d cents whose last frame strays to %d leaves "loosen"',
+  (cents, last) => {
+    expect(
+      new Player(3).strike().ring(A4, cents, 1).ring(A4, last, 0.01).wait(1)
+        .turn,
+    ).toBe('loosen');
+  },
+);
+
 test('a string last heard sharp does not leave "tighten" on the screen', () => {
   const player = new Player(1).pluck(
     E5,
