@@ -1,32 +1,28 @@
 import { FRAME_SIZE, type AudioFrame } from '../audio/frames';
-import { SLICE } from './front/block';
+import { BLOCK, SLICE } from './front/block';
 import { FrontEnd } from './front/FrontEnd';
-import { BurstFinder } from './stroke/BurstFinder';
-import { StrokePicker } from './stroke/StrokePicker';
+import { StrokeEar } from './stroke/StrokeEar';
 
-/** Hears strokes over ringing strings and the app's own click. docs/listening.md has the method. */
+/** Times the player's strokes. docs/listening.md has the method. */
 export class StrokeDetector {
   private readonly front = new FrontEnd();
-  private bursts = new BurstFinder();
-  private strokes = new StrokePicker();
-  private startSeconds = 0;
+  private readonly strokes = new StrokeEar();
   private nextPosition = 0;
+  private blockEndSeconds = 0;
 
   /** When a stroke fell, in seconds since capture started. Each is given once, 0.2 to 0.4 s later. */
   hear(frame: AudioFrame): number | null {
     if (frame.position !== this.nextPosition) {
-      this.bursts = new BurstFinder();
-      this.strokes = new StrokePicker();
-      this.startSeconds = frame.position / frame.sampleRate;
+      this.blockEndSeconds = frame.position / frame.sampleRate;
     }
     this.nextPosition = frame.position + FRAME_SIZE;
 
-    const { bursts, strokes, startSeconds } = this;
     let seconds: number | null = null;
     this.front.hear(frame, block => {
-      const at = strokes.hear(bursts.hear(block), bursts.searchedTo);
-      if (at !== null) {
-        seconds = startSeconds + (at * SLICE) / block.rate;
+      this.blockEndSeconds += BLOCK / block.rate;
+      const slicesAgo = this.strokes.hear(block);
+      if (slicesAgo !== null) {
+        seconds = this.blockEndSeconds - (slicesAgo * SLICE) / block.rate;
       }
     });
     return seconds;

@@ -1,0 +1,20 @@
+import type { Block } from '../front/block';
+import { BurstFinder } from './BurstFinder';
+import { StrokePicker } from './StrokePicker';
+
+/** Hears strokes over ringing strings and the app's own click. */
+export class StrokeEar {
+  private bursts = new BurstFinder();
+  private picker = new StrokePicker();
+
+  /** How many slices ago a stroke fell. Each is given once, 0.2 to 0.4 s later. */
+  hear(block: Block): number | null {
+    if (block.afterGap) {
+      this.bursts = new BurstFinder();
+      this.picker = new StrokePicker();
+    }
+    const { bursts, picker } = this;
+    const at = picker.hear(bursts.hear(block), bursts.searchedTo);
+    return at === null ? null : bursts.slices - at;
+  }
+}
