@@ -1,21 +1,41 @@
 import type { AudioFrame } from '../audio/frames';
-import { nearestNote } from '../theory/pitch';
+import { nearestNote, pitchClass } from '../theory/pitch';
+import { FrontEnd } from './front/FrontEnd';
 import { PitchDetector } from './PitchDetector';
+import { AttackWatch } from './stroke/AttackWatch';
 
 /** Long enough for a wrong first name to have been corrected. */
 const FRAMES_TO_BE_SURE = 7;
 
+export type HeardPluck = number | 'dead';
+
 /** Names each pluck once. */
 export class NoteListener {
   private readonly detector = new PitchDetector();
+  private readonly front = new FrontEnd();
+  private readonly attacks = new AttackWatch();
   private run = { pluck: 0, midi: 0, frames: 0 };
-  private namedPluck = 0;
+  private named = { pluck: 0, midi: NaN };
 
   constructor(private readonly a4Hz: number) {}
 
   hear(frame: AudioFrame): number | null {
+    const pluck = this.hearPluck(frame);
+    return pluck === 'dead' ? null : pluck;
+  }
+
+  /** Also tells of a thud that left no note ringing, within 0.9 s. */
+  hearPluck(frame: AudioFrame): HeardPluck | null {
+    let isDead = false;
+    this.front.hear(frame, block => {
+      isDead = this.attacks.hear(block) || isDead;
+    });
+    return this.name(frame) ?? (isDead ? 'dead' : null);
+  }
+
+  private name(frame: AudioFrame): number | null {
     const { hz, pluck } = this.detector.hear(frame);
-    if (hz === null || pluck === this.namedPluck) {
+    if (hz === null || pluck === this.named.pluck) {
       return null;
     }
     const { midi } = nearestNote(hz, this.a4Hz);
@@ -25,7 +45,10 @@ export class NoteListener {
     if (++this.run.frames < FRAMES_TO_BE_SURE) {
       return null;
     }
-    this.namedPluck = pluck;
-    return midi;
+    // A pair that beats swells like a soft pluck of the same note, but with no attack.
+    const isPlucked =
+      this.attacks.claim() || pitchClass(midi - this.named.midi) !== 0;
+    this.named = { pluck, midi };
+    return isPlucked ? midi : null;
   }
 }

@@ -1,4 +1,5 @@
 import { sequence } from '../../model/range';
+import type { NoteShape, Scene } from '../support/signals';
 
 const STRING = {
   dbfs: -32,
@@ -7,8 +8,13 @@ const STRING = {
 };
 
 /** Sounds the strings from the last to the first, in `sweep` seconds. Each rings until it has died away. */
-export function strum(scene, at, notes, { sweep = 0.03, ...shape } = {}) {
-  notes.toReversed().forEach((note, order) =>
+export function strum(
+  scene: Scene,
+  at: number,
+  notes: readonly number[],
+  { sweep = 0.03, ...shape }: NoteShape & { sweep?: number } = {},
+) {
+  [...notes].reverse().forEach((note, order) =>
     scene.pluck(at + (sweep * order) / notes.length, note, {
       ...STRING,
       ...shape,

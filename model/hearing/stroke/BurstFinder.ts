@@ -26,6 +26,9 @@ export interface Burst {
   prominence: number;
   contrast: number;
   level: number;
+  /** How many times that level is the one a tenth of a second before it, and after it. */
+  leap: number;
+  fall: number;
   /** How many times the strings' power grew across it. */
   rise: number;
 }
@@ -78,11 +81,14 @@ function burstIn(moments: Moment[], middleAt: number): Burst | null {
   const weights = near.map(each => Math.max(0, each - valley));
   const shift =
     sum(weights.map((weight, i) => weight * (i - TOPPED - 1))) / sum(weights);
+  const level = most('level', -1, 2);
   return {
     at: middleAt + shift,
     prominence: height - valley,
     contrast: height / valley,
-    level: most('level', -1, 2),
+    level,
+    leap: level / most('level', -REACH, -5),
+    fall: level / most('level', REACH - 1, REACH + 1),
     rise: strings(2, 5) / (1 + most('stringPower', -6, -4)),
   };
 }
