@@ -2,7 +2,6 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useNames } from '../../hooks/useNames';
-import { useTitle } from '../../hooks/useTitle';
 import { usePlayingTuning, useTuningCaption } from '../../hooks/useTuning';
 import {
   chordPitches,
@@ -10,7 +9,7 @@ import {
   type Chord,
 } from '../../model/theory/chords';
 import { gripsOf } from '../../model/theory/grips';
-import { Caption, Column } from '../../Primitives';
+import { Caption, Column, Title } from '../../Primitives';
 import { Button } from '../../widgets/Button';
 import { CheckChordButton } from '../../widgets/CheckChordButton';
 import type { ScreenProps } from '../routes';
@@ -20,7 +19,15 @@ import { ChordShapes } from './ChordShapes';
 const FIRST_CHORD: Chord = { root: 0, type: 'major' };
 
 const styles = StyleSheet.create({
-  facts: { paddingHorizontal: 8, paddingTop: 4 },
+  facts: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 16,
+    paddingHorizontal: 8,
+    paddingTop: 4,
+  },
+  name: { flexShrink: 0 },
   actions: { flexDirection: 'row', gap: 8, padding: 8 },
   action: { flex: 1 },
 });
@@ -41,7 +48,6 @@ export function ChordsScreen({
     [],
   );
   const name = names.chord(chord);
-  useTitle(name);
   const grips = gripsOf(chord, usePlayingTuning());
   // Another tuning may have fewer shapes for this chord.
   const chosen = shape < grips.length ? shape : 0;
@@ -52,7 +58,10 @@ export function ChordsScreen({
   return (
     <Column>
       <View style={styles.facts}>
-        <Caption $centred maxFontSizeMultiplier={1.3}>
+        <Title style={styles.name} maxFontSizeMultiplier={1.3}>
+          {name}
+        </Title>
+        <Caption numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {notes.join(' ')} · {useTuningCaption()}
         </Caption>
       </View>
