@@ -1,13 +1,10 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { listChordNotes } from '../../formatters/answers';
 import { useNames } from '../../hooks/useNames';
 import { usePlayingTuning, useTuningCaption } from '../../hooks/useTuning';
-import {
-  chordPitches,
-  spellInChord,
-  type Chord,
-} from '../../model/theory/chords';
+import type { Chord } from '../../model/theory/chords';
 import { gripsOf } from '../../model/theory/grips';
 import { Caption, Column, Title } from '../../Primitives';
 import { Button } from '../../widgets/Button';
@@ -51,9 +48,6 @@ export function ChordsScreen({
   const grips = gripsOf(chord, usePlayingTuning());
   // Another tuning may have fewer shapes for this chord.
   const chosen = shape < grips.length ? shape : 0;
-  const notes = chordPitches(chord).map(pitch =>
-    names.note(spellInChord(pitch, chord)),
-  );
 
   return (
     <Column>
@@ -62,7 +56,7 @@ export function ChordsScreen({
           {name}
         </Title>
         <Caption numberOfLines={2} maxFontSizeMultiplier={1.3}>
-          {notes.join(' ')} · {useTuningCaption()}
+          {listChordNotes(chord, names)} · {useTuningCaption()}
         </Caption>
       </View>
       <ChordShapes

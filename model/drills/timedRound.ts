@@ -10,7 +10,7 @@ import type { TimedQuestion } from './question';
 
 export const DEMONSTRATION = -2;
 /** Time for the last stroke to arrive, however late the device reports it. */
-const TAIL_SECONDS = 0.7;
+const TAIL_SECONDS = { taps: 0.7, microphone: 1.1 };
 const LONGEST_ECHO_SECONDS = 0.5;
 
 const DEMONSTRATION_BARS = { pulse: 0, echo: 1, strum: 2 };
@@ -50,7 +50,7 @@ export function roundPerformance(
     ...bars.flatMap((backing, bar) =>
       play(byMicrophone ? 'nothing' : backing, bar),
     ),
-    { seconds: TAIL_SECONDS },
+    { seconds: TAIL_SECONDS[byMicrophone ? 'microphone' : 'taps'] },
   ]);
 }
 

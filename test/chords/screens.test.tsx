@@ -16,7 +16,7 @@ test('a tuning of the player’s own has its own grips, and a tap plays one', as
   );
   await openFromMore('Chords');
   await press('A', 'radio');
-  shows('A C♯ E · Tuning: Mío');
+  shows('A, C♯, E · Tuning: Mío');
   await press('Play A. Index finger: course 5, fret 2.');
   await settle(100);
   expect(sound.played()).toHaveLength(10);
