@@ -1,6 +1,6 @@
+import type { HeardPluck } from '../hearing/NoteListener';
 import { COURSES, MUTED } from '../theory/neck';
 import { pitchClass } from '../theory/pitch';
-import type { HeardPluck } from './PluckListener';
 
 /** A note farther off than this came from another course, not from a misplaced finger. */
 const FARTHEST_SLIP = 4;
