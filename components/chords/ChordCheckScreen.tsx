@@ -45,6 +45,7 @@ export function ChordCheckScreen({
       ...faulty.map(course => describeCourse(check, course, t, names)),
       ...(['dead', 'otherNote'] as const)
         .filter(fault => verdicts.some(verdict => verdict?.is === fault))
+        .slice(0, 1)
         .map(fault => t(`chords.check.cures.${fault}`)),
     ].join(' ') || t(due === null ? 'chords.check.repeat' : 'chords.check.how');
 
