@@ -1,5 +1,6 @@
 import type { AudioFrame } from '../audio/frames';
-import { pickChord, type Grips } from './chord/pickChord';
+import { compassOf, type Grips } from './chord/compass';
+import { pickChord } from './chord/pickChord';
 import { StrumSurvey } from './chord/StrumSurvey';
 import { FrontEnd } from './front/FrontEnd';
 import { StrokeEar } from './stroke/StrokeEar';
@@ -15,12 +16,12 @@ export class ChordListener {
   /** Each chord is the MIDI notes of a grip. Gives its index, once for each strum of it. */
   hear(frame: AudioFrame, chords: Grips): number | null {
     const { strokes, survey, a4Hz } = this;
-    const compass = { lowest: Math.min(...chords.flat()), a4Hz };
+    const compass = compassOf(chords, a4Hz);
     let heard: number | null = null;
     this.front.hear(frame, block => {
       const salience = survey.hear(block, strokes.hear(block), compass);
       const chord = salience && pickChord(salience, chords);
-      if (chord !== null) {
+      if (chord !== null || chords.length === 0) {
         survey.stop();
         heard = chord;
       }

@@ -1,10 +1,18 @@
-import { BLOCK, SLICES_PER_BLOCK, type Block } from '../front/block';
+import { BLOCK, SLICE, SLICES_PER_BLOCK, type Block } from '../front/block';
+import { powerOf } from '../front/peaks';
 import { Spectrum } from '../front/Spectrum';
-import { addSalience, type Compass, type Salience } from './salience';
+import type { Compass } from './compass';
+import { addSalience, type Salience } from './salience';
 import { steadyTones, tonesOf, type Tone } from './tones';
 
-/** In slices after a stroke. The first look only shows which of the next one's tones are steady. */
-const LOOKS = { first: 24, every: 8, until: 56 };
+/** In slices after a stroke: where the first look begins, once the thump is over, and where the last one ends. */
+const LOOKS = { from: 4, until: 52, perBlock: 2 };
+/** A tone is steady if it was there this many looks earlier. */
+const STEADY_LOOKS = 2;
+/** The hand may still be crossing the strings until steady tones hold this much of the power, or until this slice. */
+const SETTLED = { share: 0.95, surelyBy: 36 };
+/** The short spectrum fits between quick strokes, but runs together notes that are closer than this. */
+const SHORT_RESOLVES_HZ = 31;
 /** A slow thumb makes several strokes. They are one strum while they come this close, for this many slices. */
 const ONE_STRUM = { gap: 20, length: 48 };
 /** A stroke is timed at its middle, this long after its first string. */
@@ -12,19 +20,50 @@ const LEAD_SLICES = 3;
 
 /** Its times count slices from its first stroke. */
 interface Strum {
+  spectrum: Spectrum;
   age: number;
   lastStroke: number;
-  nextLook: number;
-  named: boolean;
-  tones: Tone[];
+  looks: Tone[][];
   salience: Salience;
+  named: boolean;
 }
 
-/** Looks at each strum a few times as it rings, and adds up the notes in it. */
+const nextLookEnd = ({ spectrum, looks }: Strum): number =>
+  LOOKS.from + spectrum.size / SLICE + looks.length * SLICES_PER_BLOCK;
+
+const isLookDue = (strum: Strum): boolean =>
+  !strum.named &&
+  nextLookEnd(strum) <= Math.min(strum.age, strum.lastStroke + LOOKS.until);
+
+/** Adds the next look to the strum, and tells whether the hand has passed. */
+function look(strum: Strum, block: Block, compass: Compass): boolean {
+  const { spectrum, looks, age } = strum;
+  const end = nextLookEnd(strum);
+  spectrum.measure(block, age - end);
+  const tones = tonesOf(spectrum);
+  const steady = steadyTones(tones, looks[looks.length - STEADY_LOOKS] ?? []);
+  looks.push(tones);
+  strum.salience = addSalience(strum.salience, steady, compass);
+  return (
+    end >= SETTLED.surelyBy || powerOf(steady) > SETTLED.share * powerOf(tones)
+  );
+}
+
+function includesStroke(strum: Strum, at: number): boolean {
+  // A stroke is told late, so the looks that named a chord may already have held it.
+  const heldByLooks =
+    at < nextLookEnd(strum) - (STEADY_LOOKS + 1) * SLICES_PER_BLOCK;
+  return (
+    (strum.named && heldByLooks) ||
+    at < Math.min(ONE_STRUM.length, strum.lastStroke + ONE_STRUM.gap)
+  );
+}
+
+/** Looks at each strum every four slices as it rings, and adds up the notes in it. */
 export class StrumSurvey {
-  private readonly spectrum = new Spectrum(4 * BLOCK);
-  /** Whatever sounds as listening begins is the first. */
-  private strum = strumAged(0);
+  private readonly short = new Spectrum(2 * BLOCK);
+  private readonly long = new Spectrum(4 * BLOCK);
+  private strum: Strum | null = null;
 
   /** What the latest strum has shown so far, in each block that adds to it. */
   hear(
@@ -32,59 +71,51 @@ export class StrumSurvey {
     strokeSlicesAgo: number | null,
     compass: Compass,
   ): Salience | null {
-    this.strum.age += SLICES_PER_BLOCK;
-    if (strokeSlicesAgo !== null) {
-      this.takeStroke(block, Math.round(strokeSlicesAgo));
+    const strum = (this.strum = this.follow(block, strokeSlicesAgo, compass));
+    let isSettled = false;
+    for (let i = 0; i < LOOKS.perBlock && isLookDue(strum); i++) {
+      isSettled = look(strum, block, compass);
     }
-    const { strum, spectrum } = this;
-    if (
-      strum.named ||
-      strum.age < strum.nextLook ||
-      strum.nextLook >= strum.lastStroke + LOOKS.until
-    ) {
-      return null;
-    }
-    spectrum.measure(block, strum.age - strum.nextLook);
-    const tones = tonesOf(spectrum);
-    strum.salience = addSalience(
-      strum.salience,
-      steadyTones(tones, strum.tones),
-      compass,
-    );
-    strum.tones = tones;
-    strum.nextLook += LOOKS.every;
-    return strum.salience;
+    return isSettled ? strum.salience : null;
   }
 
-  /** The strum has been named. */
+  /** The strum has been named, or needs no name. */
   stop(): void {
-    this.strum.named = true;
-  }
-
-  private takeStroke(block: Block, slicesAgo: number): void {
-    const { age, lastStroke, nextLook, named } = this.strum;
-    const at = age - slicesAgo;
-    // A stroke is told late, so the two looks that named a chord may already have held it.
-    const wasNamed = named && at < nextLook - 2 * LOOKS.every;
-    if (
-      wasNamed ||
-      at < Math.min(ONE_STRUM.length, lastStroke + ONE_STRUM.gap)
-    ) {
-      this.strum.lastStroke = at;
-    } else {
-      this.spectrum.measureBefore(block, slicesAgo + LEAD_SLICES);
-      this.strum = strumAged(slicesAgo);
+    if (this.strum) {
+      this.strum.named = true;
     }
   }
-}
 
-function strumAged(age: number): Strum {
-  return {
-    age,
-    lastStroke: 0,
-    nextLook: LOOKS.first,
-    named: false,
-    tones: [],
-    salience: new Map(),
-  };
+  private follow(
+    block: Block,
+    strokeSlicesAgo: number | null,
+    compass: Compass,
+  ): Strum {
+    // Whatever sounds as listening begins is the first strum.
+    const strum = this.strum ?? this.begin(0, compass);
+    strum.age += SLICES_PER_BLOCK;
+    if (strokeSlicesAgo === null) {
+      return strum;
+    }
+    const age = Math.round(strokeSlicesAgo);
+    if (includesStroke(strum, strum.age - age)) {
+      strum.lastStroke = strum.age - age;
+      return strum;
+    }
+    const next = this.begin(age, compass);
+    next.spectrum.measureBefore(block, age + LEAD_SLICES);
+    return next;
+  }
+
+  private begin(age: number, { closestHz }: Compass): Strum {
+    const spectrum = closestHz > SHORT_RESOLVES_HZ ? this.short : this.long;
+    return {
+      spectrum,
+      age,
+      lastStroke: 0,
+      looks: [],
+      salience: new Map(),
+      named: false,
+    };
+  }
 }

@@ -1,4 +1,5 @@
 import { pitchClass } from '../../theory/pitch';
+import type { Grips } from './compass';
 import type { Salience } from './salience';
 
 /** Semitones up to the overtones that bear another note's name: the third, fifth, sixth and seventh. */
@@ -11,13 +12,11 @@ const OVER_HIGHEST = 14;
 const UNDER_LOWEST_WEIGHT = 0.3;
 
 // Loudness is the root of salience, with the loudest pitch class at 1.
-const WHOLE = { faintest: 0.2, second: 0.3, stranger: 0.4, overStranger: 1.1 };
+const WHOLE = { faintest: 0.2, second: 0.3, stranger: 0.35, overStranger: 1.1 };
 /** A fourth note is all that tells a chord from the triad inside it, so it must be plainer. */
 const FAINTEST_OF_FOUR = 0.3;
 /** A triad whose fifth is lost is still that triad, if the rest is beyond doubt and no sixth makes it another. */
 const WITHOUT_FIFTH = { faintest: 0.6, stranger: 0.25, sixth: 0.1 };
-
-export type Grips = readonly (readonly number[])[];
 
 /** How loud each pitch class is, supposing that this grip was played. */
 function loudnessAs(

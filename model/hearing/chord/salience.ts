@@ -1,6 +1,7 @@
 import { sum } from '../../statistics';
 import { centsBetween, hzOfMidi, midiOfHz } from '../../theory/pitch';
 import { isOvertone, powerOf } from '../front/peaks';
+import type { Compass } from './compass';
 import type { Tone } from './tones';
 
 /** A wrong grip may reach this many semitones under the lowest one offered. */
@@ -13,15 +14,12 @@ const STRUCK_SHARE = 0.45;
 const ONE_NOTE = { share: 0.93, fundamental: 0.02, cents: 50, lowestHz: 90 };
 /** How much of the strings' common error is allowed for. */
 const RETUNING = 0.8;
+/** What is kept of the looks before. */
+const MEMORY = 0.8;
 const TURN = 2 * Math.PI;
 
 /** How strongly each MIDI note sounds, as a fundamental or an overtone. */
 export type Salience = Map<number, number>;
-
-export interface Compass {
-  lowest: number;
-  a4Hz: number;
-}
 
 interface Struck {
   hz: number;
@@ -80,7 +78,9 @@ export function addSalience(
     return known;
   }
   const error = RETUNING * commonError(struck);
-  const salience = new Map(known);
+  const salience = new Map(
+    [...known].map(([note, size]) => [note, MEMORY * size]),
+  );
   for (const { midi, size } of struck) {
     const note = Math.round(midi - error);
     salience.set(note, size + (salience.get(note) ?? 0));

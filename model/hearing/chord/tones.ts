@@ -2,8 +2,8 @@ import type { Peak } from '../front/peaks';
 import type { Spectrum } from '../front/Spectrum';
 
 const HIGHEST_HZ = 2100;
-/** The quiet between peaks is read from this many bins each way. */
-const NEIGHBOURHOOD = 20;
+/** The quiet between peaks is read from this far each way. */
+const NEIGHBOURHOOD_HZ = 150;
 const QUIET_QUANTILE = 0.4;
 /** How many times a tone stands over that quiet: at least, and to be half believed. */
 const PROMINENCE = { least: 16, halfClear: 30 };
@@ -20,12 +20,13 @@ export interface Tone extends Peak {
 /** The sharp peaks, however faint, lowest first. */
 export function tonesOf(spectrum: Spectrum): Tone[] {
   const { power, before, hzPerBin } = spectrum;
+  const reach = Math.round(NEIGHBOURHOOD_HZ / hzPerBin);
   const tones: Tone[] = [];
   for (let bin = 1; bin < HIGHEST_HZ / hzPerBin; bin++) {
     const here = power[bin];
     if (here > power[bin - 1] && here >= power[bin + 1]) {
       const around = power
-        .slice(Math.max(0, bin - NEIGHBOURHOOD), bin + NEIGHBOURHOOD + 1)
+        .slice(Math.max(0, bin - reach), bin + reach + 1)
         .sort();
       const quiet = around[Math.floor(QUIET_QUANTILE * around.length)];
       if (here > PROMINENCE.least * quiet) {
