@@ -10,6 +10,8 @@ import { strayStrings } from './strayStrings';
 /** A note 17 dB under the others only rang in sympathy, and lines that explain little of a band are noise. */
 const HEARD_SHARE = 0.02;
 const EXPLAINED_SHARE = 0.15;
+/** A side line ten cents away has up to this much of a typical note's power, even when its own pair cancels. */
+const SIDE_LINE_AT_TEN = 0.2;
 /** A thin string's third partial has this much of the thick one's power. The thick one's sixth has not. */
 const OWN_THIRD_SHARE = 0.0005;
 const OVERTONE_SHARE = 0.5;
@@ -37,6 +39,11 @@ function withoutOvertone(
   return lines.filter(line => !overtones?.includes(line));
 }
 
+function isStruck(line: Line, lead: Line, typicalPower: number): boolean {
+  const cents = Math.abs(centsBetween(line.hz, lead.hz));
+  return line.power > SIDE_LINE_AT_TEN * (10 / cents) ** 2 * typicalPower;
+}
+
 const isFretted = (cents: number): boolean =>
   cents > 50 && Math.abs(cents - 100 * Math.round(cents / 100)) < FRETTED_CENTS;
 
@@ -45,7 +52,9 @@ export function strumNotes(measured: Measured[], peaks: Peak[]): StrumNote[] {
   const typical = median(measured.map(({ lines }) => powerOf(lines)));
   const strays = strayStrings(measured, peaks, typical);
   return measured.map(note => {
-    const lines = withoutOvertone(note, measured).map(({ hz }) => hz);
+    const lines = withoutOvertone(note, measured)
+      .filter((line, i, [lead]) => i === 0 || isStruck(line, lead, typical))
+      .map(({ hz }) => hz);
     const isNearest = (hz: number): boolean =>
       measured.every(
         other =>
