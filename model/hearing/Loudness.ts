@@ -31,6 +31,8 @@ export class Loudness {
   private blocksHeard = 0;
   private played = { blocks: 0, power: 0, faintestBefore: 0 };
 
+  constructor(private readonly faintestShare: number = FAINTEST_SHARE) {}
+
   /** The player has struck something. What was taken for the room since `before` was its attack. */
   struck(before: Levels): void {
     this.levels = before;
@@ -48,7 +50,7 @@ export class Loudness {
     if (blocks >= MEASURED_BLOCKS.min && blocks <= MEASURED_BLOCKS.max) {
       faintest = Math.max(
         SOFTER_STEP * played.faintestBefore,
-        (FAINTEST_SHARE * played.power) / blocks,
+        (this.faintestShare * played.power) / blocks,
       );
     }
     // A clink or a syllable is over by now, and must not shut the player out.

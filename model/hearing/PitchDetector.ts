@@ -14,7 +14,7 @@ const STRUM_MS = { plain: 500, doubtful: 2500 };
 /** Hears plucks and strums: one front end, and estimators that each return what they found. docs/tuner.md has the method. */
 export class PitchDetector {
   private readonly front = new FrontEnd();
-  private readonly loudness = new Loudness();
+  private readonly loudness: Loudness;
   private readonly census = new Census();
   private readonly notes = new NoteEar();
   private readonly strums = new StrumEar();
@@ -32,6 +32,11 @@ export class PitchDetector {
     strum: null,
     room: 'fine',
   };
+
+  /** `faintestShare` is how much softer than the player's last note the next may be. */
+  constructor(faintestShare?: number) {
+    this.loudness = new Loudness(faintestShare);
+  }
 
   /** Only a strum is measured against the `open` strings. Without them, none is looked for. */
   hear(frame: AudioFrame, open?: OpenStrings): Hearing {
