@@ -1,3 +1,4 @@
+import { sequence } from '../../model/range';
 import { midiOfHz } from '../../model/theory/pitch';
 import { TEMPLE_NATURAL } from '../../model/theory/tuning';
 import { replayFrames } from '../../scripts/replayFrames';
@@ -164,6 +165,17 @@ test.each([
     ).toBeLessThan(3);
   },
 );
+
+test('two equal strings that cancel for a moment keep their octave', () => {
+  const misnamed = sequence(120).filter(seed => {
+    const shape = { partials: [1, 0.5] };
+    const scene = room(0.7, seed)
+      .pluck(0.1, 69, shape)
+      .pluck(0.1, 69, { ...shape, cents: -20 });
+    return Math.abs(play(scene, 69).cents(0.55, 0.7)[0]) > 50;
+  });
+  expect(misnamed).toEqual([]);
+});
 
 describe.each([8000, 11025, 16000, 22050, 32000, 88200, 96000])(
   'at %d Hz',

@@ -56,6 +56,7 @@ interface Search {
   slicesAgo: number;
   before: Levels;
   probation: Probation;
+  confirmed?: boolean;
 }
 
 const WAITING = { state: 'waiting' } as const;
@@ -103,6 +104,12 @@ export class PluckSearch {
       return null;
     }
     const same = isSameNote(hz, ringing.hz);
+    // A name that has stood is not overturned by one block, which may be the trough of a pair's beat.
+    if (search.state === 'correcting' && !same && search.confirmed) {
+      search.confirmed = false;
+      return null;
+    }
+    search.confirmed = same;
     const plucked =
       search.state === 'naming' &&
       (!same || (onset.kind === 'sure' && this.hasDoubled(hz)));
