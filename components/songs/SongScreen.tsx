@@ -34,6 +34,9 @@ import { ChartProblems, NearestGrips, SongSource } from './SongNotes';
 
 type Fold = Setting | 'actions';
 
+/** The header, head, grips, foot and tabs. */
+const AROUND_CHART = 310;
+
 const Unfolded = styled(Group)`
   padding: 8px 16px;
   border-bottom-width: 2px;
@@ -160,6 +163,7 @@ function OpenedSong({
         playing={along.playing}
         place={along.place}
         looped={choice.marked}
+        surround={AROUND_CHART}
         above={above}
         below={below}
         onBar={onBar}

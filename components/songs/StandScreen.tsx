@@ -20,6 +20,8 @@ import { CountIn } from './CountIn';
 import { NoSong } from './NoSong';
 
 const TYPE_STEP = 6;
+/** The header and the controls. */
+const AROUND_CHART = 120;
 
 const Controls = styled(Row)`
   justify-content: space-between;
@@ -57,6 +59,7 @@ function Stand({
         playing={along.playing}
         place={along.place}
         looped={choice.marked}
+        surround={AROUND_CHART}
         onBar={useHandler(along.start)}
       />
       <Controls>

@@ -26,7 +26,7 @@ function runsOf(bars: Bar[], startsOne: (bar: Bar) => unknown): BarRun[] {
   }));
 }
 
-function startsSection(bar: Bar): boolean {
+export function startsSection(bar: Bar): boolean {
   return Boolean(bar.section ?? bar.heading);
 }
 

@@ -18,13 +18,20 @@ import type { Song } from '../../../model/songs/song';
 import { BEATS } from '../../../model/theory/meter';
 import { Heading } from '../../../Primitives';
 import { Touchable } from '../../../widgets/Touchable';
-import { BAR_PADDING, BARLINE, chordGap, cueSize } from './measure';
+import {
+  BAR_PADDING,
+  BARLINE,
+  chordGap,
+  cornerSize,
+  cueSize,
+  ROW_GAP,
+} from './measure';
 
 const LOOP_LINE = 4;
 
 const styles = StyleSheet.create({
   heading: { paddingTop: 6, paddingBottom: 4 },
-  bars: { flexDirection: 'row', paddingBottom: 6 },
+  bars: { flexDirection: 'row', paddingBottom: ROW_GAP },
   bar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -43,7 +50,7 @@ const styles = StyleSheet.create({
   },
   number: { left: BAR_PADDING + BARLINE },
   meter: { right: BAR_PADDING, fontWeight: '700' },
-  passage: { paddingBottom: 6 },
+  passage: { paddingBottom: ROW_GAP },
 });
 
 export interface ChartLook {
@@ -52,10 +59,6 @@ export interface ChartLook {
   typeSize: number;
   /** Without it, the bars are only read. */
   onBar?(bar: number): void;
-}
-
-function cornerSize(typeSize: number): number {
-  return Math.max(12, 0.35 * typeSize);
 }
 
 interface BarProps extends ChartLook {

@@ -1,5 +1,10 @@
 import { chordName, type ChordNames } from '../../../formatters/songs';
-import { chartRows, sharesOf, type ChartRow } from '../../../model/songs/rows';
+import {
+  chartRows,
+  sharesOf,
+  startsSection,
+  type ChartRow,
+} from '../../../model/songs/rows';
 import type { Bar, Song } from '../../../model/songs/song';
 import { sum } from '../../../model/statistics';
 import { TOUCH_SIZE } from '../../../Primitives';
@@ -7,9 +12,15 @@ import { TOUCH_SIZE } from '../../../Primitives';
 export const USUAL_TYPE_SIZE = 22;
 export const BAR_PADDING = 4;
 export const BARLINE = 2;
+export const ROW_GAP = 6;
+const HEADING_HEIGHT = 28;
 
 export function cueSize(typeSize: number): number {
   return Math.max(15, Math.round(0.5 * typeSize));
+}
+
+export function cornerSize(typeSize: number): number {
+  return Math.max(12, 0.35 * typeSize);
 }
 
 export function chordGap(typeSize: number): number {
@@ -51,4 +62,34 @@ export function rowsOf(
     const content = Math.max(chords, bar.words ? cueWidth(bar.words) : 0);
     return Math.max(TOUCH_SIZE, content + 2 * BAR_PADDING + BARLINE);
   });
+}
+
+/** The least that these rows take, before any is drawn. */
+export function leastHeight(
+  song: Song,
+  rows: ChartRow[],
+  typeSize: number,
+): number {
+  const bars = cornerSize(typeSize) + 1.35 * typeSize + ROW_GAP;
+  return sum(
+    rows.map(row =>
+      'from' in row
+        ? bars + HEADING_HEIGHT * Number(startsSection(song.bars[row.from]))
+        : cueSize(typeSize),
+    ),
+  );
+}
+
+/** How many rows from the top are sure to fill `depth`. */
+export function rowsCovering(
+  song: Song,
+  rows: ChartRow[],
+  typeSize: number,
+  depth: number,
+): number {
+  let count = 0;
+  for (let filled = 0; count < rows.length && filled < depth; count++) {
+    filled += leastHeight(song, [rows[count]], typeSize);
+  }
+  return count;
 }
