@@ -5,18 +5,23 @@ import type { Salience } from './salience';
 /** Semitones up to the overtones that bear another note's name: the third, fifth, sixth and seventh. */
 const OVERTONES = [19, 28, 31, 34];
 /** An overtone speaks this much for the string under it, and for a note of the chord that it falls on. */
-const OVERTONE_WEIGHT = { forItsString: 0.3, forItsName: 0.1 };
+const OVERTONE_WEIGHT = { forItsString: 0.6, forItsName: 0.1 };
 /** Anything this far above a grip is no string's fundamental. */
 const OVER_HIGHEST = 14;
 /** Just under the strings, the body booms at each stroke. */
 const UNDER_LOWEST_WEIGHT = 0.3;
 
 // Loudness is the root of salience, with the loudest pitch class at 1.
-const WHOLE = { faintest: 0.2, second: 0.3, stranger: 0.35, overStranger: 1.1 };
+const WHOLE = {
+  faintest: 0.13,
+  second: 0.3,
+  stranger: 0.35,
+  overStranger: 1.2,
+};
 /** A fourth note is all that tells a chord from the triad inside it, so it must be plainer. */
 const FAINTEST_OF_FOUR = 0.3;
 /** A triad whose fifth is lost is still that triad, if the rest is beyond doubt and no sixth makes it another. */
-const WITHOUT_FIFTH = { faintest: 0.6, stranger: 0.25, sixth: 0.1 };
+const WITHOUT_FIFTH = { faintest: 0.55, stranger: 0.25, sixth: 0.1 };
 
 /** How loud each pitch class is, supposing that this grip was played. */
 function loudnessAs(
