@@ -8,7 +8,7 @@ import { StrokeEar } from './stroke/StrokeEar';
 /** Tells which of a few chords was strummed. docs/listening.md has the method. */
 export class ChordListener {
   private readonly front = new FrontEnd();
-  private readonly strokes = new StrokeEar();
+  private readonly strokes = new StrokeEar('alone');
   private readonly survey = new StrumSurvey();
 
   constructor(private readonly a4Hz: number) {}

@@ -1,21 +1,23 @@
 import type { AudioFrame } from '../audio/frames';
-import { nearestNote, pitchClass } from '../theory/pitch';
+import { nearestNote } from '../theory/pitch';
 import { FrontEnd } from './front/FrontEnd';
 import { PitchDetector } from './PitchDetector';
 import { AttackWatch } from './stroke/AttackWatch';
 
 /** Long enough for a wrong first name to have been corrected. */
 const FRAMES_TO_BE_SURE = 7;
+/** A beginner's next pluck may be 20 dB softer, which the tuner would take for someone else's. */
+const FAINTEST_SHARE = 0.01;
 
 export type HeardPluck = number | 'dead';
 
 /** Names each pluck once. */
 export class NoteListener {
-  private readonly detector = new PitchDetector();
+  private readonly detector = new PitchDetector(FAINTEST_SHARE);
   private readonly front = new FrontEnd();
   private readonly attacks = new AttackWatch();
   private run = { pluck: 0, midi: 0, frames: 0 };
-  private named = { pluck: 0, midi: NaN };
+  private namedPluck = 0;
 
   constructor(private readonly a4Hz: number) {}
 
@@ -35,7 +37,7 @@ export class NoteListener {
 
   private name(frame: AudioFrame): number | null {
     const { hz, pluck } = this.detector.hear(frame);
-    if (hz === null || pluck === this.named.pluck) {
+    if (hz === null || pluck === this.namedPluck) {
       return null;
     }
     const { midi } = nearestNote(hz, this.a4Hz);
@@ -45,10 +47,7 @@ export class NoteListener {
     if (++this.run.frames < FRAMES_TO_BE_SURE) {
       return null;
     }
-    // A pair that beats swells like a soft pluck of the same note, but with no attack.
-    const isPlucked =
-      this.attacks.claim() || pitchClass(midi - this.named.midi) !== 0;
-    this.named = { pluck, midi };
-    return isPlucked ? midi : null;
+    this.namedPluck = pluck;
+    return this.attacks.claim(hz) ? midi : null;
   }
 }

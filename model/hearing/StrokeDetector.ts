@@ -6,7 +6,7 @@ import { StrokeEar } from './stroke/StrokeEar';
 /** Times the player's strokes. docs/listening.md has the method. */
 export class StrokeDetector {
   private readonly front = new FrontEnd();
-  private readonly strokes = new StrokeEar();
+  private readonly strokes = new StrokeEar('withClick');
   private nextPosition = 0;
   private blockEndSeconds = 0;
 

@@ -1,4 +1,5 @@
 import { NoteListener } from '../../model/hearing/NoteListener';
+import { sequence } from '../../model/range';
 import { Scene } from '../support/signals';
 import { strum } from './strum';
 
@@ -61,4 +62,37 @@ test('a pair that beats is one pluck', () => {
 
 test('talk is neither a note nor a dead course', () => {
   expect(heard(new Scene(10).speech(0, 10, -35))).toEqual([]);
+});
+
+test('a pluck 15 dB softer than the last is named', () => {
+  const soft = { dbfs: -39 };
+  expect(heard(pluckCourses({ 1: soft, 4: soft }))).toEqual([
+    67, 72, 64, 72, 76,
+  ]);
+});
+
+test('a dead course is not taken for its unison, which still rings', () => {
+  const scene = pluckCourses({ 2: { dbPerSecond: 6 }, 4: { seconds: 0.03 } });
+  expect(heard(scene)).toEqual([67, 72, 64, 72, 'dead']);
+});
+
+test('a hand that stops the strings is no dead course', () => {
+  const scene = strum(new Scene(3), 0.5, [69], {
+    dbfs: -20,
+    dbPerSecond: 15,
+    seconds: 1,
+  });
+  expect(heard(scene.noise(1.49, 0.02, -35))).toEqual([69]);
+});
+
+test('every note from a ronroco’s lowest to E6 is named, those at the click’s pitch too', () => {
+  const notes = sequence(37, 52);
+  const scene = new Scene(0.7 * notes.length + 0.5);
+  notes.forEach((note, i) =>
+    scene.pluck(0.5 + 0.7 * i, note, {
+      partials: [0.5, 1, 0.3],
+      dbPerSecond: 40,
+    }),
+  );
+  expect(heard(scene)).toEqual(notes);
 });

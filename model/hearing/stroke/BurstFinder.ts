@@ -1,6 +1,6 @@
 import { sum } from '../../statistics';
 import { SLICES_PER_BLOCK, type Block } from '../front/block';
-import { Flux, type Moment } from './Flux';
+import { Flux, type Company, type Moment } from './Flux';
 
 /** Slices looked at on each side of a burst: a slow hand takes this long to cross the strings. */
 const REACH = 12;
@@ -29,7 +29,8 @@ export interface Burst {
   /** How many times that level is the one a tenth of a second before it, and after it. */
   leap: number;
   fall: number;
-  /** How many times the strings' power grew across it. */
+  /** How many times the strings' power has grown, at its peak and just after. */
+  peakRise: number;
   rise: number;
 }
 
@@ -81,6 +82,7 @@ function burstIn(moments: Moment[], middleAt: number): Burst | null {
   const weights = near.map(each => Math.max(0, each - valley));
   const shift =
     sum(weights.map((weight, i) => weight * (i - TOPPED - 1))) / sum(weights);
+  const stringsBefore = 1 + most('stringPower', -6, -4);
   const level = most('level', -1, 2);
   return {
     at: middleAt + shift,
@@ -89,7 +91,8 @@ function burstIn(moments: Moment[], middleAt: number): Burst | null {
     level,
     leap: level / most('level', -REACH, -5),
     fall: level / most('level', REACH - 1, REACH + 1),
-    rise: strings(2, 5) / (1 + most('stringPower', -6, -4)),
+    rise: strings(2, 5) / stringsBefore,
+    peakRise: strings(-1, 2) / stringsBefore,
   };
 }
 
@@ -97,8 +100,12 @@ function burstIn(moments: Moment[], middleAt: number): Burst | null {
 export class BurstFinder {
   /** Slices heard so far. */
   slices = 0;
-  private readonly flux = new Flux();
+  private readonly flux: Flux;
   private moments: Moment[] = [];
+
+  constructor(company: Company) {
+    this.flux = new Flux(company);
+  }
 
   /** Every burst up to this slice has been given. */
   get searchedTo(): number {

@@ -23,11 +23,18 @@ export interface Moment {
   inClick: boolean;
 }
 
+/** Whether the app's click may sound. Allowing for it dulls a note that has a partial at its pitch. */
+export type Company = 'withClick' | 'alone';
+
+const NO_CLICK = { centre: 0, power: 0, gain: 0, begins: false };
+
 /** Measures how much of the spectrum is new. */
 export class Flux {
   /** Four slices in a row, oldest first. The third is the one measured. */
   private readonly spectra = [0, 1, 2, 3].map(() => new Spectrum(2 * SLICE));
   private slicesSinceClick = Infinity;
+
+  constructor(private readonly company: Company) {}
 
   /** Takes in the next slice, and measures the one before it: a click's edge spills before its pitch shows. */
   advance(block: Block, slicesAgo: number): Moment {
@@ -39,6 +46,9 @@ export class Flux {
     const [before, , now, next] = spectra.map(({ power }) => power);
 
     const [plain, accent] = [CLICKS.plain, CLICKS.accent].map(({ hz }) => {
+      if (this.company === 'alone') {
+        return NO_CLICK;
+      }
       const centre = hz / hzPerBin;
       const bin = Math.round(centre);
       const beside = next[bin - 4] + next[bin + 4];
