@@ -10,15 +10,23 @@ type Watchers = Pick<
   'onLayout' | 'onContentSizeChange' | 'onScroll'
 >;
 
-/** Whether a scroll view has more under its lower edge, and the props that watch it. Its `own` still run. */
-export function useMoreBelow(own: Watchers): [boolean, Watchers] {
-  const [more, setMore] = useState(false);
+/**
+ * Whether a scroll view has more under its lower edge, which is `likely` until it is measured,
+ * and the props that watch it. Its `own` still run.
+ */
+export function useMoreBelow(
+  own: Watchers,
+  likely: boolean,
+): [boolean, Watchers] {
+  const [more, setMore] = useState(likely);
   const latest = useLatest(own);
   const watchers = useMemo((): Watchers => {
-    const page = { visible: Infinity, content: 0, offset: 0 };
+    const page = { visible: 0, content: 0, offset: 0 };
     const note = (change: Partial<typeof page>): void => {
       const { visible, content, offset } = Object.assign(page, change);
-      setMore(content - offset - visible > SLACK);
+      if (visible > 0 && content > 0) {
+        setMore(content - offset - visible > SLACK);
+      }
     };
     return {
       onLayout(event) {

@@ -19,6 +19,8 @@ const ROWS_MAY_SHIFT = { disabled: true };
 /** Left alone, it fills the screen two rows at a time, with a layout after each pair. */
 const SCREENFUL = { initialDrawBatchSize: 12 };
 
+const MOST_ROWS_IN_VIEW = 20;
+
 interface Props<Item> extends FlashListProps<Item> {
   /** What the rows answer, such as a search. The list returns to its top when this changes. */
   subject?: unknown;
@@ -43,7 +45,8 @@ export function List<Item>(props: Props<Item>): ReactElement {
     }
   }, [committed.subject, list]);
 
-  const [more, watchers] = useMoreBelow(props);
+  const rowCount = (props.data?.length ?? 0) / (props.numColumns ?? 1);
+  const [more, watchers] = useMoreBelow(props, rowCount > MOST_ROWS_IN_VIEW);
   const rows = useMemo(
     () => (
       <FlashList

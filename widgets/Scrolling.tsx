@@ -27,10 +27,15 @@ export function MoreBelow(): ReactElement {
 }
 
 /** Fills its space with a scroll view that shows when there is more. */
-export function Scrolling(
-  props: ScrollViewProps & { ref?: Ref<ScrollView> },
-): ReactElement {
-  const [more, watchers] = useMoreBelow(props);
+export function Scrolling({
+  long = false,
+  ...props
+}: ScrollViewProps & {
+  /** Known to scroll, so it is marked from the start. */
+  long?: boolean;
+  ref?: Ref<ScrollView>;
+}): ReactElement {
+  const [more, watchers] = useMoreBelow(props, long);
   return (
     <Fill>
       <ScrollView

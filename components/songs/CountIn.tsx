@@ -26,13 +26,13 @@ const Beat = styled.View<{ $now: boolean }>`
   background-color: ${({ theme, $now }) => ($now ? theme.accent : theme.panel)};
 `;
 
-/** Covers the view that holds it while the song is counted in. */
+/** Covers the view that holds it until a playing song's first bar. */
 export function CountIn({ song }: { song: Song }): ReactElement | null {
   const { t } = useTranslation();
-  const now = useLivePart(useService(Scheduler).cue, cue =>
-    cue?.bar === COUNT_IN ? cue.beat : null,
-  );
-  return now === null ? null : (
+  const { cue } = useService(Scheduler);
+  const begun = useLivePart(cue, at => at !== null && at.bar !== COUNT_IN);
+  const now = useLivePart(cue, at => at?.bar === COUNT_IN && at.beat);
+  return begun ? null : (
     <Cover accessible role="timer" aria-label={t('songs.countIn')}>
       {sequence(countInBeats(song)).map(beat => (
         <Beat key={beat} $now={beat === now}>

@@ -117,6 +117,7 @@ export const Chart = memo(
     return (
       <Scrolling
         ref={scroll}
+        long={drawn < rows.length}
         onLayout={({ nativeEvent: { layout } }) => {
           if (layout.width > 0) {
             view.current.height = layout.height;
