@@ -19,8 +19,11 @@ export class ChordListener {
     const compass = compassOf(chords, a4Hz);
     let heard: number | null = null;
     this.front.hear(frame, block => {
-      const salience = survey.hear(block, strokes.hear(block), compass);
-      const chord = salience && pickChord(salience, chords);
+      const findings = survey.hear(block, strokes.hear(block), compass);
+      // One look can catch a strum's first strings alone, so two must agree.
+      const [earlier, latest] =
+        findings?.map(notes => pickChord(notes, chords)) ?? [];
+      const chord = earlier === latest ? (latest ?? null) : null;
       if (chord !== null || chords.length === 0) {
         survey.stop();
         heard = chord;

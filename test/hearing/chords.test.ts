@@ -152,3 +152,15 @@ test('a change is heard in the midst of a huayno', () => {
   );
   expect(named(scene.frames()).join(' ')).toMatch(/^C( C)*( Am)+$/);
 });
+
+test('after a knock, a strum is not named by its first strings alone', () => {
+  const scene = new Scene(13);
+  for (const i of sequence(6)) {
+    scene.noise(0.8 + 2 * i, 0.02, -20);
+    strum(scene, 1.2 + 2.008 * i, notesOf('Am7'), {
+      sweep: 0.05,
+      seconds: 1.2,
+    });
+  }
+  expect(named(scene.frames())).toEqual(Array(6).fill('Am7'));
+});

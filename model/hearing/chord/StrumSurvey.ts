@@ -11,6 +11,8 @@ const LOOKS = { from: 4, until: 52, perBlock: 2 };
 const STEADY_LOOKS = 2;
 /** The hand may still be crossing the strings until steady tones hold this much of the power, or until this slice. */
 const SETTLED = { share: 0.95, surelyBy: 36 };
+/** A sound this many times louder than the stroke left is another strum, whose stroke has not been told yet. */
+const NEXT_STRUM_LEAP = 20;
 /** The short spectrum fits between quick strokes, but runs together notes that are closer than this. */
 const SHORT_RESOLVES_HZ = 31;
 /** A slow thumb makes several strokes. They are one strum while they come this close, for this many slices. */
@@ -18,13 +20,16 @@ const ONE_STRUM = { gap: 20, length: 48 };
 /** A stroke is timed at its middle, this long after its first string. */
 const LEAD_SLICES = 3;
 
+/** A strum's notes after its last look but one, and after its last. */
+type Findings = [earlier: Salience, latest: Salience];
+
 /** Its times count slices from its first stroke. */
 interface Strum {
   spectrum: Spectrum;
   age: number;
   lastStroke: number;
   looks: Tone[][];
-  salience: Salience;
+  findings: Findings;
   named: boolean;
 }
 
@@ -35,7 +40,7 @@ const isLookDue = (strum: Strum): boolean =>
   !strum.named &&
   nextLookEnd(strum) <= Math.min(strum.age, strum.lastStroke + LOOKS.until);
 
-/** Adds the next look to the strum, and tells whether the hand has passed. */
+/** Adds the next look to the strum, and tells whether it may be named. */
 function look(strum: Strum, block: Block, compass: Compass): boolean {
   const { spectrum, looks, age } = strum;
   const end = nextLookEnd(strum);
@@ -43,9 +48,13 @@ function look(strum: Strum, block: Block, compass: Compass): boolean {
   const tones = tonesOf(spectrum);
   const steady = steadyTones(tones, looks[looks.length - STEADY_LOOKS] ?? []);
   looks.push(tones);
-  strum.salience = addSalience(strum.salience, steady, compass);
+  const [, known] = strum.findings;
+  strum.findings = [known, addSalience(known, steady, compass)];
+  const power = powerOf(tones);
+  const struck = looks[Math.ceil(strum.lastStroke / SLICES_PER_BLOCK)] ?? tones;
   return (
-    end >= SETTLED.surelyBy || powerOf(steady) > SETTLED.share * powerOf(tones)
+    power < NEXT_STRUM_LEAP * powerOf(struck) &&
+    (end >= SETTLED.surelyBy || powerOf(steady) > SETTLED.share * power)
   );
 }
 
@@ -70,13 +79,13 @@ export class StrumSurvey {
     block: Block,
     strokeSlicesAgo: number | null,
     compass: Compass,
-  ): Salience | null {
+  ): Findings | null {
     const strum = (this.strum = this.follow(block, strokeSlicesAgo, compass));
     let isSettled = false;
     for (let i = 0; i < LOOKS.perBlock && isLookDue(strum); i++) {
       isSettled = look(strum, block, compass);
     }
-    return isSettled ? strum.salience : null;
+    return isSettled ? strum.findings : null;
   }
 
   /** The strum has been named, or needs no name. */
@@ -114,7 +123,7 @@ export class StrumSurvey {
       age,
       lastStroke: 0,
       looks: [],
-      salience: new Map(),
+      findings: [new Map(), new Map()],
       named: false,
     };
   }
