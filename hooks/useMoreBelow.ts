@@ -16,7 +16,7 @@ type Watchers = Pick<
  */
 export function useMoreBelow(
   own: Watchers,
-  likely: boolean,
+  likely: boolean = false,
 ): [boolean, Watchers] {
   const [more, setMore] = useState(likely);
   const latest = useLatest(own);
