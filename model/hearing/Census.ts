@@ -8,8 +8,6 @@ const COUNT_AT = { first: 20, second: 40 };
 const STILL_MOVING = 0.7;
 const NOTE_SHARE = 0.04;
 const OVER_THE_ROOM = 10;
-/** An onset this much louder is the player's, and the one before it was the room's. */
-const TAKES_OVER = 40;
 
 /** All the pitches that one movement of the hand set ringing. */
 export interface Attack extends Struck {
@@ -35,8 +33,7 @@ export class Census {
   hear(block: Block, before: Levels, strummed: boolean = false): Attack | null {
     const { onset, energy } = block;
     const { attack } = this;
-    const goesOn =
-      attack?.handMoving && isLoud(attack) && energy < TAKES_OVER * attack.peak;
+    const goesOn = attack?.handMoving && isLoud(attack);
     if (onset?.kind === 'sure' && !goesOn) {
       const { slicesAgo } = onset;
       this.attack = {

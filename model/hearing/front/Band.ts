@@ -24,14 +24,6 @@ export class Band {
   private risingRe = 0;
   private risingIm = 0;
 
-  peak(slices: number): number {
-    let peak = 0;
-    for (let age = 0; age < slices; age++) {
-      peak = this.power[age] > peak ? this.power[age] : peak;
-    }
-    return peak;
-  }
-
   /** Takes in the newest `slices`. After a pause, the oldest of them is only half a value. */
   advance({ samples, rate }: Block, slices: number, hz: number): void {
     const { re, im, power } = this;

@@ -1,9 +1,6 @@
 import FFT from 'fft.js';
 import { HISTORY, SLICE, type Block } from './block';
 
-/** A peak stands this far over the bins three away. */
-const PROMINENCE = 10;
-
 export const hann = (turn: number): number =>
   0.5 - 0.5 * Math.cos(2 * Math.PI * turn);
 
@@ -46,17 +43,13 @@ export class Spectrum {
       : 0;
   }
 
-  /** The power of a distinct, mostly new peak within a ratio `tolerance` of this pitch, or 0. */
+  /** The power of a mostly new peak within a ratio `tolerance` of this pitch, or 0. */
   peakAt(hz: number, tolerance: number): number {
     const { power, before } = this;
     const low = Math.floor(hz / this.hzPerBin);
     const top = power[low + 1] > power[low] ? low + 1 : low;
-    const distinct =
-      top >= 5 &&
-      top < power.length - 3 &&
-      power[top] > PROMINENCE * (power[top - 3] + power[top + 3]) &&
-      power[top] > 2 * before[top];
-    return distinct && Math.abs(this.hzOfPeak(top) - hz) < tolerance * hz
+    const isNew = top < power.length - 1 && power[top] > 2 * before[top];
+    return isNew && Math.abs(this.hzOfPeak(top) - hz) < tolerance * hz
       ? power[top] - before[top]
       : 0;
   }

@@ -4,7 +4,7 @@ import { FULL_SCALE } from '../../audio/frames';
 export const SLICE = 128;
 export const SLICES_PER_BLOCK = 4;
 export const BLOCK = SLICES_PER_BLOCK * SLICE;
-export const HISTORY_SLICES = 80;
+const HISTORY_SLICES = 80;
 export const HISTORY = HISTORY_SLICES * SLICE;
 /** The history's samples are this many times the microphone's, so that they can stay integers. */
 export const GAIN = 16;

@@ -10,8 +10,6 @@ const ROUNDING_NOISE = 0.25;
 const FASTEST_SWELL = 1.5;
 /** From this signal-to-noise ratio one block is enough for a rough pitch. */
 const CLEAR_SNR = 10;
-/** Under this much summed trust, plus one a slice, a fitted line follows noise. */
-const LEAST_TRUST = 20;
 /** Phases unwrap against a trusted running mean, so one bad slice cannot slip a turn. */
 const UNWRAP_MEMORY = 0.8;
 /** How hard a phase that bends away from its line (body resonance, a beat) is marked down. */
@@ -82,7 +80,8 @@ export class PartialTrack {
       sumXY += weightedAge * lead;
       sumYY += weight * lead * lead;
     }
-    if (sum < LEAST_TRUST + slices) {
+    // With a mean trust under 1, the line would follow noise.
+    if (sum < slices) {
       return LOST;
     }
     const spread = sumXX - (sumX * sumX) / sum;

@@ -173,7 +173,7 @@ export class PluckSearch {
   }
 
   private playersNote(
-    { state, before }: Search,
+    { before }: Search,
     block: Block,
     ringing: Ringing,
   ): number | null {
@@ -183,11 +183,7 @@ export class PluckSearch {
     if (repeats === null) {
       return null;
     }
-    const hz = fundamentalOf(
-      spectrum,
-      repeats,
-      state === 'correcting' ? ringing.hz : 0,
-    );
+    const hz = fundamentalOf(spectrum, repeats);
     const power = ORDERS.reduce(
       (total, order) => total + spectrum.gainAt(order * hz),
       0,

@@ -3,8 +3,6 @@ import type { Spectrum } from '../front/Spectrum';
 
 /** Partials that hold less of the power than this, 21 dB down, are another string's or the body's. */
 const OWN_SHARE = 0.008;
-/** What rings in sympathy gains on the note, so it takes more to lower a name once given. */
-const OVERTURNING_SHARE = 0.04;
 /** A string that is only brushed, or rings in sympathy, is mostly fundamental. */
 const FUNDAMENTAL_COUNTS = 0.5;
 /** A partial lies within 25 cents of its place. */
@@ -15,20 +13,9 @@ const ORDERS = [1, 2, 3, 4, 5, 6];
  * The fundamental of a sound that repeats at `hz`. A faint lower string lengthens
  * the period, and a loud overtone passes for the note when the fundamental is weak.
  */
-export function fundamentalOf(
-  spectrum: Spectrum,
-  hz: number,
-  namedHz: number = 0,
-): number {
-  const lowest = withPartials(spectrum, hz, OWN_SHARE);
-  return lowest < namedHz / 1.5
-    ? withPartials(spectrum, hz, OVERTURNING_SHARE)
-    : lowest;
-}
-
-function withPartials(spectrum: Spectrum, hz: number, share: number): number {
+export function fundamentalOf(spectrum: Spectrum, hz: number): number {
   const powers = ORDERS.map(order => spectrum.gainAt(order * hz));
-  const least = share * sum(powers);
+  const least = OWN_SHARE * sum(powers);
   powers[0] *= FUNDAMENTAL_COUNTS;
   const multiple = [4, 3, 2].find(
     step => sum(powers.filter((_, i) => ORDERS[i] % step !== 0)) < least,

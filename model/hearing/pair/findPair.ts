@@ -4,7 +4,6 @@ import { powerOf } from '../front/peaks';
 import type { Line } from './lines';
 import { PLUCKED_POWER, unisonStrings, type Partials } from './unison';
 
-const FAINTEST_FUNDAMENTAL = 0.005;
 /** Steady strings leave little of their band unexplained. */
 const STEADY_SHARE = 0.75;
 const LEAST_BEATING = 0.35;
@@ -48,7 +47,6 @@ export function findPair(partials: Partials): Pair | null {
   const total = powerOf(partials.flat());
   if (
     !lead ||
-    lead.power < FAINTEST_FUNDAMENTAL * total ||
     sum(first.map(({ share }) => share)) < STEADY_SHARE ||
     isDisturbed(partials) ||
     [first, second].some(lines => lines.slice(0, 2).some(isGlide))

@@ -3,9 +3,6 @@ import { createSeries, energyOf, fitWaves } from './waves';
 
 /** Most of the decay is undone, so that the end of the note counts too. */
 const FLATTENING = 0.8;
-/** A partial 35 dB under its peak is over, and what follows is noise. */
-const DEAD_SHARE = 0.0003;
-const SHORTEST_SLICES = 16;
 
 /** One steady pitch in a band. A string gives one strong line, and often faint ones beside it. */
 export interface Line {
@@ -20,42 +17,23 @@ export interface Line {
   beating: number;
 }
 
-/** A stretch of a band's powers, which are stored newest first. */
-interface Span {
-  power: Float64Array;
-  oldest: number;
-  length: number;
-}
-
 const series = createSeries();
 
-function livingSpan(band: Band, slices: number): Span {
-  const { power } = band;
-  const peak = band.peak(slices);
-  let length = slices;
-  while (
-    length > SHORTEST_SLICES &&
-    power[slices - length] < DEAD_SHARE * peak
-  ) {
-    length--;
-  }
-  return { power, oldest: slices - 1, length };
-}
-
 /** Nepers a slice, from the first third to the last. */
-function decayOf({ power, oldest, length }: Span): number {
+function decayOf({ power }: Band, length: number): number {
   const third = Math.floor(length / 3);
   let early = 1;
   let late = 1;
   for (let t = 0; t < third; t++) {
-    early += power[oldest - t];
-    late += power[oldest - (length - 1 - t)];
+    early += power[length - 1 - t];
+    late += power[t];
   }
   return Math.max(0, Math.log(early / late) / (2 * (length - third)));
 }
 
 /** Fills the series, oldest first, with the band's centre brought to rest and `lift` nepers added a slice. */
-function flatten(band: Band, { oldest, length }: Span, lift: number): void {
+function flatten(band: Band, length: number, lift: number): void {
+  const oldest = length - 1;
   const { re, im } = band;
   const cos = Math.exp(lift) * Math.cos(band.turn);
   const sin = -Math.exp(lift) * Math.sin(band.turn);
@@ -70,14 +48,14 @@ function flatten(band: Band, { oldest, length }: Span, lift: number): void {
 }
 
 /** The ripple of the log amplitude about its decay, at one rate. Two tones give the ratio of their sizes. */
-function rippleAt({ power, oldest, length }: Span, turn: number): number {
+function rippleAt({ power }: Band, length: number, turn: number): number {
   let level = 0;
   let timedLevel = 0;
   let sumCos = 0;
   let timedSin = 0;
   let alongCos = 0;
   let alongSin = 0;
-  for (let age = oldest, t = (1 - length) / 2; t < length / 2; age--, t++) {
+  for (let age = length - 1, t = (1 - length) / 2; t < length / 2; age--, t++) {
     const value = Math.log(power[age] + 1);
     const cos = Math.cos(turn * t);
     const sin = Math.sin(turn * t);
@@ -97,17 +75,15 @@ function rippleAt({ power, oldest, length }: Span, turn: number): number {
   );
 }
 
-/** Up to `most` lines within `reachCents` of the band's centre, in its newest `slices`, strongest first. */
+/** Up to `most` lines within `reachCents` of the band's centre, in its newest `length` slices, strongest first. */
 export function linesIn(
   band: Band,
-  slices: number,
+  length: number,
   most: number,
   reachCents: number,
 ): Line[] {
-  const span = livingSpan(band, slices);
-  const { length } = span;
-  const lift = FLATTENING * decayOf(span);
-  flatten(band, span, lift);
+  const lift = FLATTENING * decayOf(band, length);
+  flatten(band, length, lift);
   const reach = (band.turn * reachCents) / CENTS_PER_RATIO;
   const { waves, energy } = fitWaves(series, length, most, reach);
   const [lead] = waves.sort(
@@ -120,11 +96,11 @@ export function linesIn(
       hz: band.hz * (1 + wave.turn / band.turn),
       power:
         energyOf({ ...wave, growth: wave.growth - lift }, length) /
-        slices /
+        length /
         passedAt(wave.turn),
       share: energyOf(wave, length) / energy,
       beats: Math.abs(apart * length) / (2 * Math.PI),
-      beating: wave === lead ? 1 : rippleAt(span, apart) / ratio,
+      beating: wave === lead ? 1 : rippleAt(band, length, apart) / ratio,
     };
   });
 }

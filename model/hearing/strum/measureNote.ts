@@ -58,7 +58,7 @@ function linesWithinReach(band: Band, slices: number, note: OpenNote): Line[] {
 /** Finds the strings of one note in the newest `slices` of its bands. */
 export function measureNote(note: OpenNote, slices: number): Measured {
   const [fundamental] = note.bands;
-  const peak = fundamental.peak(slices);
+  const peak = Math.max(...fundamental.power.subarray(0, slices));
   let rung = slices;
   while (fundamental.power[rung - 1] < STRUCK_SHARE * peak) {
     rung--;
