@@ -8,6 +8,7 @@ import dosPalomitas from './dos-palomitas.json';
 import elCondorPasa from './el-condor-pasa.json';
 import estiloPopularArgentino from './estilo-popular-argentino.json';
 import estudioDeBailecito1 from './estudio-de-bailecito-1.json';
+import estudioDeBailecito2 from './estudio-de-bailecito-2.json';
 import estudioDeCarnavalito1 from './estudio-de-carnavalito-1.json';
 import estudioDeChacarera1 from './estudio-de-chacarera-1.json';
 import estudioDeChasquido from './estudio-de-chasquido.json';
@@ -34,7 +35,6 @@ import quebradaDeHumahuaca from './quebrada-de-humahuaca.json';
 import recuerdosDeCalahuayo from './recuerdos-de-calahuayo.json';
 import senoraDonaMaria from './senora-dona-maria.json';
 import sobreLasOlas from './sobre-las-olas.json';
-import vivaJujuy from './viva-jujuy.json';
 import zambaDeVargas from './zamba-de-vargas.json';
 
 /** In the order of the list. `npm run content` checks their shape. */
@@ -51,7 +51,6 @@ export const SONGS = [
   chunguinada,
   longuita,
   lasHeladas,
-  vivaJujuy,
   zambaDeVargas,
   laLopezPereyra,
   estiloPopularArgentino,
@@ -72,6 +71,7 @@ export const SONGS = [
   estudioDeSanjuanito1,
   estudioDeRin,
   estudioDeBailecito1,
+  estudioDeBailecito2,
   estudioDeCueca1,
   estudioDeChacarera1,
   estudioDeZamba,
