@@ -4,7 +4,7 @@ import type { Token } from './tokens';
 export interface Line {
   kind:
     | 'blank'
-    /** A table's rule or a chord definition. */
+    /** A table's rule, a tuning, or a list or definition of chords. */
     | 'ignored'
     | 'sectionEnd'
     | 'unreadable'

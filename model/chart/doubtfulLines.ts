@@ -62,6 +62,18 @@ function isLetteredHeading(
   );
 }
 
+/** "Acordes: Am C E7" only lists them, if the song's own chords follow. */
+function listsChords(lines: Line[], at: number): boolean {
+  const { kind, heading = '' } = lines[at];
+  return (
+    kind === 'chords' &&
+    /^(acordes|chords)( (usados|utilizados|used))?$/i.test(heading) &&
+    lines.some(
+      (line, later) => later > at && namesIn(line.tokens, 'chord').length > 0,
+    )
+  );
+}
+
 /** Settles the lines that can be read two ways, each by what surrounds it. */
 export function settled(read: Line[]): Line[] {
   const certain = read.flatMap(line =>
@@ -79,6 +91,8 @@ export function settled(read: Line[]): Line[] {
   read.forEach((line, at) => {
     if (isSung(lines, at, sheet)) {
       lines[at] = { kind: 'words', text: line.text, tokens: [] };
+    } else if (listsChords(read, at)) {
+      lines[at] = { kind: 'ignored', text: '', tokens: [] };
     } else if (isLetteredHeading(line, read[at + 1])) {
       lines[at] = {
         kind: 'heading',

@@ -20,19 +20,33 @@ export interface StatedFact {
   value: string;
 }
 
+const FRET_NAMES = [
+  'I|first|primero?',
+  'II|second|segundo',
+  'III|third|tercero?',
+  'IV|fourth|cuarto',
+  'V|fifth|quinto',
+  'VI|sixth|sexto',
+  'VII|seventh|s[eé]ptimo',
+];
 const LINES: [keyof Facts, RegExp][] = [
   ['title', /^(?:title|t[ií]tulo|t) ?: ?(.+)$/i],
-  ['rhythmId', /^(?:strum|rhythm|rasgueo|rasguido|ritmo) ?: ?(.+)$/i],
+  [
+    'rhythmId',
+    /^(?:strum(?:ming)?(?: pattern)?|rhythm|rasgueo|rasguido|ritmo) ?: ?(.+)$/i,
+  ],
   ['bpm', /^(?:tempo|bpm|♩) ?[:=]? ?(\d.*)$/i],
   ['bpm', /^(\d+) ?[bp]pm$/i],
-  ['key', /^(?:key|tono|tonalidad) ?: ?(.+)$/i],
+  ['key', /^(?:key|tom|tono|tonalidad) ?: ?(.+)$/i],
   ['meter', /^(?:(?:time|meter|metre|comp[aá]s) ?:? ?)?(\d+\/\d+)$/i],
   [
     'capo',
-    /^\(?(?:capo|capotraste|cejilla)\b\D{0,20}?(\d+|\b[IVX]+\b).{0,20}$/i,
+    new RegExp(
+      String.raw`^\(?(?:capo|capotraste|cejilla)\b\D{0,20}?(\d+|\b(?:[IVX]+|${FRET_NAMES.join('|')})\b).{0,20}$`,
+      'i',
+    ),
   ],
 ];
-const ROMAN = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII'];
 
 export function statedFact(line: string): StatedFact | null {
   const text = line.trim().replace(/\s+/g, ' ');
@@ -101,7 +115,9 @@ export function readFact(
     case 'capo':
       return within(
         CAPO_RANGE,
-        ROMAN.indexOf(value.toUpperCase()) + 1 || Number(value),
+        FRET_NAMES.findIndex(names =>
+          new RegExp(`^(${names})$`, 'i').test(value),
+        ) + 1 || Number(value),
       );
   }
 }

@@ -1,3 +1,4 @@
+import { readChord } from './chordSymbol';
 import { statedFact } from './facts';
 import { settled } from './doubtfulLines';
 import type { Line } from './Line';
@@ -14,12 +15,16 @@ const SECTION = new RegExp(
   String.raw`^\s*[([]?((?:(?:parte?|secci[oó]n|section) (?:[a-h]|\d|[ivx]+)|` +
     String.raw`(?:introducci[oó]n|intro|vers[eo]|estrofa|copla|(?:pre-?)?(?:chorus|coro|estribillo)|refrain|bridge|puente|` +
     String.raw`interlud(?:e|io)|intermedio|instrumental|solo|fuga|quimba|jaleo|remate|coda|final|ending|outro)` +
-    String.raw`(?: (?:\d{1,2}|[iv]+)(?! ?veces| ?times))?))[)\]]?(?::|\.?(?=\s|$))`,
+    String.raw`(?: (?:\d{1,2}|[iv]+)(?! ?veces| ?times))?))[)\]]?(?::|(?:\.-?)?(?=\s|$))`,
   'i',
 );
 const NAMED =
   /^\s*(?:([^\s:|[\]{}][^:|[\]{}]{0,29}):(?!\|)|\[([^[\]|]{1,30})\])/;
 const TABLATURE = /--\d|\d--|-\d+-\d+-/;
+/** Its notes would read as chords. */
+const TUNING = /^\s*(?:tuning|afinaci[oó]n|temple)\b[^:|]{0,20}:/i;
+/** A grip's frets: "Am 22010", "Am: 2-0-0-0-0". */
+const DEFINITION = /^\s*\S+(?: ?[:=])? +[x\d](?:[ -]?[x\d]){4,5}$/i;
 const RULE = /^[\s|:=_*~`–—-]+$/;
 /** Not a chord, but no word either: "H7", "Am77". */
 const MISTYPED = /^\(?(?:[A-H]|do|re|mi|fa|sol|la|si)[a-z]{0,4}[#\d]|^Hm?$/i;
@@ -66,6 +71,15 @@ function readInline(text: string, tokenise: Tokeniser): Line | null {
     : null;
 }
 
+/** Some put chords among words in round brackets, where "(la)" may as well be sung. */
+function withSquareBrackets(text: string): string {
+  return text.replace(/\(([^()\s]{1,12})\)/g, (aside, name) =>
+    readChord(name) && (/^[A-Z]/.test(name) || !isAlsoAWord(name))
+      ? `[${name}]`
+      : aside,
+  );
+}
+
 /** Blanks out such asides as "(lento)", so that they take no bar. */
 function withoutRemarks(text: string, tokenise: Tokeniser): string {
   return text.replace(/ \([^()|]{3,40}\)/g, aside =>
@@ -85,7 +99,8 @@ function readMusic(text: string, tokenise: Tokeniser): Line {
     readInline(text, tokenise) ??
     (holdsChords(text, tokens)
       ? { kind: 'chords', text, tokens }
-      : plain('words', text))
+      : (readInline(withSquareBrackets(text), tokenise) ??
+        plain('words', text)))
   );
 }
 
@@ -146,7 +161,7 @@ function readLine(typed: string, tokenise: Tokeniser): Line {
   if (!text) {
     return plain('blank');
   }
-  if (RULE.test(text)) {
+  if ([RULE, TUNING, DEFINITION].some(pattern => pattern.test(text))) {
     return plain('ignored');
   }
   const directive = /^\{([^{}]*)\}$/.exec(text.trim())?.[1];

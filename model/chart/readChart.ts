@@ -12,6 +12,9 @@ import { isAlsoAWord, namesIn, splitTimes, type Token } from './tokens';
 
 const CHORDS_IN_A_BAR = 8;
 const MOST_TIMES = 32;
+/** Songbooks put "//" around what is sung twice, and "///" for three times. */
+const OPENING_SLASHES = /^\s*\/{2,4}(?=\s*[^\s/])/;
+const CLOSING_SLASHES = /\/{2,4}$/;
 
 export interface ChartProblem {
   /** Counted from 1. */
@@ -58,6 +61,7 @@ class Reader {
   /** Where a ":|", and an "x2" on a line of its own, go back to. */
   private repeatFrom = 0;
   private stanzaFrom = 0;
+  private slashesFrom: number | null = null;
   private firstEnding: number | null = null;
   private sectionTimes?: { token: Token; from: number; at: number };
   private headingsStandApart = false;
@@ -206,13 +210,30 @@ class Reader {
   }
 
   private readSung({ kind, text, tokens }: Line, sung: string): void {
-    const { text: words, times } = splitTimes(sung);
+    if (OPENING_SLASHES.test(sung) || OPENING_SLASHES.test(text)) {
+      this.slashesFrom = this.list.length;
+    }
+    const { text: words, times } = splitTimes(
+      sung
+        .replace(OPENING_SLASHES, sign => ' '.repeat(sign.length))
+        .replace(CLOSING_SLASHES, ''),
+    );
     const columns = tokens.filter(soundsOrRests).map(({ column }) => column);
     const aligned = kind === 'inline' || /\S\s\s/.test(text);
     this.readBars(
       times && tokens.at(-1)?.kind !== 'times' ? [...tokens, times] : tokens,
       cuesAt(words, aligned ? columns : evenColumns(words, columns.length)),
     );
+    const [closing] =
+      CLOSING_SLASHES.exec(sung) ?? CLOSING_SLASHES.exec(text) ?? [];
+    if (closing && this.slashesFrom !== null) {
+      this.repeat(
+        { text: `x${closing.length}` },
+        this.slashesFrom,
+        this.list.length,
+      );
+      this.slashesFrom = null;
+    }
   }
 
   /** With `cues`, there are no barlines and each chord has a bar. */
@@ -307,7 +328,7 @@ class Reader {
 
   /** A sign with no number means twice. */
   private repeat(
-    { text }: Token,
+    { text }: Pick<Token, 'text'>,
     from: number,
     to: number,
     at: number = this.at,

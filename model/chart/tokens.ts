@@ -17,9 +17,13 @@ export interface Token {
   column: number;
 }
 
-const TIMES = String.raw`[([]?(?:[x×] ?\d+|\d{1,3} ?(?:[x×]|veces|times)|bis)[)\]]?`;
+const TIMES = String.raw`[([]?(?:[x×] ?\d+|\d{1,3} ?(?:[x×]|veces|times)|bis|\((?:dos veces|twice))[)\]]?`;
+/** "La m", "Si b", "Mi 7" and "Do mayor" are one chord each. */
+const SPACED_NAME = String.raw`(?:(?:do|re|mi|fa|sol|la|si)(?: ?[#b♯♭])?|[a-g](?:b| ?[#♯♭])?)m?(?: (?:m7?|maj7|menor|mayor|minor|major))?(?: 7)?`;
+/** A repeat written up against its chord: "Am(x2)". */
+const GLUED_TIMES = String.raw`(?:\(?[x×]\d+\)?|\(bis\))(?![^\s|])`;
 const PIECE = new RegExp(
-  String.raw`:?\|+[:\]]?|${TIMES}(?![^\s|:])|(?:(?!:\|)[^\s|,;])+`,
+  String.raw`:?\|+[:\]]?|${TIMES}(?![^\s|:])|${SPACED_NAME}(?=$|[\s|,;]|:\|)|(?:(?!:\||${GLUED_TIMES})[^\s|,;])+`,
   'gi',
 );
 const TIMES_AT_END = new RegExp(String.raw`(?:^|\s)(${TIMES})$`, 'i');
@@ -32,6 +36,8 @@ const SIGNS: [Token['kind'], RegExp][] = [
   ['ending', /^\[?[12][.)ª]?$/],
   ['meter', /^[([]?\d{1,2}\/\d{1,2}[)\]]?$/],
 ];
+/** A dash is tried first, so that "G/B-Am" keeps its bass. */
+const JOINED_NAMES = [/[^-]+(?:-(?=-|$))?/g, /[^/.…>→_]+/g];
 const LONGEST_PIECE = 80;
 
 export function namesIn(tokens: Token[], wanted: Token['kind']): string[] {
@@ -39,7 +45,10 @@ export function namesIn(tokens: Token[], wanted: Token['kind']): string[] {
 }
 
 export function isAlsoAWord(chordName: string): boolean {
-  return chordName === 'am' || /^(do|re|mi|fa|sol|la|si|a|e)$/i.test(chordName);
+  return (
+    chordName === 'am' ||
+    /^(do|re|mi|fa|sol|la|si|a|e)(menor|mayor|minor|major)?$/i.test(chordName)
+  );
 }
 
 /** Takes "(bis)" or "x2" off the end of a line. */
@@ -67,13 +76,16 @@ function readPiece(piece: string): Token[] {
     return [whole];
   }
   const bare = piece
+    .replace(/ /g, '')
     .replace(/^[([*_`/]+|[\]*_`/.…]+$/g, '')
     .replace(/^([^(]*)\)$/, '$1');
   if (readChord(bare)) {
     return [{ kind: 'chord', text: bare, column: 0 }];
   }
-  const joined = [...bare.matchAll(/[^-]+(?:-(?=-|$))?/g)];
-  return joined.length > 1 && joined.every(([name]) => readChord(name))
+  const joined = JOINED_NAMES.map(name => [...bare.matchAll(name)]).find(
+    names => names.length > 1 && names.every(([name]) => readChord(name)),
+  );
+  return joined
     ? joined.map(({ 0: text, index }) => ({
         kind: 'chord',
         text,

@@ -101,6 +101,21 @@ test.each([
   ['Coro:\nC\nG\n\nAm\n\nCoro', 'C|G|Am|C|G'],
   ['{soc}\n[C]Ya\n{eoc}\n[Am]voy\n{chorus}', 'C|Am|C'],
   ['A:\n\n| C |\n\nA:\n\n| G |', 'C|G'],
+  ['| La m | Do M | Mi 7 | Si b | Fa # m | A m 7 |', 'Am|C|E7|Bb|F#m|Am7'],
+  ['La menor  Do mayor  Mi7', 'Am|C|E7'],
+  ['| A b | E |', 'A Bm|E'],
+  ['Am/C/E7 G/B-Am F...G', 'Am|C|E7|G/B|Am|F|G'],
+  ['Am C(x2)\nG Fx2', 'Am|C|Am|C|G|F|G|F'],
+  ['Am C (dos veces)', 'Am|C|Am|C'],
+  ['G\n// Am C //', 'G|Am|C|Am|C'],
+  ['Am\n///Sube la luna\nC\npor el cerro///', 'Am|C|Am|C|Am|C'],
+  ['Am /// C ///', 'Am|C'],
+  ['Intro.- Am C', 'Am|C'],
+  ['Afinación: Sol Do Mi La Mi\nLam Do', 'Am|C'],
+  ['Tuning: G C E A E\nStrumming: D D U\nTom: Am\nF G', 'F|G'],
+  ['Acordes: Am C E7\n\nAm  C\nSube ya', 'Am|C'],
+  ['Acordes: Am C E7\n\nSube ya', 'Am|C|E7'],
+  ['Am x02210\nC: 0-0-0-3-0\n| F | G |', 'F|G'],
 ])('%j is %s', (chart, bars) => {
   expect(chordsIn(chart)).toBe(bars);
   expect(read(chart).problems).toEqual([]);
@@ -130,6 +145,7 @@ describe('chords with words', () => {
     'Lam            DO     MI7\r\nSube la luna por el cerro\r\n',
     'la\t\tDO\tMI7\nSube la luna\tpor el cerro',
     '[Am]Sube la luna [C]por el ce[E7]rro',
+    '(Lam)Sube la luna (Do)por el ce(Mi7)rro',
     'Su[LAm]be la luna [DO] por el [MI7]cerro',
   ])('%j gives each chord a bar and its words', chart => {
     expect(cuesIn(chart)).toBe('Am:Sube la luna|C:por el|E7:cerro');
@@ -144,6 +160,10 @@ describe('chords with words', () => {
     ['Lam   MI7\nla la la la', 'Am:la la|E7:la la'],
     ['LAm   MI7\nLA LA LA LA', 'Am:LA LA|E7:LA LA'],
     ['Am\nMi sol', 'Am:Mi sol'],
+    ['Lam\nes la mayor', 'Am:es la mayor'],
+    ['Am\nTe vi dos veces', 'Am:Te vi dos veces'],
+    ['Am\nVuelve ya (si)', 'Am:Vuelve ya (si)'],
+    ['  Am   C\n//Sube ya//', 'Am:Sube|C:ya|Am:Sube|C:ya'],
     ['Lam\nmi sol\nMI7\nya se va', 'Am:mi sol|E7:ya se va'],
     ['LA\nSube la luna\nmi\npor el cerro', 'A:Sube la luna|Em:por el cerro'],
     ['Am\nY me dijo:\nC\nSolo quiero ir', 'Am:Y me dijo:|C:Solo quiero ir'],
@@ -170,6 +190,15 @@ describe('chords with words', () => {
       problems: [],
     });
   });
+});
+
+test.each([
+  'Capo 3',
+  'Capo: III',
+  'Cejilla en el tercer traste',
+  'capo on third fret',
+])('%j sets the capo', line => {
+  expect(read(`${line}\nAm`).capo).toBe(3);
 });
 
 test.each([
