@@ -134,6 +134,20 @@ module.exports = {
       },
     },
     {
+      files: ['*.ts', '*.tsx'],
+      excludedFiles: ['widgets/List.tsx'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            name: '@shopify/flash-list',
+            importNames: ['FlashList', 'AnimatedFlashList'],
+            message: 'Use widgets/List, which survives an abandoned render.',
+          },
+        ],
+      },
+    },
+    {
       files: ['dev/**', 'scripts/**', 'test/**'],
       env: { browser: true, node: true, es2022: true },
     },

@@ -86,9 +86,9 @@ test('no Android manifest in a release asks for the internet', () => {
   ).toEqual([]);
 });
 
-test('the linter refuses network calls and upward imports in the app', () => {
+test('the linter refuses network calls, upward imports and a bare FlashList', () => {
   const input =
-    "import '../dev/controls';\nfetch('x');\nglobalThis.fetch('x');\nexport const socket = new WebSocket('x');\n";
+    "import '../dev/controls';\nfetch('x');\nglobalThis.fetch('x');\nexport const socket = new WebSocket('x');\nexport { FlashList } from '@shopify/flash-list';\n";
   const lint = [
     'node_modules/eslint/bin/eslint.js',
     '--stdin',
@@ -100,7 +100,7 @@ test('the linter refuses network calls and upward imports in the app', () => {
   );
   expect(
     messages.filter(({ severity }) => severity === 2).map(({ line }) => line),
-  ).toEqual([1, 2, 3, 4]);
+  ).toEqual([1, 2, 3, 4, 5]);
 });
 
 test('the capture library writes no file and leaves the audio session alone', () => {
