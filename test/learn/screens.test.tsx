@@ -209,3 +209,11 @@ test.each([
     shows(words);
   },
 );
+
+test('a lesson’s metronome clicks plain beats, whatever subdivision was stored', async () => {
+  await openLesson('hold-and-strum', {
+    metronome: { bpm: 60, meter: '2/4', accent: true, subdivision: 4 },
+  });
+  await press('Metronome');
+  expect(screen.getByRole('radio', { name: '1' })).toBeChecked();
+});
