@@ -1,4 +1,4 @@
-import { createRef, useState, type RefObject } from 'react';
+import { createRef, useRef, useState, type RefObject } from 'react';
 import {
   usePanGesture,
   type GestureTouchEvent,
@@ -25,6 +25,8 @@ interface PlayableNeck {
   gesture: PanGesture;
   frets: number[];
   vibrations: RefObject<Vibration | null>[];
+  /** Says, as a finger lands, whether it is there by accident. It then leaves no fret pressed. */
+  setStray(stray: boolean): void;
   mute(): void;
   liftFrets(): void;
 }
@@ -37,6 +39,7 @@ export function usePlayableNeck(
   const { leftHanded } = useTheme();
   const strings = useServiceWhileInFront(LiveStrings);
   const [touches] = useState(() => new NeckTouches());
+  const stray = useRef(false);
   const [frets, setFrets] = useState(OPEN_FRETS);
   const [vibrations] = useState(() => midi.map(() => createRef<Vibration>()));
   usePreparedNotes(
@@ -72,9 +75,12 @@ export function usePlayableNeck(
       disableReanimated: true,
       onTouchesDown: on('down'),
       onTouchesMove: on('move'),
-      onTouchesUp: on('up'),
+      onTouchesUp: event => on(stray.current ? 'cancel' : 'up')(event),
       onTouchesCancel: on('cancel'),
     }),
+    setStray(is) {
+      stray.current = is;
+    },
     mute() {
       strings.stop();
       vibrations.forEach(({ current }) => current?.ring(0));

@@ -3,7 +3,7 @@ const DOUBLE_TAP_MS = 350;
 /** In points: about a fingertip. */
 const SAME_PLACE = 40;
 
-interface Tap {
+export interface Tap {
   /** In milliseconds, on a clock that is never set. */
   at: number;
   x: number;
@@ -15,15 +15,19 @@ interface Tap {
 export class DoubleTapGuard {
   private first?: Tap;
 
-  /** A `rapid` control is meant to be tapped in a row, so a tap on it is no first half. */
-  admits(tap: Tap, rapid: boolean): boolean {
+  isSecondHalf(tap: Tap): boolean {
     const { first } = this;
-    if (
-      first &&
+    return (
+      first !== undefined &&
       Math.abs(tap.at - first.at) < DOUBLE_TAP_MS &&
       (tap.control === first.control ||
         Math.hypot(tap.x - first.x, tap.y - first.y) < SAME_PLACE)
-    ) {
+    );
+  }
+
+  /** A `rapid` control is meant to be tapped in a row, so a tap on it is no first half. */
+  admits(tap: Tap, rapid: boolean): boolean {
+    if (this.isSecondHalf(tap)) {
       return false;
     }
     this.first = rapid ? undefined : tap;

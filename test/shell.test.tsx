@@ -37,6 +37,34 @@ test('a double tap acts once whatever the clock is set to, and steppers take eve
   });
 });
 
+test('a slider ignores the second half of a double tap, and takes the next touch', async () => {
+  const { storage } = await startApp();
+  await press('More', 'tab');
+  await tap('button', /^Settings/, 5000, 200, 300);
+  const slider = () =>
+    screen.UNSAFE_root.findAll(node => node.props.tapToSeek).at(-1);
+  // As on a phone, where the native slider reports its value whoever takes the touch.
+  async function touch(timeStamp) {
+    let surface = slider();
+    const { onChange } = surface.props;
+    while (!surface.props.onStartShouldSetResponderCapture) {
+      surface = surface.parent;
+    }
+    await act(async () => {
+      surface.props.onStartShouldSetResponderCapture({
+        timeStamp,
+        nativeEvent: { pageX: 205, pageY: 300 },
+      });
+      onChange({ nativeEvent: { value: 446 } });
+    });
+    await settle();
+  }
+  await touch(5200);
+  shows('440 Hz');
+  await touch(6000);
+  expect(storage.record('settings').a4Hz).toBe(446);
+});
+
 test('a notice can be closed, and goes when its cause does', async () => {
   const { storage } = await startApp();
   await openFromMore('Settings');

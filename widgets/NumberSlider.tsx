@@ -1,9 +1,10 @@
-import Slider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import Slider, { type SliderProps } from '@react-native-community/slider';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Heading, Row, Strong, TOUCH_SIZE } from '../Primitives';
 import { Stepper, type StepperProps } from './Stepper';
+import { endsDoubleTap } from './Touchable';
 
 const Head = styled(Row)`
   flex-wrap: wrap;
@@ -12,6 +13,34 @@ const Head = styled(Row)`
 `;
 
 const styles = StyleSheet.create({ slider: { height: TOUCH_SIZE } });
+
+/** The native thumb follows any touch, so the slider that a double tap spills onto is replaced. */
+function GuardedSlider({
+  onValueChange,
+  ...props
+}: Omit<SliderProps, 'ref'>): ReactElement {
+  const spills = useRef(0);
+  const [replacements, setReplacements] = useState(0);
+  return (
+    <View
+      onStartShouldSetResponderCapture={touch => {
+        const spilt = endsDoubleTap(touch);
+        if (spilt) {
+          setReplacements(++spills.current);
+        }
+        return spilt;
+      }}
+    >
+      <Slider
+        key={replacements}
+        {...props}
+        onValueChange={value =>
+          spills.current === replacements && onValueChange?.(value)
+        }
+      />
+    </View>
+  );
+}
 
 interface Props extends StepperProps {
   /** The value with its unit. */
@@ -36,7 +65,7 @@ export function NumberSlider({
         </Head>
       )}
       <Stepper {...props}>
-        <Slider
+        <GuardedSlider
           style={styles.slider}
           // The native slider reads only these two, and the web one only the aria props.
           accessibilityLabel={label}

@@ -7,7 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { DoubleTapGuard } from '../model/DoubleTapGuard';
+import { DoubleTapGuard, type Tap } from '../model/DoubleTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -22,25 +22,23 @@ const looks = StyleSheet.create({
 
 const guard = new DoubleTapGuard();
 
+/** The event's own time is monotonic, and still right if it had to wait for a busy thread. */
+function tapOf(event: GestureResponderEvent): Tap {
+  const { pageX: x, pageY: y } = event.nativeEvent;
+  return { at: event.timeStamp, x, y, control: event.currentTarget };
+}
+
+/** For a surface that is no button, and that a first tap may have put under the finger. */
+export function endsDoubleTap(touch: GestureResponderEvent): boolean {
+  return guard.isSecondHalf(tapOf(touch));
+}
+
 function counts(
   event: GestureResponderEvent | undefined,
   rapid: boolean,
 ): boolean {
   // A press from a keyboard or a screen reader has no place, and is never a slip of the finger.
-  if (!event?.nativeEvent.pageX) {
-    return true;
-  }
-  // The event's own time is monotonic, and still right if it had to wait for a busy thread.
-  const { timeStamp, nativeEvent, currentTarget } = event;
-  return guard.admits(
-    {
-      at: timeStamp,
-      x: nativeEvent.pageX,
-      y: nativeEvent.pageY,
-      control: currentTarget,
-    },
-    rapid,
-  );
+  return !event?.nativeEvent.pageX || guard.admits(tapOf(event), rapid);
 }
 
 /** A button with no look of its own, except for being pressed or disabled. */

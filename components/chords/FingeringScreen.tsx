@@ -72,7 +72,6 @@ export function FingeringScreen({
             />
             <Button
               main
-              rapid
               grow
               icon={last ? 'play' : undefined}
               label={t(last ? 'common.play' : 'chords.nextFinger')}

@@ -11,6 +11,7 @@ import { neckLayout } from '../../model/simulation/layout';
 import { noteAt } from '../../model/theory/neck';
 import { spellPlainly } from '../../model/theory/spelling';
 import { gaugeOf } from '../../model/theory/tuning';
+import { endsDoubleTap } from '../../widgets/Touchable';
 import { bodyOf } from './body';
 import { InstrumentDrawing } from './InstrumentDrawing';
 import { CONTROLS_HEIGHT, NeckControls } from './NeckControls';
@@ -33,10 +34,8 @@ export function Instrument({ width, height }: Size): ReactElement {
     () => neckLayout(width, drawn, position),
     [width, drawn, position],
   );
-  const { gesture, frets, vibrations, mute, liftFrets } = usePlayableNeck(
-    layout,
-    palmMute,
-  );
+  const { gesture, frets, vibrations, setStray, mute, liftFrets } =
+    usePlayableNeck(layout, palmMute);
   const noteNames = frets.map((fret, course) =>
     names.note(spellPlainly(noteAt(midi, { course, fret }))),
   );
@@ -54,6 +53,10 @@ export function Instrument({ width, height }: Size): ReactElement {
             notes: [...noteNames].reverse().join(', '),
           })}
           style={[styles.surface, { height: drawn }]}
+          onStartShouldSetResponderCapture={touch => {
+            setStray(endsDoubleTap(touch));
+            return false;
+          }}
         >
           <InstrumentDrawing layout={layout} mirrored={mirrored} />
           {layout.stringY.map((y, string) => (

@@ -10,7 +10,7 @@ const stored = (page, name) =>
   );
 
 /** The second tap is made 250 ms after the first, and arrives once the screen has answered that one. */
-async function doubleTap(control) {
+async function doubleTap(control, place = {}) {
   const page = control.page();
   await control.click({ trial: true });
   const { x, y, width, height } = await control.boundingBox();
@@ -24,6 +24,7 @@ async function doubleTap(control) {
         button: 'left',
         x: x + width / 2,
         y: y + height / 2,
+        ...place,
         timestamp: now + 0.25 * (clickCount - 1),
       });
     }
@@ -120,6 +121,70 @@ test('a double tap acts once in each tool', async ({ open }) => {
   await doubleTap(button(page, 'Save'));
   await expect(text(page, t('tools.strings.log'))).toBeVisible();
   expect(await stored(page, 'stringChanges')).toHaveLength(1);
+});
+
+test('a double tap acts once on the chord screens and the delay screen', async ({
+  open,
+}) => {
+  const page = await open();
+  await openFromMore(page, 'Chords');
+  await doubleTap(button(page, 'Check my chord'));
+  await doubleTap(button(page, 'Start again'));
+  await expect(text(page, 'Pluck course 5')).toBeVisible();
+  await doubleTap(button(page, 'Back'));
+
+  await doubleTap(starting(page, 'Fingers'));
+  await doubleTap(button(page, 'Next finger'));
+  await expect(text(page, /^Middle finger/)).toBeVisible();
+  await doubleTap(button(page, 'Back'));
+
+  await doubleTap(button(page, 'Shape drill'));
+  await button(page, t('chords.showShape')).click();
+  await doubleTap(button(page, 'Check'));
+  await expect(text(page, 'Correct')).toBeVisible();
+  await doubleTap(button(page, 'Next'));
+  await expect(text(page, t('chords.formHint'))).toBeVisible();
+
+  await tab(page, 'Practice').click();
+  await starting(page, 'Timing').click();
+  await doubleTap(starting(page, 'Device delay'));
+  await doubleTap(button(page, 'Start'));
+  await doubleTap(button(page, 'Stop'));
+  await expect(text(page, t('practice.delay.about'))).toBeVisible();
+  expect(await button(page, 'Start').isVisible()).toBe(true);
+});
+
+test('a double tap that opens a screen moves no slider and presses no fret', async ({
+  open,
+}) => {
+  const page = await open();
+  /** Opens `row` again, with a double tap where its screen has `surface`. */
+  async function reopenOver(surface, row, across) {
+    const under = await surface.boundingBox();
+    await button(page, 'Back').click();
+    const over = await row.boundingBox();
+    const top = Math.max(under.y, over.y);
+    const bottom = Math.min(under.y + under.height, over.y + over.height);
+    expect(bottom).toBeGreaterThan(top);
+    await doubleTap(row, {
+      x: under.x + across * under.width,
+      y: (top + bottom) / 2,
+    });
+  }
+
+  await openFromMore(page, 'Simulation');
+  const neck = page.getByTestId('neck');
+  const openNotes = await neck.getAttribute('aria-label');
+  await reopenOver(neck, starting(page, 'Simulation'), 0.3);
+  await expect(neck).toHaveAttribute('aria-label', openNotes);
+
+  await tab(page, 'Practice').click();
+  await starting(page, 'Strum trainer').click();
+  const tempo = page.getByRole('slider', { name: 'Tempo' });
+  await reopenOver(tempo, starting(page, 'Strum trainer'), 0.9);
+  await expect(tempo).toHaveAttribute('aria-valuenow', '90');
+  await tempo.click();
+  await expect(tempo).not.toHaveAttribute('aria-valuenow', '90');
 });
 
 test('a stepper counts both taps', async ({ open }) => {

@@ -35,16 +35,19 @@ export function wavOf(scene: Scene): Buffer {
 /** Playwright outruns any finger, so each of its taps is dated a second later. A double click keeps its pace. */
 function tapUnhurriedly(): void {
   let pauses = 0;
-  addEventListener(
-    'click',
-    event => {
-      pauses += event.detail > 1 ? 0 : 1000;
-      Object.defineProperty(event, 'timeStamp', {
-        value: event.timeStamp + pauses,
-      });
-    },
-    { capture: true },
-  );
+  for (const type of ['mousedown', 'click'] as const) {
+    addEventListener(
+      type,
+      event => {
+        const pause = event.detail > 1 ? 0 : 1000;
+        Object.defineProperty(event, 'timeStamp', {
+          value: event.timeStamp + pauses + pause,
+        });
+        pauses += type === 'click' ? pause : 0;
+      },
+      { capture: true },
+    );
+  }
 }
 
 /** A browser of its own, since the microphone's file is a launch flag. The page is not yet loaded. */
