@@ -18,6 +18,8 @@ interface Listener {
 /** Runs the microphone while someone listens and the app is in front. The newest listener has it. */
 export class Listening {
   readonly status = new Live<ListeningStatus>('off');
+  /** Android reports its permission dialog as the background. */
+  askingPermission = false;
   private readonly enqueue = createQueue();
   private wanted: Listener | null = null;
   private running: Listener | null = null;
@@ -89,9 +91,12 @@ export class Listening {
   private async start(listener: Listener): Promise<void> {
     const { microphone } = this.services.ports;
     // Asking again on each return would loop: the dialog itself sends the app to the background.
-    const access = await (this.asked
-      ? microphone.checkAccess()
-      : microphone.requestAccess());
+    this.askingPermission = !this.asked;
+    const access = await (
+      this.asked ? microphone.checkAccess() : microphone.requestAccess()
+    ).finally(() => {
+      this.askingPermission = false;
+    });
     this.asked = true;
     if (listener !== this.dueListener()) {
       return;

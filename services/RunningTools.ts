@@ -11,8 +11,10 @@ import type { Services } from './Services';
 
 interface Tool {
   stop(): void;
-  /** Android reports its permission dialog as the background. */
-  readonly mayBeAskingPermission?: boolean;
+  /** The player has not left, though the system may say so. */
+  readonly askingPermission?: boolean;
+  /** It has nothing to save yet, so no notice says that it was saved. */
+  readonly empty?: boolean;
 }
 
 type Report = { cause: StopCause; tools: string };
@@ -49,14 +51,15 @@ export class RunningTools {
   }
 
   stopFor(cause: StopCause): Report | null {
-    const names = STOPPED_BY[cause].filter(name => {
+    const due = STOPPED_BY[cause].filter(name => {
       const tool = this.tools.get(name);
-      return tool && !(cause === 'away' && tool.mayBeAskingPermission);
+      return tool && !(cause === 'away' && tool.askingPermission);
     });
+    const names = due.filter(name => !this.tools.get(name)?.empty);
+    due.forEach(name => this.stop(name));
     if (names.length === 0) {
       return null;
     }
-    names.forEach(name => this.stop(name));
     const report = { cause, tools: names.join('-') };
     this.services.store.dispatch(noticeShown('toolsStopped', report));
     return report;

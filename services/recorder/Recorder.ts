@@ -46,7 +46,11 @@ export class Recorder {
     });
   }
 
-  get mayBeAskingPermission(): boolean {
+  get askingPermission(): boolean {
+    return this.services.get(Listening).askingPermission;
+  }
+
+  get empty(): boolean {
     return !this.take?.writer;
   }
 

@@ -64,6 +64,35 @@ test.each([
   },
 );
 
+test.each(['background', 'interrupted'])(
+  'a take that has heard nothing yet ends at %s, and is not said to be saved',
+  async event => {
+    const { recorder, system, microphone, store } = await studio();
+    await recorder.start(nameOf);
+    await wait();
+    await system.emit(event);
+    await system.emit('foreground');
+    expect(microphone.onFrame).toBeNull();
+    expect(store.getState()).toMatchObject({ recordings: [], notice: null });
+  },
+);
+
+test('a take waits for Android’s permission dialog', async () => {
+  const app = await studio();
+  app.microphone.requestAccess.mockImplementationOnce(
+    () => new Promise(resolve => setTimeout(resolve, 3000, 'granted')),
+  );
+  await app.recorder.start(nameOf);
+  await wait();
+  await app.system.emit('background');
+  await wait(3000);
+  await app.system.emit('foreground');
+  await app.record(2.048);
+  await app.recorder.stop();
+  await wait();
+  expect(app.keptSeconds()).toBe(2.048);
+});
+
 test('a take cut off by a kill, or whose record was lost, is listed after the next launch', async () => {
   const first = await studio();
   await first.record(3);
