@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeCourse } from '../../formatters/answers';
 import { useChordCheck } from '../../hooks/useChordCheck';
@@ -6,6 +6,8 @@ import { useNames } from '../../hooks/useNames';
 import { useTitle } from '../../hooks/useTitle';
 import { usePlayingTuning } from '../../hooks/useTuning';
 import { faultyCourses } from '../../model/drills/chordCheck';
+import { gripsOf } from '../../model/theory/grips';
+import type { Fingering } from '../../model/theory/neck';
 import { Caption, Headline } from '../../Primitives';
 import { Announcement } from '../../widgets/Announcement';
 import { Button } from '../../widgets/Button';
@@ -17,12 +19,9 @@ import { Screen } from '../../widgets/Screen';
 import { VerdictSpace } from '../../widgets/Verdict';
 import type { ScreenProps } from '../routes';
 import { CourseVerdicts } from './CourseVerdicts';
+import { NoGrip } from './NoGrip';
 
-export function ChordCheckScreen({
-  route: {
-    params: { chord, fingering },
-  },
-}: ScreenProps<'ChordCheck'>): ReactElement {
+function Check({ fingering }: { fingering: Fingering }): ReactElement {
   const { t } = useTranslation();
   const names = useNames();
   const tuning = usePlayingTuning();
@@ -30,7 +29,6 @@ export function ChordCheckScreen({
     fingering.frets,
     tuning,
   );
-  useTitle(t('chords.check.title', { chord: names.chord(chord) }));
 
   const { due, verdicts } = check;
   const faulty = faultyCourses(check);
@@ -102,5 +100,26 @@ export function ChordCheckScreen({
         litCourse={trouble ? null : due}
       />
     </Screen>
+  );
+}
+
+export function ChordCheckScreen({
+  route: { params },
+}: ScreenProps<'ChordCheck'>): ReactElement {
+  const { t } = useTranslation();
+  const name = useNames().chord(params.chord);
+  const tuning = usePlayingTuning();
+  useTitle(t('chords.check.title', { chord: name }));
+  // The shape that the player came with is another chord once the tuning has changed.
+  const strings = tuning.midi.join();
+  const [firstStrings] = useState(strings);
+  const fingering =
+    strings === firstStrings
+      ? params.fingering
+      : gripsOf(params.chord, tuning).at(0);
+  return fingering ? (
+    <Check key={strings} fingering={fingering} />
+  ) : (
+    <NoGrip name={name} />
   );
 }

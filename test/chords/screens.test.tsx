@@ -111,6 +111,23 @@ test('a chord is checked a course at a time, and its faults can be mended', asyn
   expect(microphone.onFrame).toBeNull();
 });
 
+test('a check follows a change of tuning, and asks for the chord that it names', async () => {
+  const { hear } = await startApp(
+    withOwnTuning([76, 76, 69, 69, 64, 76, 73, 73, 67, 67]),
+  );
+  await openFromMore('Chords');
+  await press('A', 'radio');
+  await press('Check my chord');
+  await press('Tune', 'tab');
+  await press(/^Mío/);
+  await press(/^Temple natural/, 'radio');
+  await press('More', 'tab');
+  const aMajor = new Scene(7);
+  [69, 73, 64, 69, 76].forEach((midi, i) => aMajor.pluck(1 + 1.2 * i, midi));
+  await hear(aMajor);
+  shows('Every course rings true');
+});
+
 test('without the microphone, the check says how to go on', async () => {
   const ports = fakePorts();
   ports.microphone.access = 'denied';
