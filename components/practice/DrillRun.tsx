@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDrillMicrophone } from '../../hooks/useDrillMicrophone';
-import { usePause } from '../../hooks/usePause';
+import type { Pause } from '../../hooks/usePause';
 import {
   awaitsFirstStrum,
   type Attempt,
@@ -22,6 +22,7 @@ interface Props {
   round: Round;
   attempt: Attempt;
   microphone: boolean;
+  pause: Pause;
   onMove(move: Move): void;
 }
 
@@ -29,11 +30,11 @@ export function DrillRun({
   round,
   attempt,
   microphone,
+  pause: { paused, resume },
   onMove,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { ear, trouble } = useDrillMicrophone(microphone);
-  const { paused, resume } = usePause();
 
   // The question leaves the screen, and its clock and sound go with it.
   if (paused) {

@@ -4,6 +4,7 @@ import { byId } from '../../content/byId';
 import { DRILLS } from '../../content/drillList';
 import { RHYTHMS } from '../../content/rhythmList';
 import { useLanguage } from '../../hooks/useNames';
+import { usePause } from '../../hooks/usePause';
 import { useRound } from '../../hooks/useRound';
 import { useTitle } from '../../hooks/useTitle';
 import { usePlayingTuning } from '../../hooks/useTuning';
@@ -36,6 +37,7 @@ export function DrillScreen({
   });
   const { level, rhythm, bpm, microphone } = options;
   const { round, setRound, move } = useRound(drill.id, level);
+  const pause = usePause();
   const title = drill.title[useLanguage()];
   useTitle(round && drill.kind === 'strum' ? rhythm.name : title);
 
@@ -75,6 +77,7 @@ export function DrillScreen({
       round={round}
       attempt={round.current}
       microphone={microphone}
+      pause={pause}
       onMove={move}
     />
   ) : (

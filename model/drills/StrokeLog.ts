@@ -4,7 +4,9 @@
  * promptest one gives the difference between the clocks.
  */
 export class StrokeLog {
-  private readonly ownTimes: number[] = [];
+  /** Strokes from before the other clock last started, already on the audio clock. */
+  private earlier: number[] = [];
+  private ownTimes: number[] = [];
   private offset = Infinity;
 
   /** Notes that the other clock read `ownTime` no later than `audioTime`. */
@@ -12,9 +14,16 @@ export class StrokeLog {
     this.offset = Math.min(this.offset, audioTime - ownTime);
   }
 
-  clear(): void {
-    this.ownTimes.length = 0;
+  /** A microphone that is restarted counts from zero again. */
+  restartClock(): void {
+    this.earlier = this.seconds();
+    this.ownTimes = [];
     this.offset = Infinity;
+  }
+
+  clear(): void {
+    this.restartClock();
+    this.earlier = [];
   }
 
   add(ownTime: number): void {
@@ -22,6 +31,6 @@ export class StrokeLog {
   }
 
   seconds(): number[] {
-    return this.ownTimes.map(time => time + this.offset);
+    return [...this.earlier, ...this.ownTimes.map(time => time + this.offset)];
   }
 }

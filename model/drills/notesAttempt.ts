@@ -32,7 +32,11 @@ export function tapNote(
     attempt.prompt === 'phrase' &&
     found.length === 0 &&
     sounds(attempt.firstNote);
-  return replaysGivenNote
+  const repeatsScaleNote =
+    attempt.prompt === 'scale' &&
+    found.length > 0 &&
+    sounds(notes[found.length - 1]);
+  return replaysGivenNote || repeatsScaleNote
     ? attempt
     : { ...attempt, wrongPlace: position, marks: [false] };
 }

@@ -126,6 +126,15 @@ describe('notes on the neck', () => {
     expect(marks(phrase, tap(4, 0))).toEqual([]);
   });
 
+  test('a note of a scale tapped twice is no mistake, but in a phrase it is', () => {
+    const notes = [69, 72];
+    const twice = [tap(2, 0), tap(2, 0), tap(4, 0)];
+    expect(marks({ prompt: 'scale', notes }, ...twice)).toEqual([true]);
+    expect(marks({ prompt: 'phrase', firstNote: 67, notes }, ...twice)).toEqual(
+      [false],
+    );
+  });
+
   test('a named note counts in any octave, and an answer is final', () => {
     const findA = { prompt: 'name', notes: [69] };
     expect(marks(findA, tap(1, 5), tap(1, 4))).toEqual([true]);

@@ -155,6 +155,8 @@ test('a call stops the clock of a chord change', async () => {
   const { system } = await startDrill('changes');
   await settle(3000);
   await act(() => system.emit('interrupted'));
+  await act(() => system.emit('background'));
+  await act(() => system.emit('foreground'));
   await settle(60_000);
   await press('Resume');
   shows('12 s left');
@@ -171,6 +173,31 @@ test('a call as a question starts holds its notes until the call ends', async ()
   await act(() => system.emit('interruptionEnded'));
   await settle(3000);
   expect(sound.played()).toHaveLength(2);
+});
+
+test('a round started while the phone rings waits, and a call that never ends holds up no later drill', async () => {
+  const { system, sound } = await startApp();
+  await press('Practice', 'tab');
+  await press(/^Intervals/);
+  await act(() => system.emit('interrupted'));
+  await press('Start');
+  await settle(3000);
+  expect(sound.played()).toEqual([]);
+  await press('Back');
+  await press(/^Intervals/);
+  await press('Start');
+  await settle(3000);
+  expect(sound.played()).toHaveLength(2);
+});
+
+test('a strummed round whose microphone dies is stopped, not scored', async () => {
+  const { hear, storage } = await startDrill('strum', { microphone: true });
+  await press('Go');
+  await hear(new Scene(0.5));
+  await settle(5000);
+  await settle(30_000);
+  expect(storage.record('drillResults')).toBeNull();
+  shows('Go');
 });
 
 test('the strum trainer offers 16 rhythms, and choosing one again keeps its tempo', async () => {

@@ -182,3 +182,13 @@ test('the tap-along finds a delay, and refuses too few or scattered taps', () =>
     ),
   ).toEqual([280, -40, null, null]);
 });
+
+test('strokes keep their times when the microphone restarts', () => {
+  const log = new StrokeLog();
+  log.synchronise(21, 1);
+  log.add(22);
+  log.restartClock();
+  log.synchronise(0, 5);
+  log.add(1);
+  expect(log.seconds()).toEqual([2, 6]);
+});

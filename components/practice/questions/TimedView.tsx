@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useService } from '../../../hooks/services';
 import { useSetting } from '../../../hooks/store';
@@ -34,10 +34,15 @@ export function TimedView({
   const [detector] = useState(() => new StrokeDetector());
   const byMicrophone = ear !== null;
   usePreparedNotes(attempt.prompt === 'pulse' ? [] : tuning.midi);
+  // Bars that the microphone never heard must not be scored as missed.
+  useEffect(() => stop, [stop, byMicrophone]);
 
   useFrames(ear, sound => {
     const stroke = detector.hear(sound);
     const elapsed = scheduler.elapsed();
+    if (sound.position === 0) {
+      log.restartClock();
+    }
     if (elapsed !== null) {
       log.synchronise(frameEndSeconds(sound), elapsed);
       if (stroke !== null) {
