@@ -24,7 +24,8 @@ const TABLATURE = /--\d|\d--|-\d+-\d+-/;
 /** Its notes would read as chords. */
 const TUNING = /^\s*(?:tuning|afinaci[oó]n|temple)\b[^:|]{0,20}:/i;
 /** A grip's frets: "Am 22010", "Am: 2-0-0-0-0". */
-const DEFINITION = /^\s*\S+(?: ?[:=])? +[x\d](?:[ -]?[x\d]){4,5}$/i;
+const DEFINITION =
+  /^\s*(?:[a-g]|re|mi|sol|la|si)\S{0,6}(?: ?[:=])? +[x\d](?:[ -]?[x\d]){4,5}$/i;
 const RULE = /^[\s|:=_*~`–—-]+$/;
 /** Not a chord, but no word either: "H7", "Am77". */
 const MISTYPED = /^\(?(?:[A-H]|do|re|mi|fa|sol|la|si)[a-z]{0,4}[#\d]|^Hm?$/i;

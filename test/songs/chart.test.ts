@@ -160,6 +160,7 @@ describe('chords with words', () => {
     ['Lam   MI7\nla la la la', 'Am:la la|E7:la la'],
     ['LAm   MI7\nLA LA LA LA', 'Am:LA LA|E7:LA LA'],
     ['Am\nMi sol', 'Am:Mi sol'],
+    ['Am\nNúmero 12345', 'Am:Número 12345'],
     ['Lam\nes la mayor', 'Am:es la mayor'],
     ['Am\nTe vi dos veces', 'Am:Te vi dos veces'],
     ['Am\nVuelve ya (si)', 'Am:Vuelve ya (si)'],
