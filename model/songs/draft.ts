@@ -21,6 +21,8 @@ export interface Fields {
 /** A song in the editor, with the reading of its last chart that was within the limit. */
 export interface Draft extends ReadSong {
   fields: Fields;
+  /** The player typed the title, so nothing in the chart replaces it. */
+  titleIsTyped?: boolean;
 }
 
 export function draftOf(own: OwnSong, rhythms: Rhythm[]): Draft {
@@ -38,11 +40,22 @@ function likelyTitle({ passages: [first], bars }: ChartReading): string {
   return (isAbove && checkName(first.words).value) || '';
 }
 
+/** The title grows with its line as that is typed, and stays whole as it is rubbed out. */
+function titleFrom(
+  title: string,
+  stated: string | undefined,
+  likely: string,
+): string {
+  if (stated) {
+    return title.startsWith(stated) ? title : stated;
+  }
+  return likely.startsWith(title) ? likely : title;
+}
+
 /** Only a line that is new or was altered fills its field, so the player can overrule it. */
 function filledIn(
-  fields: Fields,
+  { fields, titleIsTyped, reading: after }: Draft,
   before: Facts,
-  after: ChartReading,
   rhythms: Rhythm[],
 ): Fields {
   const fresh = <Fact extends keyof Facts>(fact: Fact): Facts[Fact] =>
@@ -53,7 +66,9 @@ function filledIn(
   const keepsStrum = suited.length === 0 || suited.includes(fields.rhythmId);
   return {
     chart: fields.chart,
-    title: fresh('title') ?? (fields.title || likelyTitle(after)),
+    title: titleIsTyped
+      ? fields.title
+      : titleFrom(fields.title, fresh('title'), likelyTitle(after)),
     rhythmId: fresh('rhythmId') ?? (keepsStrum ? fields.rhythmId : suited[0]),
     tempo: String(fresh('bpm') ?? fields.tempo),
   };
@@ -66,18 +81,21 @@ export function edited(
 ): Draft {
   const typed = { ...draft.fields, ...changed };
   const { id, bpm } = draft.song;
+  const titleIsTyped =
+    changed.title === undefined ? draft.titleIsTyped : changed.title !== '';
   const read = (fields: Fields): Draft => ({
     fields,
+    titleIsTyped,
     ...readOwnSong({ ...fields, id, bpm }, rhythms),
   });
   if (
     !isWithinChartLimit(typed.chart) ||
     (changed.chart ?? changed.rhythmId) === undefined
   ) {
-    return { ...draft, fields: typed };
+    return { ...draft, fields: typed, titleIsTyped };
   }
   const next = read(typed);
-  const fields = filledIn(typed, draft.reading.facts, next.reading, rhythms);
+  const fields = filledIn(next, draft.reading.facts, rhythms);
   return fields.rhythmId === typed.rhythmId && fields.title === typed.title
     ? { ...next, fields }
     : read(fields);

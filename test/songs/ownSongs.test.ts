@@ -82,6 +82,25 @@ test('a pasted title line and meter fill their fields once, and the player can o
   ).toMatchObject({ title: 'Sol', rhythmId: 'cueca' });
 });
 
+test('a pasted chart never replaces a title that the player typed', () => {
+  const titled = edited(pasted(''), { title: 'La nuestra' }, RHYTHMS);
+  expect(
+    edited(titled, { chart: '{title: Luna}\nAm' }, RHYTHMS).fields.title,
+  ).toBe('La nuestra');
+});
+
+test.each(['Noche de luna', 'Título: Noche de luna'])(
+  '%j, typed above a chart and rubbed out, leaves the whole title',
+  line => {
+    const typing = [...line].map((_, at) => line.slice(0, at + 1));
+    const { fields } = [...typing, ...[...typing].reverse(), ''].reduce(
+      (draft, part) => edited(draft, { chart: `${part}\n| Am |` }, RHYTHMS),
+      pasted('| Am |'),
+    );
+    expect(fields.title).toBe('Noche de luna');
+  },
+);
+
 test('a new capo line overrules the saved capo and keeps the tempo', async () => {
   const own = { ...NEW_SONG, id: 'a', title: 'A', chart: 'Am' };
   const { store } = await startServices(
