@@ -99,6 +99,34 @@ test('a double tap starts a song, and another stops it', async ({ open }) => {
   await expect(button(page, t('songs.playAlong'))).toBeVisible();
 });
 
+test('a double tap saves, plays and deletes an own song once', async ({
+  open,
+}) => {
+  const page = await open();
+  const field = name => page.getByRole('textbox', { name, exact: true });
+  await tab(page, 'Songs').click();
+  await doubleTap(button(page, t('songs.new')));
+  await expect(text(page, t('songs.editor.noChords'))).toBeHidden();
+  await field('Title').fill('Luna');
+  await field('Chart').fill('| Am | C E7 | Am | x32');
+  await doubleTap(button(page, 'Save'));
+  await expect(button(page, t('songs.playAlong'))).toBeVisible();
+  expect(await stored(page, 'ownSongs')).toHaveLength(1);
+
+  await doubleTap(button(page, t('screens.Stand')));
+  await doubleTap(button(page, t('songs.playAlong')));
+  await doubleTap(button(page, 'Stop'));
+  await expect(button(page, t('songs.playAlong'))).toBeVisible();
+  await doubleTap(button(page, 'Back'));
+
+  await doubleTap(button(page, t('songs.actions')));
+  await doubleTap(button(page, t('common.deleteNamed', { name: 'Luna' })));
+  expect(await stored(page, 'ownSongs')).toHaveLength(1);
+  await doubleTap(button(page.getByRole('dialog'), t('common.deleteConfirm')));
+  await expect(button(page, t('songs.new'))).toBeVisible();
+  expect(await stored(page, 'ownSongs')).toEqual([]);
+});
+
 test('a double tap acts once in each tool', async ({ open }) => {
   const page = await open();
   await openFromMore(page, 'Tools');
