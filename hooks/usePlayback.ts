@@ -30,7 +30,7 @@ export function usePlayback(): Playback {
     [scheduler, tools, name],
   );
   const stop = useCallback(() => {
-    if (scheduler.playing.get() === name) {
+    if (scheduler.lastStarted === name) {
       scheduler.stop();
     }
   }, [scheduler, name]);

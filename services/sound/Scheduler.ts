@@ -19,6 +19,8 @@ export class Scheduler {
   readonly playing = new Live<string | null>(null);
   /** Where it has got to in the player's ears, which is later by the device delay. */
   readonly cue = new Live<Cue | null>(null);
+  /** The name of the last one started, whose notes may ring on after its end. */
+  lastStarted: string | null = null;
   private request: Request | null = null;
   /** Outlasts its request while the last notes ring. */
   private run: Run | null = null;
@@ -41,6 +43,7 @@ export class Scheduler {
     this.silence();
     this.end(false);
     this.request = request;
+    this.lastStarted = name;
     this.playing.set(name);
     await Promise.all([
       services.get(Speaker).claim(this, peakOf(performance)),

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { openFromMore, press, settle, shows, startApp } from '../support/app';
 import { fakePorts } from '../support/fakePorts';
 import { Scene } from '../support/signals';
@@ -109,6 +109,16 @@ test('a chord is checked a course at a time, and its faults can be mended', asyn
   shows('Pluck course 5');
   await press('Back');
   expect(microphone.onFrame).toBeNull();
+});
+
+test('a chord that is still ringing is not left for the check to hear', async () => {
+  const { sound } = await startApp();
+  await openFromMore('Chords');
+  fireEvent.press(screen.getAllByTestId('diagram')[0]);
+  await settle(1400);
+  expect(sound.isSilentAfter()).toBe(false);
+  await press('Check my chord');
+  expect(sound.isSilentAfter()).toBe(true);
 });
 
 test('a check follows a change of tuning, and asks for the chord that it names', async () => {
