@@ -28,12 +28,6 @@ const ports: Ports = {
 
 // Phones detach the tabs that are out of sight by default; browsers must be asked to.
 enableScreens();
-// On a phone a covered screen keeps its size. With none, its list would draw every row.
-const coveredScreens = new CSSStyleSheet();
-coveredScreens.replaceSync(
-  '#root [style*="display: none"] { display: flex !important; visibility: hidden }',
-);
-document.adoptedStyleSheets.push(coveredScreens);
 connectControls(microphone, system);
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, {

@@ -20,7 +20,7 @@ const Tab = styled(Overlay)`
 /** Marks the lower edge of something that scrolls further. */
 export function MoreBelow(): ReactElement {
   return (
-    <Tab>
+    <Tab testID="more-below">
       <Icon name="chevron-down" size={16} />
     </Tab>
   );

@@ -103,3 +103,12 @@ export async function launchPhone(
     },
   };
 }
+
+/** Scrolls the page in front to its end, once it shows that there is more below. */
+export async function scrollDown(page: Page): Promise<void> {
+  await page
+    .getByTestId('more-below')
+    .filter({ visible: true })
+    .hover({ force: true });
+  await page.mouse.wheel(0, 100_000);
+}

@@ -31,6 +31,7 @@ export async function songs(steps: Steps): Promise<void> {
   const search = app.getByRole('textbox');
   await openTab('songs');
   await look('songs');
+  await steps.beforeTap();
   await search.pressSequentially('condor', { delay: 200 });
   await visit('El cóndor', 'Song', async () => {
     await press(t('songs.favourite', { title: '' }), 'checkbox');
@@ -55,6 +56,7 @@ export async function songs(steps: Steps): Promise<void> {
   await visit(t('songs.new'), 'SongEditor', async () => {
     await dialog(t('songs.text.strum'), 'strums');
     await dialog(t('songs.help.title'), 'chart-help');
+    await steps.beforeTap();
     await app
       .getByRole('textbox', { name: t('songs.editor.chart') })
       .fill(SHEET);

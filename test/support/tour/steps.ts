@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { createTranslator } from '../../../locales';
 import type { en } from '../../../locales/en';
 import type { Language } from '../../../model/language';
+import { scrollDown } from '../browser';
 
 type Role = 'button' | 'tab' | 'radio' | 'switch' | 'checkbox';
 type Action = () => Promise<unknown>;
@@ -17,17 +18,21 @@ export type Steps = ReturnType<typeof createSteps>;
 export function createSteps(
   page: Page,
   language: Language,
-  { look = async () => {}, beforeTap }: Hooks,
+  { look = async () => {}, beforeTap = async () => {} }: Hooks,
 ) {
   const { t } = createTranslator(language);
   const app = page.locator('#root, [role=dialog]');
   const press = async (name: string | RegExp, role: Role = 'button') => {
-    await beforeTap?.();
+    await beforeTap();
     const pattern =
       typeof name === 'string'
         ? new RegExp(`^${name.replace(/[()+.]/g, '\\$&')}`)
         : name;
     await app.getByRole(role, { name: pattern }).first().click();
+  };
+  const scrollToEnd = async () => {
+    await beforeTap();
+    await scrollDown(page);
   };
   const visit = async (name: string, screen: string, within?: Action) => {
     await press(name);
@@ -54,7 +59,9 @@ export function createSteps(
     language,
     t,
     look,
+    beforeTap,
     press,
+    scrollToEnd,
     visit,
     dialog,
     visitScreen,

@@ -4,7 +4,10 @@ export async function tools(steps: Steps): Promise<void> {
   const { page, t, press, visit, dialog, visitScreen, openTab, playAndStop } =
     steps;
   await openTab('more');
-  await visitScreen('Simulation', () => page.getByTestId('neck').click());
+  await visitScreen('Simulation', async () => {
+    await steps.beforeTap();
+    await page.getByTestId('neck').click();
+  });
   await visitScreen('Tools', async () => {
     await visitScreen('Scales', playAndStop(t('common.play')));
     await visitScreen('Metronome', () => press(t('common.start')));

@@ -1,8 +1,7 @@
 import type { Steps } from './steps';
 
 export async function tuner(steps: Steps): Promise<void> {
-  const { page, app, t, look, press, visit, dialog, visitScreen, openTab } =
-    steps;
+  const { t, look, press, visit, dialog, visitScreen, openTab } = steps;
   await openTab('tune');
   await press(t('music.string', { string: 4 }));
   await look('tune');
@@ -15,8 +14,7 @@ export async function tuner(steps: Steps): Promise<void> {
   await visitScreen('Chromatic');
   await visit('Temple', 'Tunings', async () => {
     await visit(t('common.editNamed', { name: 'Temple' }), 'TuningEditor');
-    await app.getByRole('radio').first().hover();
-    await page.mouse.wheel(0, 100_000);
+    await steps.scrollToEnd();
     await dialog('Walaycho (+7)', 'risky-tuning', 'radio');
   });
 }
