@@ -5,8 +5,10 @@ import type { Levels, Struck } from './Loudness';
 
 /** In slices after the onset: once the thump is over, and once a slow hand has passed. */
 const COUNT_AT = { first: 20, second: 40 };
+/** Strings that are left alone have lost more of their peak energy than this by the first count. */
 const STILL_MOVING = 0.7;
 const NOTE_SHARE = 0.04;
+/** Most syllables stay within 10 dB of the room's mean, and are not worth a spectrum. */
 const OVER_THE_ROOM = 10;
 
 /** All the pitches that one movement of the hand set ringing. */
@@ -30,7 +32,7 @@ export class Census {
   private attack: Counting | null = null;
 
   /** It counts a second time if the hand was still moving, or it found several notes that made no strum. */
-  hear(block: Block, before: Levels, strummed: boolean = false): Attack | null {
+  hear(block: Block, before: Levels, strumming: boolean): Attack | null {
     const { onset, energy } = block;
     const { attack } = this;
     const goesOn = attack?.handMoving && isLoud(attack);
@@ -53,7 +55,7 @@ export class Census {
     attack.slicesAgo += SLICES_PER_BLOCK;
     if (attack.slicesAgo >= COUNT_AT.second) {
       this.attack = null;
-      return attack.handMoving || (attack.mixed && !strummed)
+      return attack.handMoving || (attack.mixed && !strumming)
         ? this.count(attack, block)
         : null;
     }

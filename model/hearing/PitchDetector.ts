@@ -49,7 +49,7 @@ export class PitchDetector {
 
   private hearBlock(block: Block, hearing: Hearing, open?: OpenStrings): void {
     const { loudness, notes, strums } = this;
-    const attack = this.census.hear(block, loudness.levels, this.strummed);
+    const attack = this.census.hear(block, loudness.levels, hearing.strumming);
     const heard = notes.hear(block, loudness.levels, attack?.peaks);
     const strum = strums.hear(block, attack, open);
     const startOf = ({ slicesAgo }: Struck): number =>

@@ -43,7 +43,8 @@ export class PairWatch {
       this.pair = findPair(partials);
       this.sure ||= this.pair !== null && slices >= SURE_SLICES;
     }
-    const pair = this.far ?? this.pair;
-    return { pair, disagree: this.sure || pair !== null };
+    // A far pair is not measured again, so its needles go before they are stale.
+    const pair = (age < BAND_MEMORY && this.far) || this.pair;
+    return { pair, disagree: this.sure || (this.far ?? pair) !== null };
   }
 }

@@ -7,6 +7,7 @@ import { PLUCKED_POWER, unisonStrings, type Partials } from './unison';
 /** Steady strings leave little of their band unexplained. */
 const STEADY_SHARE = 0.75;
 const LEAST_BEATING = 0.35;
+/** In a fainter or nearer line, the want of a beat proves nothing. */
 const TELLING = { share: 0.12, beats: 1.2 };
 /** A string's second partial lies within this of twice its first. Stiffness puts it sharp. */
 const OWN_OCTAVE_CENTS = { min: -8.5, max: 10.5 };

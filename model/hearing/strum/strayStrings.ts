@@ -3,9 +3,10 @@ import { centsBetween } from '../../theory/pitch';
 import { isOvertone, type Peak } from '../front/peaks';
 import type { Measured } from './measureNote';
 
-/** A string is within 12 dB of a typical note. */
+/** A string is within 12 dB of a typical note, or 7 dB if only its octave shows. */
 const STRAY_SHARE = 0.06;
 const OCTAVE_SHARE = 0.2;
+/** How far from a known string its own partials may lie, and its peak in a short spectrum. */
 const OWN_PARTIAL_CENTS = 14;
 const SAME_PEAK_CENTS = 40;
 /** Above the top note by more than this, it is an overtone of something. */

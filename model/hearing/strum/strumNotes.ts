@@ -14,6 +14,7 @@ const EXPLAINED_SHARE = 0.15;
 const SIDE_LINE_AT_TEN = 0.2;
 /** A thin string's third partial has this much of the thick one's power. The thick one's sixth has not. */
 const OWN_THIRD_SHARE = 0.0005;
+/** The thick string's second partial is seldom louder than this. Unless it is out, it merges with the tuned thin ones. */
 const OVERTONE_SHARE = 0.5;
 const THICK_OUT_CENTS = 5;
 /** A pitch this near a fret above the open note was fingered. */
