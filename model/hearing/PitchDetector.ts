@@ -50,7 +50,7 @@ export class PitchDetector {
   private hearBlock(block: Block, hearing: Hearing, open?: OpenStrings): void {
     const { loudness, notes, strums } = this;
     const attack = this.census.hear(block, loudness.levels, hearing.strumming);
-    const heard = notes.hear(block, loudness.levels, attack?.peaks);
+    const heard = notes.hear(block, loudness.levels, attack);
     const strum = strums.hear(block, attack, open);
     const startOf = ({ slicesAgo }: Struck): number =>
       hearing.atMs - (1000 * slicesAgo * SLICE) / block.rate;

@@ -76,12 +76,17 @@ test.each([
   ['0:0 70:-13', false, null],
   ['0:0 70:-13', true, 70],
   ['0:0 70:-17', true, null],
+  ['70:-5', true, 70],
   ['0:0 1050:-6', false, 1050],
   ['0:0 400:0', false, null],
 ])(
   'peaks at %s, counted again: %s, show a partner at %s',
   (text, again, otherCents) => {
-    const pair = farPair(peaksOf(text), 440, 1, again);
+    const pair = farPair(
+      peaksOf(text),
+      { hz: 440, power: 1 },
+      again ? { hz: 440, otherHz: hzAt(70) } : null,
+    );
     expect(pair && centsOf(pair.otherHz)).toBe(otherCents);
   },
 );

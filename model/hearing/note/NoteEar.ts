@@ -1,5 +1,5 @@
+import type { Attack } from '../Census';
 import type { Block } from '../front/block';
-import type { Peak } from '../front/peaks';
 import type { Hearing } from '../hearing';
 import type { Levels } from '../Loudness';
 import { PairWatch } from '../pair/PairWatch';
@@ -21,8 +21,7 @@ export class NoteEar {
   private handover = new HandoverWatch();
   private ringing: Ringing = { hz: 0, blocksUnheard: Infinity };
 
-  /** `peaks` are all that the latest attack set ringing, in the block that counts them. */
-  hear(block: Block, levels: Levels, peaks: Peak[] = []): NoteHeard | null {
+  hear(block: Block, levels: Levels, attack: Attack | null): NoteHeard | null {
     let note = this.tracker.follow(block);
     this.ringing = note?.hz
       ? { hz: note.hz, blocksUnheard: 0 }
@@ -39,7 +38,7 @@ export class NoteEar {
     if (!note) {
       return null;
     }
-    const { pair, disagree } = this.pairs.hear(note, peaks);
+    const { pair, disagree } = this.pairs.hear(note, attack);
     const strayed = this.handover.hasStrayed(note) ? 'strayed' : null;
     return {
       hz: pair?.hz ?? note.hz,

@@ -1,6 +1,6 @@
+import type { Attack } from '../Census';
 import { BAND_MEMORY } from '../front/Band';
 import type { Note } from '../note/NoteTracker';
-import type { Peak } from '../front/peaks';
 import { farPair } from './farPair';
 import { findPair, type Pair } from './findPair';
 import { linesIn } from './lines';
@@ -11,8 +11,6 @@ const FIRST_FIT_SLICES = 28;
 const FIT_EVERY_SLICES = 18;
 /** A pair found in this much sound stands for the rest of the pluck, though one string dies first. */
 const SURE_SLICES = 46;
-/** Peaks that are counted later than this belong to another attack. */
-const FAR_BY_SLICES = 48;
 const PARTIALS_FITTED = 3;
 const LINES_FITTED = 3;
 const REACH_CENTS = 90;
@@ -29,9 +27,10 @@ export class PairWatch {
   private far: Pair | null = null;
   private sure = false;
 
-  hear({ bands, age, power }: Note, peaks: Peak[]): Strings {
-    if (peaks.length > 0 && age < FAR_BY_SLICES) {
-      this.far = farPair(peaks, bands[0].hz, power, this.far !== null);
+  hear({ bands, age, power }: Note, attack: Attack | null): Strings {
+    // An attack that is younger than the note was a beat, or something else.
+    if (attack && attack.slicesAgo >= age) {
+      this.far = farPair(attack.peaks, { hz: bands[0].hz, power }, this.far);
     }
     const slices = age - ATTACK_SLICES;
     if (slices >= this.dueAt && (slices <= BAND_MEMORY || this.pair)) {
