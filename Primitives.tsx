@@ -1,4 +1,6 @@
-import styled from 'styled-components/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
 import type { Tone } from './Palettes';
 
 export const TOUCH_SIZE = 48;
@@ -41,14 +43,32 @@ export const Heading = styled(Caption)`
   text-transform: uppercase;
 `;
 
+// A plain style, since a styled component would parse its rules again for each new size.
+const styles = StyleSheet.create({
+  lettering: {
+    flexShrink: 1,
+    fontWeight: '500',
+    fontVariant: ['lining-nums', 'tabular-nums'],
+    textAlign: 'center',
+  },
+});
+
 /** Lettering that is part of a drawing, and so keeps the drawing's scale. */
-export const Lettering = styled(Strong).attrs({ allowFontScaling: false })<{
-  $size: number;
-}>`
-  font-size: ${({ $size }) => $size}px;
-  font-variant: lining-nums tabular-nums;
-  text-align: center;
-`;
+export function Lettering({
+  $size,
+  $tone = 'text',
+  style,
+  ...props
+}: TextProps & { $size: number; $tone?: Tone }): ReactElement {
+  const look = { fontSize: $size, color: useTheme()[$tone] };
+  return (
+    <Text
+      allowFontScaling={false}
+      {...props}
+      style={[styles.lettering, look, style]}
+    />
+  );
+}
 
 export const Fill = styled.View`
   flex: 1;

@@ -31,7 +31,8 @@
         scrollbar-color: #808080 transparent;
       }
       /* A covered screen keeps its size, as on a phone. Without one, its lists lose their place and draw every row. */
-      #root :is([hidden], [aria-hidden='true'])[style*='display: none'] {
+      #root [hidden],
+      #root [aria-hidden='true']:where([style*='display: none']) {
         display: flex !important;
         visibility: hidden;
         content-visibility: hidden;

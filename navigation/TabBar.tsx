@@ -4,8 +4,9 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import styled from 'styled-components/native';
 import { RunningBar } from '../components/tools/RunningBar';
 import { Touchable } from '../widgets/Touchable';
@@ -42,6 +43,26 @@ export function renderTab({
   );
 }
 
+/** A move within a tab changes the tabs' state, but nothing that they show or do. */
+function sameTabs(a: BottomTabBarProps, b: BottomTabBarProps): boolean {
+  return (
+    a.state.index === b.state.index &&
+    shallowEqual(a.insets, b.insets) &&
+    b.state.routes.every(
+      ({ key, params }, i) =>
+        params === a.state.routes[i].params &&
+        shallowEqual(a.descriptors[key]?.options, b.descriptors[key].options),
+    )
+  );
+}
+
+const Tabs = memo(
+  (props: BottomTabBarProps) => (
+    <BottomTabBar {...props} style={{ height: HEIGHT + props.insets.bottom }} />
+  ),
+  sameTabs,
+);
+
 function TabBar(props: BottomTabBarProps): ReactElement {
   const { state, insets } = props;
   const { width, height } = useWindowDimensions();
@@ -55,7 +76,7 @@ function TabBar(props: BottomTabBarProps): ReactElement {
       {fullScreen ? (
         <View style={{ height: insets.bottom }} />
       ) : (
-        <BottomTabBar {...props} style={{ height: HEIGHT + insets.bottom }} />
+        <Tabs {...props} />
       )}
     </>
   );

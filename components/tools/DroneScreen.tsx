@@ -70,7 +70,9 @@ export function DroneScreen({ route }: ScreenProps<'Drone'>): ReactElement {
             {useNames().pitch(midi)}
           </Lettering>
           <Lettering $size={size / 16} $tone={running ? 'page' : 'dim'}>
-            {t('music.hertz', { hz: oneDecimal(hzOfMidi(midi, a4Hz), t) })}
+            {t('music.hertz', {
+              hz: oneDecimal(hzOfMidi(midi, a4Hz), t('common.decimalMark')),
+            })}
           </Lettering>
         </NoteRing>
       </Stage>

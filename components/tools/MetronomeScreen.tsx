@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
-import styled from 'styled-components/native';
 import { useMetronome } from '../../hooks/useMetronome';
 import {
   createTapTempo,
@@ -19,10 +18,6 @@ import { Toggle } from '../../widgets/Toggle';
 import type { ScreenProps } from '../routes';
 import { BeatBlocks } from './BeatBlocks';
 
-const Tempo = styled(Lettering)`
-  line-height: ${({ $size }) => $size}px;
-`;
-
 export function MetronomeScreen({
   route,
 }: ScreenProps<'Metronome'>): ReactElement {
@@ -32,6 +27,7 @@ export function MetronomeScreen({
   const { bpm, meter, accent } = beat;
   const subdivision = subdivisionOf(beat);
   const [tapTempo] = useState(createTapTempo);
+  const tempoSize = Math.round(height / 6.5) - 16;
 
   return (
     <Screen
@@ -63,7 +59,9 @@ export function MetronomeScreen({
       />
       <View>
         <View accessible testID="tempo">
-          <Tempo $size={Math.round(height / 6.5) - 16}>{bpm}</Tempo>
+          <Lettering $size={tempoSize} style={{ lineHeight: tempoSize }}>
+            {bpm}
+          </Lettering>
           <Heading $centred>{t('tools.bpm')}</Heading>
         </View>
         <NumberSlider

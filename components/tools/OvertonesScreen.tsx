@@ -19,6 +19,7 @@ const TONE_SECONDS = 1.5;
 
 export function OvertonesScreen(): ReactElement {
   const { t } = useTranslation();
+  const decimalMark = t('common.decimalMark');
   const names = useNames();
   const tuning = usePlayingTuning();
   const [a4Hz] = useSetting('a4Hz');
@@ -54,7 +55,10 @@ export function OvertonesScreen(): ReactElement {
             key={order}
             icon={hz === sounding ? 'volume-high' : 'play'}
             highlighted={order === shown}
-            title={t('tools.harmonic', { order, hz: oneDecimal(hz, t) })}
+            title={t('tools.harmonic', {
+              order,
+              hz: oneDecimal(hz, decimalMark),
+            })}
             details={[
               t('tools.nearest', {
                 note: names.pitch(midi),
@@ -63,7 +67,9 @@ export function OvertonesScreen(): ReactElement {
               fret === null
                 ? t('tools.openString')
                 : t('tools.touchAt', {
-                    fret: Number.isInteger(fret) ? fret : oneDecimal(fret, t),
+                    fret: Number.isInteger(fret)
+                      ? fret
+                      : oneDecimal(fret, decimalMark),
                   }),
             ]}
             onPress={() => {

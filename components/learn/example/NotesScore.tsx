@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useCue } from '../../../hooks/usePlayback';
 import type { TabExample } from '../../../model/lessons/lesson';
 import { parseTab } from '../../../model/lessons/tablature';
@@ -12,7 +12,7 @@ interface Props {
   width: number;
 }
 
-export function NotesScore({ example, playing, width }: Props): ReactElement {
+export const NotesScore = memo(({ example, playing, width }: Props) => {
   const current = useCue(playing, 'beat');
   const columns = parseTab(example.tab).flat();
   const sounding = current === null ? undefined : columns[current]?.notes[0];
@@ -29,4 +29,4 @@ export function NotesScore({ example, playing, width }: Props): ReactElement {
     default:
       return <Tablature example={example} current={current} width={width} />;
   }
-}
+});

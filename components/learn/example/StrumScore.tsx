@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { exampleGrid } from '../../../content/lessons/exampleGrid';
@@ -29,39 +29,35 @@ const Bar = styled.View<{ $current: boolean }>`
   background-color: ${({ theme, $current }) => ($current ? theme.accent : theme.page)};
 `;
 
-export function StrumScore({
-  example,
-  playing,
-}: {
-  example: StrumExample;
-  playing: boolean;
-}): ReactElement {
-  const { t } = useTranslation();
-  const names = useNames();
-  const bar = useCue(playing, 'bar');
-  const beat = useCue(playing, 'beat');
-  const grid = exampleGrid(example);
-  return (
-    <>
-      <StrumGrid
-        grid={grid}
-        beat={beat === null ? null : beat % beatsOf(grid)}
-      />
-      <Caption>{t('learn.oncePerBox')}</Caption>
-      <Bars>
-        {parseChordList(example.bars).map(({ chord, number: beats }, i) => (
-          <Bar key={i} $current={i === bar}>
-            <Lettering $size={18} $tone={i === bar ? 'page' : 'text'}>
-              {isOpenStrings(chord) ? t('learn.open') : names.chord(chord)}
-            </Lettering>
-            {beats && (
-              <Lettering $size={13} $tone={i === bar ? 'page' : 'dim'}>
-                {t('learn.beats', { count: beats })}
+export const StrumScore = memo(
+  ({ example, playing }: { example: StrumExample; playing: boolean }) => {
+    const { t } = useTranslation();
+    const names = useNames();
+    const bar = useCue(playing, 'bar');
+    const beat = useCue(playing, 'beat');
+    const grid = exampleGrid(example);
+    return (
+      <>
+        <StrumGrid
+          grid={grid}
+          beat={beat === null ? null : beat % beatsOf(grid)}
+        />
+        <Caption>{t('learn.oncePerBox')}</Caption>
+        <Bars>
+          {parseChordList(example.bars).map(({ chord, number: beats }, i) => (
+            <Bar key={i} $current={i === bar}>
+              <Lettering $size={18} $tone={i === bar ? 'page' : 'text'}>
+                {isOpenStrings(chord) ? t('learn.open') : names.chord(chord)}
               </Lettering>
-            )}
-          </Bar>
-        ))}
-      </Bars>
-    </>
-  );
-}
+              {beats && (
+                <Lettering $size={13} $tone={i === bar ? 'page' : 'dim'}>
+                  {t('learn.beats', { count: beats })}
+                </Lettering>
+              )}
+            </Bar>
+          ))}
+        </Bars>
+      </>
+    );
+  },
+);

@@ -32,15 +32,20 @@ export function Tablature({
   const columns = rows.flat(2);
   const step =
     (width - margin - 1) / Math.max(...rows.map(row => row.flat().length));
-  const spoken = columns.flatMap(({ notes }) =>
-    notes.map(note => describePosition(note, t)),
+  const spoken = useMemo(
+    () =>
+      rows
+        .flat(2)
+        .flatMap(({ notes }) => notes.map(note => describePosition(note, t)))
+        .join('. '),
+    [rows, t],
   );
 
   return (
     <Group
       accessible
       role="img"
-      aria-label={t('learn.tablature', { notes: spoken.join('. ') })}
+      aria-label={t('learn.tablature', { notes: spoken })}
     >
       {shownOn === 'staff' && (
         <StaffRow columns={columns} margin={margin} step={step} />

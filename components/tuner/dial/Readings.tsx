@@ -56,6 +56,7 @@ export const Readings = memo(({ readout, dial, crowded }: Props) => {
   const tone = resting ? 'dim' : LOOKS[glance].tone;
   const { scale, left, right } = dial;
   const [large, word, small] = [46 * scale, 8 + 10.5 * scale, 8 + 7 * scale];
+  const decimalMark = t('common.decimalMark');
   const corner = { top: 12 * scale - 4, flexDirection: 'row' } as const;
 
   return (
@@ -69,7 +70,10 @@ export const Readings = memo(({ readout, dial, crowded }: Props) => {
       )}
       <Overlay style={{ ...corner, right: left.left }}>
         <Lettering testID="hz" $size={small} $tone="dim">
-          <Figure readout={readout} of={now => oneDecimal(now.hz, t)} />
+          <Figure
+            readout={readout}
+            of={now => oneDecimal(now.hz, decimalMark)}
+          />
         </Lettering>
         <Lettering $size={small} $tone="dim">
           {` ${t('tuner.hz')}`}
