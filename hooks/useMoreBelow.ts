@@ -12,13 +12,14 @@ type Watchers = Pick<
 
 /**
  * Whether a scroll view has more under its lower edge, which is `likely` until it is measured,
- * and the props that watch it. Its `own` still run.
+ * whether it was ever scrolled, and the props that watch it. Its `own` still run.
  */
 export function useMoreBelow(
   own: Watchers,
   likely: boolean = false,
-): [boolean, Watchers] {
+): { more: boolean; scrolled: boolean; watchers: Watchers } {
   const [more, setMore] = useState(likely);
+  const [scrolled, setScrolled] = useState(false);
   const latest = useLatest(own);
   const watchers = useMemo((): Watchers => {
     const page = { visible: 0, content: 0, offset: 0 };
@@ -38,10 +39,11 @@ export function useMoreBelow(
         latest().onContentSizeChange?.(width, height);
       },
       onScroll(event) {
+        setScrolled(true);
         note({ offset: event.nativeEvent.contentOffset.y });
         latest().onScroll?.(event);
       },
     };
   }, [latest]);
-  return [more, watchers];
+  return { more, scrolled, watchers };
 }

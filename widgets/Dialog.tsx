@@ -54,7 +54,7 @@ export function Dialog({
 }: PropsWithChildren<Props>): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const [more, watchers] = useMoreBelow({});
+  const { more, watchers } = useMoreBelow({});
   const { width, height } = useWindowDimensions();
   return (
     <Modal

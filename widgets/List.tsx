@@ -20,6 +20,8 @@ const ROWS_MAY_SHIFT = { disabled: true };
 const SCREENFUL = { initialDrawBatchSize: 12 };
 
 const MOST_ROWS_IN_VIEW = 20;
+/** In points. Until the first scroll, only the rows in view are drawn. */
+const DRAWN_AHEAD = 250;
 
 interface Props<Item> extends FlashListProps<Item> {
   /** What the rows answer, such as a search. The list returns to its top when this changes. */
@@ -46,7 +48,10 @@ export function List<Item>(props: Props<Item>): ReactElement {
   }, [committed.subject, list]);
 
   const rowCount = (props.data?.length ?? 0) / (props.numColumns ?? 1);
-  const [more, watchers] = useMoreBelow(props, rowCount > MOST_ROWS_IN_VIEW);
+  const { more, scrolled, watchers } = useMoreBelow(
+    props,
+    rowCount > MOST_ROWS_IN_VIEW,
+  );
   const rows = useMemo(
     () => (
       <FlashList
@@ -54,11 +59,12 @@ export function List<Item>(props: Props<Item>): ReactElement {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={ROWS_MAY_SHIFT}
         overrideProps={SCREENFUL}
+        drawDistance={scrolled ? DRAWN_AHEAD : 0}
         {...committed}
         {...watchers}
       />
     ),
-    [committed, watchers, list],
+    [committed, scrolled, watchers, list],
   );
   return props.horizontal ? (
     rows

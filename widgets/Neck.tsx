@@ -29,10 +29,10 @@ interface Props extends BoardContent {
 /** The full-size fretboard of the drills and tools. It grows into the page's spare room. */
 export function Neck({ tuning, firstFret = 1, ...board }: Props): ReactElement {
   const names = useNames();
-  const [size, onLayout] = useSize();
+  const [size, measured] = useSize();
   const minHeight = (board.fretCount + 1) * LOWEST_ROW + NAMES_HEIGHT;
   return (
-    <View style={[styles.space, { minHeight }]} onLayout={onLayout}>
+    <View style={[styles.space, { minHeight }]} {...measured}>
       {size && (
         <View style={styles.board}>
           <Fretboard

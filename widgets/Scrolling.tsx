@@ -1,9 +1,12 @@
-import type { ReactElement, Ref } from 'react';
+import { createContext, type ReactElement, type Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 import styled from 'styled-components/native';
 import { useMoreBelow } from '../hooks/useMoreBelow';
 import { Fill, Overlay } from '../Primitives';
 import { Icon } from './Icon';
+
+/** Whether the page has ever been scrolled. */
+export const ScrolledContext = createContext(false);
 
 const Tab = styled(Overlay)`
   bottom: 0;
@@ -35,15 +38,17 @@ export function Scrolling({
   long?: boolean;
   ref?: Ref<ScrollView>;
 }): ReactElement {
-  const [more, watchers] = useMoreBelow(props, long);
+  const { more, scrolled, watchers } = useMoreBelow(props, long);
   return (
     <Fill>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={16}
-        {...props}
-        {...watchers}
-      />
+      <ScrolledContext value={scrolled}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={16}
+          {...props}
+          {...watchers}
+        />
+      </ScrolledContext>
       {more && <MoreBelow />}
     </Fill>
   );

@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePlayback, usePreparedNotes } from '../../hooks/usePlayback';
 import { useSize } from '../../hooks/useSize';
 import { chordPerformance } from '../../model/playback/performance';
 import type { Grip } from '../../model/theory/grips';
-import { Body, CONTENT_WIDTH } from '../../Primitives';
+import { Body } from '../../Primitives';
 import { ChordDiagram } from '../../widgets/ChordDiagram';
 
 /** The chosen diagram's width, against each of the others'. */
 const ENLARGEMENT = 1.8;
 const MARGIN = 8;
 const LEAST_HEIGHT = 170;
-/** About what the bars and pickers take. Until the room is measured, it lets the diagrams be drawn with the rest. */
-const REST_OF_SCREEN = 430;
 
 const styles = StyleSheet.create({
   shapes: {
@@ -42,35 +40,35 @@ export function ChordShapes({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { play } = usePlayback();
-  const [size, onLayout] = useSize();
+  const [size, measured] = useSize();
   usePreparedNotes(grips.flatMap(grip => grip.notes));
-  const window = useWindowDimensions();
-  const width =
-    size?.width ?? Math.min(window.width, CONTENT_WIDTH) - 2 * MARGIN;
-  const height =
-    size?.height ?? Math.max(LEAST_HEIGHT, window.height - REST_OF_SCREEN);
   const shares = grips.length - 1 + ENLARGEMENT;
 
   return (
-    <View style={styles.shapes} onLayout={onLayout}>
+    <View style={styles.shapes} {...measured}>
       {grips.length === 0 && (
         <Body $centred>
           {t('music.noGrip', { chord: name })} {t('chords.tryAnother')}
         </Body>
       )}
-      {grips.map((grip, shape) => (
-        <ChordDiagram
-          key={shape}
-          name={name}
-          fingering={grip}
-          width={(width * (shape === chosen ? ENLARGEMENT : 1)) / shares}
-          height={shape === chosen ? height : height / Math.sqrt(ENLARGEMENT)}
-          onPlay={() => {
-            onChoose(shape);
-            play(chordPerformance(grip.notes));
-          }}
-        />
-      ))}
+      {size &&
+        grips.map((grip, shape) => (
+          <ChordDiagram
+            key={shape}
+            name={name}
+            fingering={grip}
+            width={(size.width * (shape === chosen ? ENLARGEMENT : 1)) / shares}
+            height={
+              shape === chosen
+                ? size.height
+                : size.height / Math.sqrt(ENLARGEMENT)
+            }
+            onPlay={() => {
+              onChoose(shape);
+              play(chordPerformance(grip.notes));
+            }}
+          />
+        ))}
     </View>
   );
 }

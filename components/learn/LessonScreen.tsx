@@ -8,7 +8,9 @@ import { useProse } from '../../hooks/useProse';
 import { useSize } from '../../hooks/useSize';
 import { useTitle } from '../../hooks/useTitle';
 import type { Block } from '../../model/lessons/lesson';
+import { sum } from '../../model/statistics';
 import { Caption } from '../../Primitives';
+import { BelowFold } from '../../widgets/BelowFold';
 import { Screen } from '../../widgets/Screen';
 import type { ScreenProps } from '../routes';
 import { AudioExample } from './example/AudioExample';
@@ -17,6 +19,7 @@ import { Figure } from './Figure';
 import { LessonChords } from './LessonChords';
 import { LessonFoot } from './LessonFoot';
 import { Paragraph } from './Paragraph';
+import { roughHeight } from './roughHeight';
 import { TuningNote } from './TuningNote';
 
 const LessonBlock = memo(
@@ -42,13 +45,16 @@ export function LessonScreen({
 }: ScreenProps<'Lesson'>): ReactElement {
   const { t } = useTranslation();
   const prose = useProse();
-  const [size, onLayout] = useSize();
+  const [size, measured] = useSize();
   const { id, courseId, order, title, blocks } = byId(
     LESSONS,
     route.params.lessonId,
   );
   const course = byId(courses, courseId);
   useTitle(prose(title));
+  const heights = size
+    ? blocks.map(block => roughHeight(block, size.width))
+    : [];
 
   return (
     <Screen
@@ -60,7 +66,7 @@ export function LessonScreen({
         />
       }
     >
-      <View onLayout={onLayout}>
+      <View {...measured}>
         <Caption $centred>
           {t('learn.place', {
             course: prose(course.title),
@@ -72,7 +78,9 @@ export function LessonScreen({
       <TuningNote />
       {size &&
         blocks.map((block, i) => (
-          <LessonBlock key={i} block={block} width={size.width} />
+          <BelowFold key={i} top={sum(heights.slice(0, i))}>
+            <LessonBlock block={block} width={size.width} />
+          </BelowFold>
         ))}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BelowFold } from '../../widgets/BelowFold';
 import { ListRow } from '../../widgets/ListRow';
 import { Screen } from '../../widgets/Screen';
 import type { ScreenProps } from '../routes';
@@ -13,6 +14,8 @@ import {
   SettingToggle,
   ThemeChoice,
 } from './settingControls';
+
+const BACKUP_TOP = 1000;
 
 export function SettingsScreen({
   navigation,
@@ -34,15 +37,17 @@ export function SettingsScreen({
         <SettingToggle name="tickSound" />
         <ReferencePitch />
       </Section>
-      <Section icon="backup-restore" title={t('settings.sections.backup')}>
-        <BackupControls />
-      </Section>
-      <ListRow
-        icon="information-outline"
-        title={t('screens.About')}
-        details={[t('settings.aboutDetail')]}
-        onPress={() => navigation.navigate('About')}
-      />
+      <BelowFold top={BACKUP_TOP}>
+        <Section icon="backup-restore" title={t('settings.sections.backup')}>
+          <BackupControls />
+        </Section>
+        <ListRow
+          icon="information-outline"
+          title={t('screens.About')}
+          details={[t('settings.aboutDetail')]}
+          onPress={() => navigation.navigate('About')}
+        />
+      </BelowFold>
     </Screen>
   );
 }

@@ -1,27 +1,44 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { TOUCH_SIZE } from '../../Primitives';
 import { OptionButton } from '../../widgets/Button';
+
+const GAP = 8;
 
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
-    gap: 8,
+    gap: GAP,
     paddingHorizontal: 16,
     paddingBottom: 8,
   },
   chip: { paddingHorizontal: 12 },
 });
 
-/** One line of choices that scrolls sideways. */
+/** One line of choices that scrolls sideways. Those sure to be out of view wait for the first scroll. */
 export function Chips({
   label,
   children,
-}: PropsWithChildren<{ label: string }>): ReactElement {
+}: {
+  label: string;
+  children: ReactElement[];
+}): ReactElement {
+  const [scrolled, setScrolled] = useState(false);
+  const overflowing = Math.ceil(
+    useWindowDimensions().width / (TOUCH_SIZE + GAP),
+  );
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onScroll={() => setScrolled(true)}
+      scrollEventThrottle={16}
     >
       <View
         role="radiogroup"
@@ -29,7 +46,7 @@ export function Chips({
         aria-label={label}
         style={styles.line}
       >
-        {children}
+        {scrolled ? children : children.slice(0, overflowing)}
       </View>
     </ScrollView>
   );

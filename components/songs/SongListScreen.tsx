@@ -52,8 +52,8 @@ const Results = memo(
     const { t } = useTranslation();
     const names = useNames();
     const { query, shelf, favouritesOnly } = filter;
-    const [scrolled, setScrolled] = useState(false);
-    const own = useAppSelector(state => state.ownSongs);
+    // They change while the list is covered, so it can wait.
+    const own = useDeferredValue(useAppSelector(state => state.ownSongs));
     const favourites = useAppSelector(state =>
       favouritesOnly ? state.favourites : null,
     );
@@ -70,9 +70,6 @@ const Results = memo(
         data={shown}
         subject={JSON.stringify([filter, own.length])}
         renderItem={({ item }) => <SongRow entry={item} names={names} />}
-        // Rows out of view wait for the first scroll.
-        drawDistance={scrolled ? undefined : 0}
-        onScroll={() => setScrolled(true)}
         keyboardDismissMode="on-drag"
         ListEmptyComponent={
           <EmptyState

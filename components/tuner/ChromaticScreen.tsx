@@ -21,7 +21,7 @@ export function ChromaticScreen(): ReactElement {
   const names = useNames();
   const tuner = useChromaticTuner();
   const trouble = useMicrophone('measure', tuner.hear);
-  const [traceSize, onTraceLayout] = useSize();
+  const [traceSize, measured] = useSize();
 
   return trouble ? (
     <Screen>
@@ -35,7 +35,7 @@ export function ChromaticScreen(): ReactElement {
       />
       <ChromaticGuidance tuner={tuner} />
       <NoteKeys readout={tuner.readout} />
-      <TraceArea onLayout={onTraceLayout}>
+      <TraceArea {...measured}>
         {traceSize && (
           <PitchTrace
             readout={tuner.readout}

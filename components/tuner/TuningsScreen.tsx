@@ -95,7 +95,6 @@ export function TuningsScreen({
         renderItem={renderEntry}
         keyExtractor={keyOf}
         getItemType={kindOf}
-        drawDistance={100}
         subject={own.at(-1)?.id}
       />
       <Foot>

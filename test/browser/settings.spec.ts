@@ -1,3 +1,4 @@
+import { scrollDown } from '../support/browser';
 import { Scene } from '../support/signals';
 import { FILLED } from '../support/tour';
 import {
@@ -72,6 +73,7 @@ test('a backup made in one browser restores whole in a new one', async ({
     stored: { ...FILLED, settings: { ...FILLED.settings, language: 'en' } },
   });
   await openFromMore(old, 'Settings');
+  await scrollDown(old);
   const download = old.waitForEvent('download');
   await button(old, 'Save a backup').click();
   const backup = await download;
@@ -79,6 +81,7 @@ test('a backup made in one browser restores whole in a new one', async ({
 
   const page = await open();
   await openFromMore(page, 'Settings');
+  await scrollDown(page);
   await chooseBackup(page, {
     name: 'video.mp4',
     mimeType: 'video/mp4',

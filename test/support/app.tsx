@@ -4,18 +4,23 @@ import { fakePorts } from './fakePorts';
 
 const laidOut = new WeakSet();
 
+const waitingViews = () =>
+  screen.UNSAFE_root.findAll(
+    node => node.type === 'View' && node.props.onLayout && !laidOut.has(node),
+  );
+
 /** Lets time pass, and gives a size to every view that is waiting for one. */
 export async function settle(ms = 0) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
   const layout = { x: 0, y: 0, width: 360, height: 400 };
-  await act(async () => {
-    for (const view of screen.UNSAFE_root.findAll(
-      node => node.type === 'View' && node.props.onLayout && !laidOut.has(node),
-    )) {
-      laidOut.add(view);
-      view.props.onLayout({ nativeEvent: { layout }, persist() {} });
-    }
-  });
+  while (waitingViews().length > 0) {
+    await act(async () => {
+      for (const view of waitingViews()) {
+        laidOut.add(view);
+        view.props.onLayout({ nativeEvent: { layout }, persist() {} });
+      }
+    });
+  }
 }
 
 export async function startApp(ports = fakePorts()) {

@@ -44,7 +44,7 @@ export function HearAgain({
 }): ReactElement {
   const { t } = useTranslation();
   const { play, playing } = usePlayback();
-  const [space, onLayout] = useSize();
+  const [space, measured] = useSize();
   useFocusEffect(
     useCallback(() => {
       const pause = setTimeout(() => play(sound), 200);
@@ -59,7 +59,7 @@ export function HearAgain({
   }
   const size = space && Math.min(LARGEST_RING, space.height - LABEL_HEIGHT);
   return (
-    <Space aria-label={label} onLayout={onLayout} onPress={() => play(sound)}>
+    <Space aria-label={label} {...measured} onPress={() => play(sound)}>
       {size !== null && (
         <Middle>
           <Ring $size={size} $lit={playing}>

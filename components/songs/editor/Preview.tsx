@@ -20,7 +20,7 @@ export const Preview = memo(
   ({ song, editedBar }: { song: Song; editedBar: number }) => {
     const { t } = useTranslation();
     const names = useNames();
-    const [size, onLayout] = useSize();
+    const [size, measured] = useSize();
     const width = size?.width;
     const { shapes, chordNames, rows } = useMemo(() => {
       const written = shapesOf(song, writtenSettings(song));
@@ -39,7 +39,7 @@ export const Preview = memo(
       max: Math.max(0, rows.length - MOST_ROWS),
     });
     return (
-      <Group onLayout={onLayout}>
+      <Group {...measured}>
         <Heading role="heading">{t('songs.editor.preview')}</Heading>
         <Caption>
           {song.bars.length > 0

@@ -35,7 +35,7 @@ export function Dial({
   subject,
   instead,
 }: Props): ReactElement {
-  const [size, onLayout] = useSize();
+  const [size, measured] = useSize();
   const maxHeight = fullHeight(useSafeAreaFrame().width, withTrace);
   const name = nameOf(useLivePart(readout, now => now?.targetMidi));
   const dial = useMemo(
@@ -44,11 +44,7 @@ export function Dial({
   );
 
   return (
-    <View
-      testID="dial"
-      style={[styles.area, { maxHeight }]}
-      onLayout={onLayout}
-    >
+    <View testID="dial" style={[styles.area, { maxHeight }]} {...measured}>
       {size && instead?.(size)}
       {dial && !instead && (
         <>

@@ -30,7 +30,7 @@ export const Headstock = memo(({ onSelect }: Props) => {
   const tuner = useService(StringTuner);
   const turn = useLivePart(tuner.advice, advice => advice.turn);
   const strum = useLive(tuner.strum);
-  const [size, onLayout] = useSize();
+  const [size, measured] = useSize();
   const head = useMemo(
     () => size && headstockGeometry(size, leftHanded),
     [size, leftHanded],
@@ -45,7 +45,7 @@ export const Headstock = memo(({ onSelect }: Props) => {
     .flatMap(({ strings }) => strings);
 
   return (
-    <View style={styles.area} onLayout={onLayout}>
+    <View style={styles.area} {...measured}>
       {head && (
         <>
           <HeadstockDrawing

@@ -1,5 +1,9 @@
 import { LESSONS } from '../../../content/lessons';
+import { createTranslator } from '../../../locales';
+import { scrollDown } from '../../support/browser';
 import { button, expect, tab, test } from '../fixtures';
+
+const { t } = createTranslator('en');
 
 test('all 46 lessons open, play their example and lead to their exercises', async ({
   open,
@@ -11,6 +15,10 @@ test('all 46 lessons open, play their example and lead to their exercises', asyn
     const name = title.en.replace(/[{}]/g, '');
     await expect(
       page.getByRole('heading', { name, exact: true }),
+    ).toBeVisible();
+    await scrollDown(page);
+    await expect(
+      page.getByRole('heading', { name: t('learn.exercise') }),
     ).toBeVisible();
     await button(page, 'Listen').first().click();
     await expect(button(page, 'Stop')).toBeVisible();

@@ -14,6 +14,7 @@ export async function learn(steps: Steps): Promise<void> {
   await openTab('learn');
   await look('learn');
   await visit(t('learn.continue'), 'continued', async () => {
+    await steps.scrollToEnd();
     await press(t('learn.loop'), 'switch');
     await press(t('learn.speed', { percent: '' }));
     await press(t('learn.markComplete'));
@@ -27,6 +28,7 @@ export async function learn(steps: Steps): Promise<void> {
       async () => {
         for (const id of lessonIds) {
           await visit(byId(LESSONS, id).title[language], id, async () => {
+            await steps.scrollToEnd();
             await press(t('learn.listen'));
             await look(`${id}-example`);
           });

@@ -7,6 +7,8 @@ export async function settings(steps: Steps): Promise<void> {
   await visitScreen('Settings', async () => {
     await press(t('settings.palettes.sky'), 'radio');
     await press(t('settings.leftHanded'), 'switch');
+    await steps.scrollToEnd();
+    await look('backup');
     const download = page.waitForEvent('download');
     await press(t('settings.backup.save'));
     const chooser = page.waitForEvent('filechooser');
