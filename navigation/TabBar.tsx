@@ -72,7 +72,7 @@ function TabBar(props: BottomTabBarProps): ReactElement {
     screen === 'Stand' || (screen === 'Simulation' && sideways);
   return (
     <>
-      {!(fullScreen && sideways) && <RunningBar />}
+      <RunningBar />
       {fullScreen ? (
         <View style={{ height: insets.bottom }} />
       ) : (

@@ -100,3 +100,15 @@ test('turned sideways, the neck keeps its frets pressed and still strums', async
   await takeNotes(page, 10);
   await expect(button(page, 'Mute')).toBeInViewport({ ratio: 1 });
 });
+
+test('sideways, the tabs give way but a recording stays in view', async ({
+  open,
+}) => {
+  const page = await open();
+  await openFromMore(page, 'Tools', 'Recorder');
+  await button(page, 'Record').click();
+  await openFromMore(page, 'Simulation');
+  await page.setViewportSize({ width: 640, height: 360 });
+  await expect(page.getByRole('tablist')).toBeHidden();
+  await expect(button(page, /^Stop.*recording/i)).toBeInViewport();
+});
