@@ -3,11 +3,13 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
+import { useServices } from '../hooks/services';
 import { Icon } from '../widgets/Icon';
 import { NoticeBar } from './NoticeBar';
+import { preloadScreens } from './preload';
 import { renderTab, renderTabBar } from './TabBar';
 import { TabStack } from './TabStack';
 
@@ -60,6 +62,8 @@ export function AppNavigation(): ReactElement {
     }),
     [mode, page, panel, accent],
   );
+  const services = useServices();
+  useEffect(() => preloadScreens(services), [services]);
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Tabs.Navigator

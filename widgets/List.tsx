@@ -1,9 +1,11 @@
+import { NavigationContext } from '@react-navigation/native';
 import {
   FlashList,
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
 import {
+  use,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -11,6 +13,7 @@ import {
   type ReactElement,
   type RefObject,
 } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useMoreBelow } from '../hooks/useMoreBelow';
 import { Fill } from '../Primitives';
 import { MoreBelow } from './Scrolling';
@@ -19,9 +22,12 @@ const ROWS_MAY_SHIFT = { disabled: true };
 /** Left alone, it fills the screen two rows at a time, with a layout after each pair. */
 const SCREENFUL = { initialDrawBatchSize: 12 };
 
-const MOST_ROWS_IN_VIEW = 20;
+const LEAST_ROW_HEIGHT = 64;
 /** In points. Until the first scroll, only the rows in view are drawn. */
 const DRAWN_AHEAD = 250;
+
+/** Evaluates the library ahead of the first list. */
+export const loadList = (): unknown => FlashList;
 
 interface Props<Item> extends FlashListProps<Item> {
   /** What the rows answer, such as a search. The list returns to its top when this changes. */
@@ -37,7 +43,14 @@ export function List<Item>(props: Props<Item>): ReactElement {
   const ownRef = useRef<FlashListRef<Item>>(null);
   const list = props.ref ?? ownRef;
   const [committed, commit] = useState(props);
-  useLayoutEffect(() => commit(props), [props]);
+  const navigation = use(NavigationContext);
+  useLayoutEffect(() => {
+    // A covered list catches up when it is shown.
+    if (navigation?.isFocused() === false) {
+      return navigation.addListener('focus', () => commit(props));
+    }
+    commit(props);
+  }, [navigation, props]);
 
   const answered = useRef(props.subject);
   useLayoutEffect(() => {
@@ -50,7 +63,7 @@ export function List<Item>(props: Props<Item>): ReactElement {
   const rowCount = (props.data?.length ?? 0) / (props.numColumns ?? 1);
   const { more, scrolled, watchers } = useMoreBelow(
     props,
-    rowCount > MOST_ROWS_IN_VIEW,
+    rowCount * LEAST_ROW_HEIGHT > useWindowDimensions().height,
   );
   const rows = useMemo(
     () => (
