@@ -3,7 +3,7 @@ import type { ScrollViewProps } from 'react-native';
 import { useLatest } from './useLatest';
 
 /** A page's own padding is not worth pointing at. */
-const SLACK = 20;
+export const SLACK = 20;
 
 type Watchers = Pick<
   ScrollViewProps,
@@ -18,15 +18,17 @@ export function useMoreBelow(
   own: Watchers,
   likely: boolean = false,
 ): { more: boolean; scrolled: boolean; watchers: Watchers } {
-  const [more, setMore] = useState(likely);
+  const [more, setMore] = useState<boolean>();
   const [scrolled, setScrolled] = useState(false);
-  const latest = useLatest(own);
+  const latest = useLatest({ ...own, likely });
   const watchers = useMemo((): Watchers => {
     const page = { visible: 0, content: 0, offset: 0 };
     const note = (change: Partial<typeof page>): void => {
       const { visible, content, offset } = Object.assign(page, change);
       if (visible > 0 && content > 0) {
-        setMore(content - offset - visible > SLACK);
+        const now = content - offset - visible > SLACK;
+        // A right guess needs no second render.
+        setMore(last => (now === (last ?? latest().likely) ? last : now));
       }
     };
     return {
@@ -45,5 +47,5 @@ export function useMoreBelow(
       },
     };
   }, [latest]);
-  return { more, scrolled, watchers };
+  return { more: more ?? likely, scrolled, watchers };
 }

@@ -28,10 +28,12 @@ function resized(last: Size | null, { width, height }: Size): Size | null {
 export function useSize(): [Size | null, Measured] {
   const navigation = useNavigation();
   const ref = useRef<View>(null);
+  const stale = useRef(true);
   const [size, setSize] = useState<Size | null>(null);
   useLayoutEffect(() => {
     function measure(): void {
-      const box = ref.current?.getBoundingClientRect();
+      const box = stale.current && ref.current?.getBoundingClientRect();
+      stale.current = false;
       if (box) {
         setSize(last => resized(last, box));
       }
@@ -41,7 +43,8 @@ export function useSize(): [Size | null, Measured] {
   }, [navigation]);
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (!size || navigation.isFocused()) {
+    stale.current = size !== null && !navigation.isFocused();
+    if (!stale.current) {
       setSize(last => resized(last, layout));
     }
   }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  useDeferredValue,
+  useEffect,
+  useState,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -27,7 +28,12 @@ function Fault({ resetErrorBoundary }: FallbackProps): ReactElement {
 
 /** Lets the header and the transition answer the tap while the screen's body renders. */
 function AfterFirstPaint({ children }: PropsWithChildren): ReactNode {
-  return useDeferredValue(true, false) && children;
+  const [painted, setPainted] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setPainted(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return painted && children;
 }
 
 /** A screen that throws shows a way back, and the tabs keep working. */

@@ -2,7 +2,10 @@ import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, type ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { Column, Group } from '../Primitives';
+import { BarsHeightContext } from './BelowFold';
 import { Scrolling } from './Scrolling';
+
+const BARS_HEIGHT = { plain: 96, withFoot: 165 };
 
 export const Foot = styled(Group)`
   padding: 8px 16px;
@@ -20,12 +23,15 @@ interface Props {
   flush?: boolean;
   /** Stays in view under the scrolling part. */
   foot?: ReactNode;
+  /** Known to scroll, though it draws its content only once it has a size. */
+  long?: boolean;
   scrollRef?: Ref<ScrollView>;
 }
 
 export function Screen({
   flush,
   foot,
+  long,
   scrollRef,
   children,
 }: PropsWithChildren<Props>): ReactElement {
@@ -33,9 +39,12 @@ export function Screen({
     <Column>
       <Scrolling
         ref={scrollRef}
+        long={long}
         contentContainerStyle={flush ? styles.flush : styles.padded}
       >
-        {children}
+        <BarsHeightContext value={BARS_HEIGHT[foot ? 'withFoot' : 'plain']}>
+          {children}
+        </BarsHeightContext>
       </Scrolling>
       {foot && <Foot>{foot}</Foot>}
     </Column>

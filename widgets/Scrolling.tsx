@@ -1,7 +1,15 @@
-import { createContext, type ReactElement, type Ref } from 'react';
+import {
+  createContext,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 import styled from 'styled-components/native';
-import { useMoreBelow } from '../hooks/useMoreBelow';
+import { SLACK, useMoreBelow } from '../hooks/useMoreBelow';
 import { Fill, Overlay } from '../Primitives';
 import { Icon } from './Icon';
 
@@ -23,7 +31,7 @@ const Tab = styled(Overlay)`
 /** Marks the lower edge of something that scrolls further. */
 export function MoreBelow(): ReactElement {
   return (
-    <Tab testID="more-below">
+    <Tab>
       <Icon name="chevron-down" size={16} />
     </Tab>
   );
@@ -32,17 +40,29 @@ export function MoreBelow(): ReactElement {
 /** Fills its space with a scroll view that shows when there is more. */
 export function Scrolling({
   long = false,
+  ref,
   ...props
 }: ScrollViewProps & {
   /** Known to scroll, so it is marked from the start. */
   long?: boolean;
   ref?: Ref<ScrollView>;
 }): ReactElement {
-  const { more, scrolled, watchers } = useMoreBelow(props, long);
+  const scroll = useRef<ScrollView>(null);
+  useImperativeHandle(ref, () => scroll.current!, []);
+  // Measured at once, so that the mark is painted with the page.
+  const [overflows, setOverflows] = useState(long);
+  useLayoutEffect(() => {
+    const view = !long && scroll.current?.getNativeScrollRef();
+    if (view) {
+      setOverflows(view.scrollHeight - view.clientHeight > SLACK);
+    }
+  }, [long]);
+  const { more, scrolled, watchers } = useMoreBelow(props, overflows);
   return (
     <Fill>
       <ScrolledContext value={scrolled}>
         <ScrollView
+          ref={scroll}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={16}
           {...props}

@@ -59,6 +59,7 @@ export function LessonScreen({
   return (
     <Screen
       key={id}
+      long
       foot={
         <LessonFoot
           lessonId={id}

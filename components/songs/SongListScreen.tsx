@@ -60,7 +60,8 @@ const Results = memo(
     const entries = useMemo(() => [...[...own].reverse(), ...SONGS], [own]);
     const starred =
       favourites && new Set(favourites.map(({ songId }) => songId));
-    const shown = searchSongs(entries, query).filter(
+    const found = query === '' ? entries : searchSongs(entries, query);
+    const shown = found.filter(
       entry => isOnShelf(entry, shelf) && (starred?.has(entry.id) ?? true),
     );
     const unmatched = shelf === 'own' && own.length === 0 ? 'noOwn' : 'noMatch';

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import { useLivePart } from '../../hooks/services';
 import { useNames } from '../../hooks/useNames';
@@ -22,6 +22,7 @@ const Keys = styled.View<{ $inset: boolean }>`
 `;
 
 const Pill = styled.View<{ $lit: boolean }>`
+  flex: 1;
   justify-content: center;
   height: 34px;
   border-radius: 17px;
@@ -37,29 +38,31 @@ const Key = memo(({ name, lit }: { name: string; lit: boolean }) => (
 ));
 
 /** The twelve notes as on a keyboard, with the one being heard lit. */
-export function NoteKeys({
-  readout,
-}: {
-  readout: Live<Readout | null>;
-}): ReactElement {
-  const names = useNames();
-  const heard = useLivePart(readout, now => now && pitchClass(now.targetMidi));
-  return (
-    <Keyboard aria-hidden>
-      {[SHARPS, NATURALS].map(row => (
-        <Keys key={row.length} $inset={row === SHARPS}>
-          {row.map(note => (
-            <Fill key={note}>
-              {note !== null && (
+export const NoteKeys = memo(
+  ({ readout }: { readout: Live<Readout | null> }) => {
+    const names = useNames();
+    const heard = useLivePart(
+      readout,
+      now => now && pitchClass(now.targetMidi),
+    );
+    return (
+      <Keyboard aria-hidden>
+        {[SHARPS, NATURALS].map(row => (
+          <Keys key={row.length} $inset={row === SHARPS}>
+            {row.map(note =>
+              note === null ? (
+                <Fill key={note} />
+              ) : (
                 <Key
+                  key={note}
                   name={names.note(spellPlainly(note))}
                   lit={note === heard}
                 />
-              )}
-            </Fill>
-          ))}
-        </Keys>
-      ))}
-    </Keyboard>
-  );
-}
+              ),
+            )}
+          </Keys>
+        ))}
+      </Keyboard>
+    );
+  },
+);

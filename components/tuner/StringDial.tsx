@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useLive, useService } from '../../hooks/services';
 import { useAppSelector, useSetting } from '../../hooks/store';
 import { useNames } from '../../hooks/useNames';
@@ -17,8 +17,7 @@ export const StringDial = memo(({ explaining }: { explaining: boolean }) => {
   const tuner = useService(StringTuner);
   const tuning = useAppSelector(selectTuning);
   const selected = useAppSelector(state => selectSession(state).selected);
-  // The menu closes first: the trace lays the whole screen out again.
-  const withTrace = useDeferredValue(useSetting('pitchTrace')[0]);
+  const [withTrace] = useSetting('pitchTrace');
   const strum = useLive(tuner.strum);
   const columns = strum
     ? (size: Size) => <StrumColumns size={size} tuning={tuning} strum={strum} />

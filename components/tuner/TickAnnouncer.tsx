@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLive, useService } from '../../hooks/services';
 import { StringTuner } from '../../services/StringTuner';
 import { ReadingAnnouncer, SpokenOnly } from './ReadingAnnouncer';
 
 /** Tells a screen reader of each pluck, and of each tick as it lands. The banner stays silent when it returns. */
-export function TickAnnouncer(): ReactElement {
+export const TickAnnouncer = memo(() => {
   const { t } = useTranslation();
   const tuner = useService(StringTuner);
   const tick = useLive(tuner.lastTick);
@@ -20,4 +20,4 @@ export function TickAnnouncer(): ReactElement {
       <SpokenOnly testID="spoken" text={text} />
     </>
   );
-}
+});

@@ -98,9 +98,10 @@ function Tools({ onClose }: { onClose(): void }): ReactElement {
     left: app.x + contentEnd - 8 - width,
     width,
   };
+  // The menu goes at once, since what it starts may draw a whole screen.
   const closeAnd = (act: () => void) => (): void => {
     onClose();
-    act();
+    setTimeout(act);
   };
 
   return (

@@ -12,11 +12,15 @@ import { checkName } from '../../model/records/text';
 import { COURSE_COUNT, unsafeStrings } from '../../model/theory/tuning';
 import { Group, Heading } from '../../Primitives';
 import { deleteCustomTuning, saveCustomTuning } from '../../slices/tuning';
+import { BelowFold } from '../../widgets/BelowFold';
 import { FormScreen } from '../../widgets/FormScreen';
 import { NameField } from '../../widgets/NameField';
 import { FieldError } from '../../widgets/TextField';
 import type { ScreenProps } from '../routes';
 import { StringStepper } from './StringStepper';
+
+const NAME_HEIGHT = 110;
+const COURSE_HEIGHT = 148;
 
 /** Edits one of the player's tunings, or a copy of a bundled one. */
 export function TuningEditorScreen({
@@ -75,30 +79,32 @@ export function TuningEditorScreen({
         {taken && <FieldError text={t('tuner.tunings.nameTaken')} />}
       </Group>
       {sequence(COURSE_COUNT).map(course => (
-        <Group key={course}>
-          <Heading role="heading">
-            {t('tuner.tunings.course', { course: course + 1 })}
-          </Heading>
-          {sequence(2, 2 * course).map(string => (
-            <StringStepper
-              key={string}
-              string={string}
-              midi={midi[string]}
-              note={names.string({ midi }, string)}
-              was={
-                midi[string] === base.midi[string]
-                  ? undefined
-                  : names.string(base, string)
-              }
-              warning={
-                unsafe.includes(string)
-                  ? t('tuner.tunings.unsafe', { instrument: base.instrument })
-                  : undefined
-              }
-              onChange={move}
-            />
-          ))}
-        </Group>
+        <BelowFold key={course} top={NAME_HEIGHT + course * COURSE_HEIGHT}>
+          <Group>
+            <Heading role="heading">
+              {t('tuner.tunings.course', { course: course + 1 })}
+            </Heading>
+            {sequence(2, 2 * course).map(string => (
+              <StringStepper
+                key={string}
+                string={string}
+                midi={midi[string]}
+                note={names.string({ midi }, string)}
+                was={
+                  midi[string] === base.midi[string]
+                    ? undefined
+                    : names.string(base, string)
+                }
+                warning={
+                  unsafe.includes(string)
+                    ? t('tuner.tunings.unsafe', { instrument: base.instrument })
+                    : undefined
+                }
+                onChange={move}
+              />
+            ))}
+          </Group>
+        </BelowFold>
       ))}
     </FormScreen>
   );

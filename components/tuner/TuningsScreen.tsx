@@ -13,10 +13,11 @@ import {
 import { Body, Column, Heading } from '../../Primitives';
 import { customTunings } from '../../slices/lists';
 import { chooseTuning, selectTuning } from '../../slices/tuning';
+import { BelowFold } from '../../widgets/BelowFold';
 import { Button } from '../../widgets/Button';
 import { Dialog } from '../../widgets/Dialog';
 import { List } from '../../widgets/List';
-import { Foot } from '../../widgets/Screen';
+import { Foot, Screen } from '../../widgets/Screen';
 import type { ScreenProps } from '../routes';
 import { TuningRow } from './TuningRow';
 
@@ -28,9 +29,12 @@ const BUNDLED: Entry[] = INSTRUMENTS.flatMap(instrument => [
   ...TUNINGS.filter(tuning => tuning.instrument === instrument),
 ]);
 
+/** Up to this many entries, a plain page opens faster than a list that recycles its rows. */
+const SHORT_LIST = 24;
+const MEAN_ROW_HEIGHT = 72;
+
 const keyOf = (entry: Entry): string =>
   typeof entry === 'string' ? `heading ${entry}` : entry.id;
-const kindOf = (entry: Entry): string => typeof entry;
 
 const Section = styled(Heading)`
   padding: 16px 16px 8px;
@@ -88,23 +92,37 @@ export function TuningsScreen({
     [t, current.id, ask, edit],
   );
 
+  const newestId = own.at(-1)?.id;
+  const newButton = (
+    <Button
+      main
+      icon="plus"
+      label={t('tuner.tunings.newTitle')}
+      onPress={() => edit(bundledTuning(current.baseId))}
+    />
+  );
+
   return (
     <Column>
-      <List
-        data={entries}
-        renderItem={renderEntry}
-        keyExtractor={keyOf}
-        getItemType={kindOf}
-        subject={own.at(-1)?.id}
-      />
-      <Foot>
-        <Button
-          main
-          icon="plus"
-          label={t('tuner.tunings.newTitle')}
-          onPress={() => edit(bundledTuning(current.baseId))}
-        />
-      </Foot>
+      {entries.length > SHORT_LIST ? (
+        <>
+          <List
+            data={entries}
+            renderItem={renderEntry}
+            keyExtractor={keyOf}
+            subject={newestId}
+          />
+          <Foot>{newButton}</Foot>
+        </>
+      ) : (
+        <Screen key={newestId} flush foot={newButton}>
+          {entries.map((item, i) => (
+            <BelowFold key={keyOf(item)} top={i * MEAN_ROW_HEIGHT}>
+              {renderEntry({ item })}
+            </BelowFold>
+          ))}
+        </Screen>
+      )}
       {risky && (
         <Dialog
           title={t('tuner.tunings.riskQuestion', {

@@ -1,3 +1,4 @@
+import { scrollDown } from '../support/browser';
 import { button, expect, tab, test, text } from './fixtures';
 
 test('acceptance 9: a completed lesson shows 1/12, survives a restart and can be undone', async ({
@@ -61,4 +62,22 @@ test('a new install in Spanish names the chord in solfège, in the title and ove
   await button(page, /^Mi7 y la vuelta/).click();
   await expect(button(page, /^Tocar Mi7/)).toBeVisible();
   await expect(page.getByText('E7')).toHaveCount(0);
+});
+
+test('a lesson draws what is under the fold once it is scrolled, or as soon as there is room', async ({
+  open,
+}) => {
+  const page = await open();
+  const exercise = page.getByTestId('exercise').first();
+  await tab(page, 'Learn').click();
+  await button(page, /^Continue/).click();
+  await button(page, 'Mark complete').waitFor();
+  await expect(exercise).toBeHidden();
+  await scrollDown(page);
+  await expect(exercise).toBeVisible();
+
+  await button(page, 'Next').click();
+  await expect(exercise).toBeHidden();
+  await page.setViewportSize({ width: 390, height: 3000 });
+  await expect(exercise).toBeVisible();
 });

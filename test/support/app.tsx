@@ -36,6 +36,8 @@ export async function startApp(ports = fakePorts()) {
 
 export async function press(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
+  // A menu's item acts once the menu has gone.
+  act(() => jest.advanceTimersByTime(0));
   await settle();
 }
 

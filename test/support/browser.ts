@@ -104,11 +104,13 @@ export async function launchPhone(
   };
 }
 
-/** Scrolls the page in front to its end, once it shows that there is more below. */
+/** Scrolls the page in front to its end, once it has been drawn. */
 export async function scrollDown(page: Page): Promise<void> {
-  await page
-    .getByTestId('more-below')
-    .filter({ visible: true })
-    .hover({ force: true });
+  await page.evaluate(`(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+    await new Promise(idle => requestIdleCallback(idle, { timeout: 2000 }));
+  })()`);
+  await page.locator('#root').hover();
   await page.mouse.wheel(0, 100_000);
 }

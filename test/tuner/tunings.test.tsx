@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { TUNINGS } from '../../content/tuningList';
 import { sequence } from '../../model/range';
 import { TEMPLE_NATURAL, unsafeStrings } from '../../model/theory/tuning';
-import { press, shows, startApp, type } from '../support/app';
+import { press, settle, shows, startApp, type } from '../support/app';
 import { fakePorts } from '../support/fakePorts';
 import { Scene } from '../support/signals';
 
@@ -90,6 +90,7 @@ test('tunings that were stored under one name can still be edited', async () => 
   const { storage } = await startApp(fakePorts({ customTunings }));
   await press(/^Temple natural/);
   fireEvent.press(screen.getAllByLabelText('Edit Mine')[0]);
+  await settle();
   await press('Decrease String 3');
   shows('was A4');
   await press('Save');

@@ -22,12 +22,12 @@ import {
   BAR_PADDING,
   BARLINE,
   chordGap,
+  CORNER_GAP,
   cornerSize,
   cueSize,
+  LOOP_LINE,
   ROW_GAP,
 } from './measure';
-
-const LOOP_LINE = 4;
 
 const styles = StyleSheet.create({
   heading: { paddingTop: 6, paddingBottom: 4 },
@@ -106,7 +106,7 @@ const BarCell = memo(
           {
             width,
             columnGap: chordGap(typeSize),
-            paddingTop: cornerSize(typeSize) + 3,
+            paddingTop: cornerSize(typeSize) + CORNER_GAP,
             paddingBottom: 0.2 * typeSize + (looped ? 0 : LOOP_LINE),
             backgroundColor: current ? theme.accent : theme.panel,
             borderColor: looped ? theme.accent : theme.outline,

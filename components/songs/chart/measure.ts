@@ -13,6 +13,8 @@ export const USUAL_TYPE_SIZE = 22;
 export const BAR_PADDING = 4;
 export const BARLINE = 2;
 export const ROW_GAP = 6;
+export const CORNER_GAP = 3;
+export const LOOP_LINE = 4;
 const HEADING_HEIGHT = 28;
 
 export function cueSize(typeSize: number): number {
@@ -70,7 +72,8 @@ export function leastHeight(
   rows: ChartRow[],
   typeSize: number,
 ): number {
-  const bars = cornerSize(typeSize) + 1.35 * typeSize + ROW_GAP;
+  const bars =
+    cornerSize(typeSize) + CORNER_GAP + 1.35 * typeSize + LOOP_LINE + ROW_GAP;
   return sum(
     rows.map(row =>
       'from' in row
