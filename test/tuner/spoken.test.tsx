@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { press, startApp } from '../support/app';
 import { Scene } from '../support/signals';
