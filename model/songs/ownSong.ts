@@ -17,7 +17,8 @@ export function readOwnSong(own: OwnSong, rhythms: Rhythm[]): ReadSong {
   const { bars, passages, facts } = reading;
   const last = bars
     .flatMap(bar => bar.chords)
-    .filter(symbol => symbol !== NO_CHORD).at(-1);
+    .filter(symbol => symbol !== NO_CHORD)
+    .at(-1);
   const { tonic, minor } =
     facts.key ??
     guessKey(

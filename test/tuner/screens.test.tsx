@@ -1,11 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import {
-  openFromMore,
-  press,
-  settle,
-  shows,
-  startApp,
-} from '../support/app';
+import { openFromMore, press, settle, shows, startApp } from '../support/app';
 import { fakePorts } from '../support/fakePorts';
 import { Scene } from '../support/signals';
 
@@ -82,7 +76,9 @@ test('the first run says why before the system asks for the microphone, with no 
   const { microphone } = ports;
   let answer;
   microphone.access = 'refused';
-  microphone.requestAccess.mockReturnValue(new Promise(resolve => (answer = resolve)));
+  microphone.requestAccess.mockReturnValue(
+    new Promise(resolve => (answer = resolve)),
+  );
   const reason = 'Clavija needs the microphone to hear your strings';
   await startApp(ports);
   shows(reason);
@@ -110,8 +106,12 @@ test('a peg shows its last cents, and its name says when it is marked', async ()
   const marked = Array(10).fill(false).with(2, true);
   const cents = Array(10).fill(null).with(2, -14).with(6, 2);
   await startApp(fakePorts({ tunerSession: { ...allTuned, marked, cents } }));
-  expect(screen.getByLabelText('String 3, A4, tuned, check')).toHaveTextContent(/−14$/);
-  expect(screen.getByLabelText('String 7, C5, tuned')).toHaveTextContent(/\+2$/);
+  expect(screen.getByLabelText('String 3, A4, tuned, check')).toHaveTextContent(
+    /−14$/,
+  );
+  expect(screen.getByLabelText('String 7, C5, tuned')).toHaveTextContent(
+    /\+2$/,
+  );
   shows('Check string 3');
   expect(screen.queryByText('All strings in tune')).toBeNull();
 });
