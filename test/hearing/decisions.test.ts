@@ -117,6 +117,7 @@ test.each([
   ['a faint peak beyond the band', '0:0 | |', '-70:-14', [0]],
   ['the peak that a beat shifted', '0:0 | |', '25:-3', [0]],
   ['a string that sounds only in its octave', '0:0 | 22:-5 |', '', [0, 22]],
+  ['a far string’s octave', '0:0 | |', '1270:-4', [0, 70]],
   ['a stiff overtone', '0:0 | 10:-3 22:-9 |', '', [0]],
   ['a string nearly a semitone sharp', '0:0 | |', '88:-3', [0, 88]],
   ['a finger on the first fret', '0:0 | |', '105:-3', []],

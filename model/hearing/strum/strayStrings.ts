@@ -9,7 +9,7 @@ const OCTAVE_SHARE = 0.2;
 /** How far from a known string its own partials may lie, and its peak in a short spectrum. */
 const OWN_PARTIAL_CENTS = 14;
 const SAME_PEAK_CENTS = 40;
-/** Above the top note by more than this, it is an overtone of something. */
+/** Above the top note by more than this, a peak is a string's octave. */
 const HIGHEST_CENTS = 350;
 
 /** The pitches of strings that no fundamental's band showed: too far out for it, or sounding mostly in their octave. */
@@ -26,16 +26,22 @@ export function strayStrings(
     );
 
   const loudest = [...peaks].sort((a, b) => b.power - a.power);
-  const least =
-    STRAY_SHARE *
-    median(loudest.slice(0, measured.length).map(({ power }) => power));
-  const far = loudest.filter(
-    ({ hz, power }) =>
-      power > least &&
-      centsBetween(hz, measured[measured.length - 1].hz) < HIGHEST_CENTS &&
-      !isExplained(hz, SAME_PEAK_CENTS) &&
-      !peaks.some(lower => lower.power > least && isOvertone(hz, lower.hz)),
+  const typicalPeak = median(
+    loudest.slice(0, measured.length).map(({ power }) => power),
   );
+  const loud = loudest.filter(({ power }) => power > STRAY_SHARE * typicalPeak);
+  const far = loud
+    .filter(
+      ({ hz }) =>
+        !isExplained(hz, SAME_PEAK_CENTS) &&
+        !loud.some(lower => isOvertone(hz, lower.hz)),
+    )
+    .flatMap(({ hz, power }) => {
+      if (centsBetween(hz, measured[measured.length - 1].hz) < HIGHEST_CENTS) {
+        return hz;
+      }
+      return power > OCTAVE_SHARE * typicalPeak ? hz / 2 : [];
+    });
   const inOctave = measured
     .filter(({ midi }) => measured.every(note => note.midi !== midi + 12))
     .flatMap(({ partials }) => partials[1])
@@ -43,7 +49,7 @@ export function strayStrings(
       ({ hz, power }) =>
         power > OCTAVE_SHARE * typicalPower &&
         !isExplained(hz, OWN_PARTIAL_CENTS) &&
-        !far.some(peak => isOvertone(hz, peak.hz)),
+        !far.some(lower => isOvertone(hz, lower)),
     );
-  return [...far.map(({ hz }) => hz), ...inOctave.map(({ hz }) => hz / 2)];
+  return [...far, ...inOctave.map(({ hz }) => hz / 2)];
 }
