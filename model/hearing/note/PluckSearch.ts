@@ -1,3 +1,4 @@
+import { sum } from '../../statistics';
 import { centsBetween } from '../../theory/pitch';
 import {
   BLOCK,
@@ -184,10 +185,7 @@ export class PluckSearch {
       return null;
     }
     const hz = fundamentalOf(spectrum, repeats);
-    const power = ORDERS.reduce(
-      (total, order) => total + spectrum.gainAt(order * hz),
-      0,
-    );
+    const power = sum(ORDERS.map(order => spectrum.gainAt(order * hz)));
     const leeway = isSameNote(hz, ringing.hz) ? SAME_NOTE_LEEWAY : 1;
     return hz >= LOWEST_HZ &&
       hz <= HIGHEST_HZ &&
